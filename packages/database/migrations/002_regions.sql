@@ -1,0 +1,24 @@
+-- Up Migration
+CREATE TABLE region (
+  code code PRIMARY KEY, -- ten digits at every level
+  name text NOT NULL, -- 경기도 수원시 영통구 영통동
+  sido text NOT NULL,
+  district text, -- 수원시 영통구
+  place_name text, -- 영통동, or 양평읍 양근리
+  is_abolished boolean NOT NULL
+);
+
+-- Chains are resolved: new_code is today's code.
+CREATE TABLE region_successor (
+  old_code code PRIMARY KEY,
+  new_code code NOT NULL
+);
+
+-- For single look-ups. Bulk statements join region_successor instead.
+CREATE FUNCTION current_code(pnu_or_dong text) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+  SELECT coalesce(
+    (SELECT new_code || substr(pnu_or_dong, 11) FROM region_successor WHERE old_code = left(pnu_or_dong, 10)),
+    pnu_or_dong)
+$$;
