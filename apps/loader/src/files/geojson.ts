@@ -1,0 +1,27 @@
+import { pipeline } from "node:stream";
+import type { Feature } from "geojson";
+import { pick } from "stream-json/filters/pick.js";
+import { streamArray } from "stream-json/streamers/stream-array.js";
+import { knownSrid, WGS84 } from "./projection.js";
+import { shapeOf, type Shape } from "./shapes.js";
+import { openBytes, readHead, type SourceFile } from "./source-file.js";
+
+/** Reads a feature collection, bare or inside a VWorld reply. */
+export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {
+  const declared = /"crs"[^]{0,200}?EPSG:+(\d+)/.exec(
+    (await readHead(file, 4096)).toString(),
+  )?.[1];
+  const srid = declared ? knownSrid(Number(declared)) : WGS84;
+  const features = pipeline(
+    openBytes(file),
+    pick.withParserAsStream({
+      filter: /(^|\.)features$/,
+      once: true,
+      streamValues: false,
+    }),
+    streamArray.asStream(),
+    () => undefined,
+  );
+  for await (const { value } of features as AsyncIterable<{ value: Feature }>)
+    yield shapeOf(value, srid);
+}

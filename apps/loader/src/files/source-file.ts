@@ -1,0 +1,85 @@
+import { createReadStream } from "node:fs";
+import { pipeline, Readable, Transform } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { crc32, createInflateRaw } from "node:zlib";
+import { FileError } from "../errors.js";
+import { checkSize, type LimitedKind } from "./limits.js";
+
+export interface ZipMember {
+  start: number;
+  packedSize: number;
+  isDeflated: boolean;
+  checksum: number;
+}
+
+/** A loose file or a zip's member. It is plain data, so that it can be sent to a thread. */
+export interface SourceFile {
+  /** As reports print it. */
+  name: string;
+  path: string;
+  size: number;
+  member?: ZipMember;
+  /** A `.shp` file's other parts. */
+  dbf?: SourceFile;
+  prj?: SourceFile;
+}
+
+const CHUNK_BYTES = 256 * 1024;
+
+function verifying(checksum: number): Transform {
+  let running = 0;
+  return new Transform({
+    transform(chunk: Buffer, _encoding, done) {
+      running = crc32(chunk, running);
+      done(null, chunk);
+    },
+    flush: (done) =>
+      done(
+        running === checksum
+          ? null
+          : new FileError("the zip is damaged: its checksum does not match"),
+      ),
+  });
+}
+
+export function openBytes({ path, member, size }: SourceFile): Readable {
+  if (size === 0) return Readable.from([]);
+  const range = member && {
+    start: member.start,
+    end: member.start + member.packedSize - 1,
+  };
+  const stored = createReadStream(path, {
+    ...range,
+    highWaterMark: CHUNK_BYTES,
+  });
+  if (!member) return stored;
+  const verified = verifying(member.checksum);
+  const inflating = member.isDeflated
+    ? [createInflateRaw({ chunkSize: CHUNK_BYTES })]
+    : [];
+  // A failure destroys the last stream, which is how its reader learns of it.
+  pipeline([stored, ...inflating, verified], () => undefined);
+  return verified;
+}
+
+export async function readHead(
+  file: SourceFile,
+  bytes: number,
+): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  let length = 0;
+  for await (const chunk of openBytes(file) as AsyncIterable<Buffer>) {
+    chunks.push(chunk);
+    length += chunk.length;
+    if (length >= bytes) break;
+  }
+  return Buffer.concat(chunks, Math.min(length, bytes));
+}
+
+export function readWhole(
+  file: SourceFile,
+  kind: LimitedKind,
+): Promise<Buffer> {
+  checkSize(kind, file.size);
+  return buffer(openBytes(file));
+}

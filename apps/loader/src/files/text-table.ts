@@ -1,0 +1,103 @@
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import { FileError } from "../errors.js";
+import { ENCODING_SAMPLE_BYTES, encodingOf } from "./encoding.js";
+import { checkSize } from "./limits.js";
+import { openBytes, readHead, type SourceFile } from "./source-file.js";
+import { HEAD_ROWS, isBlank, type Table, type TableRow } from "./table.js";
+
+const SEPARATORS = [",", "\t", "|", ";"];
+
+/** The separator that the widest line has most of; a title above the header has few of any. */
+function separatorOf(sample: string): string {
+  const lines = sample
+    .split(/[\r\n]+/, HEAD_ROWS)
+    .map((line) => line.replace(/"[^"]*"/g, ""));
+  const uses = SEPARATORS.map((separator) =>
+    Math.max(...lines.map((line) => line.split(separator).length)),
+  );
+  return SEPARATORS[uses.indexOf(Math.max(...uses))] ?? ",";
+}
+
+/** The file's text in pieces that end at a line end, then whatever follows the last one. */
+async function* wholeLines(
+  file: SourceFile,
+  encoding: string,
+): AsyncGenerator<{ text: string; isLast: boolean }> {
+  const decoder = iconv.getDecoder(encoding);
+  const tidy = (text: string) =>
+    text.replace(/\r+\n|\r/g, "\n").normalize("NFC");
+  let rest = "";
+  for await (const chunk of openBytes(file) as AsyncIterable<Buffer>) {
+    rest += decoder.write(chunk);
+    const end =
+      rest.lastIndexOf("\n") + 1 || rest.lastIndexOf("\r", rest.length - 2) + 1;
+    yield { text: tidy(rest.slice(0, end)), isLast: false };
+    rest = rest.slice(end);
+    checkSize("row", rest.length);
+  }
+  yield {
+    text: tidy(rest + (decoder.end() ?? "")).replace("\x1a", ""),
+    isLast: true,
+  };
+}
+
+async function* parseRows(
+  file: SourceFile,
+  encoding: string,
+  config: Papa.ParseConfig,
+): AsyncGenerator<TableRow[]> {
+  let unfinished = "";
+  let line = 1;
+  let width = 0;
+  for await (const piece of wholeLines(file, encoding)) {
+    const text = unfinished + piece.text;
+    const { data, errors, meta } = new Papa.Parser(config).parse(
+      text,
+      0,
+      !piece.isLast,
+    ) as Papa.ParseResult<string[]>;
+    const rows: TableRow[] = [];
+    for (const [index, cells] of data.entries()) {
+      // A stray quote swallows the rows after it, so they could not be accounted for.
+      if (index === errors[0]?.row)
+        throw new FileError(
+          `line ${line} has an unclosed quote; the file is damaged or cut off`,
+        );
+      if (!isBlank(cells)) {
+        if (piece.isLast && cells.length < width)
+          throw new FileError(`the file is cut off in line ${line}`);
+        rows.push({ line, cells });
+        width = cells.length;
+      }
+      line++;
+      for (const cell of cells)
+        if (cell.includes("\n")) line += cell.split("\n").length - 1;
+    }
+    unfinished = text.slice(meta.cursor);
+    checkSize("row", unfinished.length);
+    yield rows;
+  }
+}
+
+export async function openTextTable(file: SourceFile): Promise<Table> {
+  const bytes = await readHead(file, ENCODING_SAMPLE_BYTES);
+  const encoding = encodingOf(bytes);
+  const sample = iconv.decode(bytes, encoding).normalize("NFC");
+  const delimiter = separatorOf(sample);
+  // The register's bulk files use "|" and never quote, so a quote mark in them is only text.
+  const fastMode =
+    delimiter === "|" && !sample.includes('"|"') ? true : undefined;
+  const head = Papa.parse<string[]>(sample, {
+    delimiter,
+    fastMode,
+    skipEmptyLines: "greedy",
+  }).data;
+  return {
+    head: head
+      .slice(0, file.size > bytes.length ? -1 : undefined)
+      .slice(0, HEAD_ROWS),
+    batches: () =>
+      parseRows(file, encoding, { delimiter, fastMode, newline: "\n" }),
+  };
+}

@@ -1,0 +1,103 @@
+import { FileError, RowError } from "../errors.js";
+import { isBlank } from "../files/table.js";
+import type { TableDataset } from "./dataset.js";
+import type { Output } from "./output.js";
+
+/** Our name for each column, with its heading or its several headings. */
+export type Headings<Name extends string> = Record<Name, string | string[]>;
+
+export interface Header<Name extends string> {
+  /** Rows up to and including the header. */
+  skip: number;
+  has(name: Name): boolean;
+  /** Trimmed cells by name; a column that the file lacks reads as blank. */
+  pick(cells: string[]): Record<Name, string>;
+}
+
+/** Headings compare without case, spaces or underscores, and with ㎡ as m2. */
+export function headingKey(heading: string): string {
+  return heading
+    .normalize("NFKC")
+    .replace(/[\s_"]/g, "")
+    .toLowerCase();
+}
+
+/** Finds the first row of a table's head that has every required heading. */
+export function findHeader<
+  Required extends string,
+  Optional extends string = never,
+>(
+  head: string[][],
+  required: Headings<Required>,
+  optional?: Headings<Optional>,
+): Header<Required | Optional> | null {
+  for (const [rowIndex, row] of head.entries()) {
+    const keys = row.map(headingKey);
+    const locate = (headings: string | string[]) =>
+      [headings]
+        .flat()
+        .map((heading) => keys.indexOf(headingKey(heading)))
+        .find((index) => index >= 0) ?? -1;
+    if (
+      Object.values<string | string[]>(required).some(
+        (headings) => locate(headings) < 0,
+      )
+    )
+      continue;
+
+    const positions = Object.entries<string | string[]>({
+      ...optional,
+      ...required,
+    }).map(([name, headings]) => [name, locate(headings)] as const);
+    const repeated = positions.find(
+      ([, index]) =>
+        index >= 0 && keys.lastIndexOf(keys[index] ?? "") !== index,
+    );
+    if (repeated)
+      throw new FileError(`it has two columns named ${row[repeated[1]]}`);
+    return {
+      skip: rowIndex + 1,
+      has: (wanted) =>
+        positions.some(([name, index]) => name === wanted && index >= 0),
+      pick(cells) {
+        if (cells.length > row.length && !isBlank(cells.slice(row.length))) {
+          throw new RowError(
+            `it has ${cells.length} cells but the header has ${row.length}`,
+          );
+        }
+        const picked: Record<string, string> = {};
+        for (const [name, index] of positions)
+          picked[name] = index < 0 ? "" : (cells[index]?.trim() ?? "");
+        return picked;
+      },
+    };
+  }
+  return null;
+}
+
+/** A table dataset that is known, and read, by its headings alone. */
+export function headedDataset<
+  Required extends string,
+  Optional extends string = never,
+>(
+  layout: Pick<TableDataset, "title" | "source"> & {
+    required: Headings<Required>;
+    optional?: Headings<Optional>;
+    read(row: Record<Required | Optional, string>, out: Output): void;
+  },
+): TableDataset {
+  return {
+    format: "table",
+    title: layout.title,
+    source: layout.source,
+    open(head) {
+      const header = findHeader(head, layout.required, layout.optional);
+      return (
+        header && {
+          skip: header.skip,
+          read: (cells, out) => layout.read(header.pick(cells), out),
+        }
+      );
+    },
+  };
+}

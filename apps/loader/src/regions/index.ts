@@ -1,0 +1,3 @@
+import type { Subject } from "../pipeline/step.js";
+
+export const regions: Subject = {};

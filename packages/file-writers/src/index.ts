@@ -1,0 +1,3 @@
+export * from "./projections.js";
+export * from "./shapefile.js";
+export * from "./tables.js";
