@@ -1,5 +1,17 @@
 -- Up Migration
 
+-- A mask hides the end of a lot number, so it stands for a PNU prefix: 7** is <dong>107.
+CREATE FUNCTION mask_prefix(dong_code text, mask text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$
+  SELECT dong_code || CASE WHEN mask LIKE '산%' THEN '2' ELSE '1' END || rtrim(lpad(ltrim(mask, '산 '), 4, '0'), '*')
+$$;
+CREATE INDEX deal_source_mask ON deal_source (mask_prefix(dong_code, lot)) WHERE lot_form = 'masked';
+
+-- Units sold under their full lot tell which areas a building holds.
+CREATE INDEX deal_source_reported_unit ON deal_source ((dong_code || lot_key))
+WHERE lot_form = 'full' AND property_type IN ('commercialUnit', 'knowledgeCenter');
+
 -- One row for each masked deal: the parcel found for it, or why there is none.
 CREATE TABLE deal_placement (
   deal_id code PRIMARY KEY,

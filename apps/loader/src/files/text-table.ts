@@ -8,15 +8,20 @@ import { HEAD_ROWS, isBlank, type Table, type TableRow } from "./table.js";
 
 const SEPARATORS = [",", "\t", "|", ";"];
 
-/** The separator that the widest line has most of; a title above the header has few of any. */
+/** The separator that splits the most lines into the same, large number of cells. Titles and free text do not. */
 function separatorOf(sample: string): string {
   const lines = sample
     .split(/[\r\n]+/, HEAD_ROWS)
     .map((line) => line.replace(/"[^"]*"/g, ""));
-  const uses = SEPARATORS.map((separator) =>
-    Math.max(...lines.map((line) => line.split(separator).length)),
-  );
-  return SEPARATORS[uses.indexOf(Math.max(...uses))] ?? ",";
+  const scores = SEPARATORS.map((separator) => {
+    const uses = lines.map((line) => line.split(separator).length - 1);
+    return Math.max(
+      ...uses.map(
+        (count) => count * uses.filter((other) => other === count).length,
+      ),
+    );
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
 
 /** The file's text in pieces that end at a line end, then whatever follows the last one. */

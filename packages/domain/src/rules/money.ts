@@ -31,14 +31,17 @@ export function englishAmount(won: number): string {
 type Scale = [size: number, unit: string];
 
 function shorten(won: number, prefix: string, scales: Scale[]): string {
-  // Rounding comes first, so that 9,999.6만 becomes 1억 and not 10,000만.
-  const size = Math.abs(won);
-  const [scale, unit] = scales.find(
-    ([least]) => Number(size.toPrecision(4)) >= least,
-  ) ?? [1, ""];
-  const count = size / scale;
-  const shown = count >= 100 ? Math.round(count) : Number(count.toPrecision(3));
-  return `${won < 0 ? "-" : ""}${prefix}${groupDigits(shown)}${unit}`;
+  const countOf = ([size]: Scale) => {
+    const count = Math.abs(won) / size;
+    return count >= 100 ? Math.round(count) : Number(count.toPrecision(3));
+  };
+  // The unit is chosen after rounding, so that 9,999.6만 becomes 1억 and not 10,000만.
+  const scale = scales.reduceRight<Scale>(
+    (smaller, larger) =>
+      countOf(smaller) * smaller[0] >= larger[0] ? larger : smaller,
+    [1, ""],
+  );
+  return `${won < 0 ? "-" : ""}${prefix}${groupDigits(countOf(scale))}${scale[1]}`;
 }
 
 /** An amount short enough for a marker: `12.5억`, `8,500만`. */
