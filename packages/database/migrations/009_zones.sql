@@ -25,3 +25,9 @@ CREATE TABLE parcel_zone (
   PRIMARY KEY (pnu, zone_id)
 );
 CREATE INDEX parcel_zone_zone ON parcel_zone (zone_id, pnu);
+
+-- Every id that a zone ever had, today's included.
+CREATE TABLE zone_alias (
+  alias code PRIMARY KEY,
+  zone_id code NOT NULL
+);
