@@ -1,0 +1,40 @@
+import { quoted, RowError } from "../../errors.js";
+import { parsePartialDate } from "../../values/dates.js";
+import { lotTable, YEAR_HEADINGS } from "../lot-datasets.js";
+import { seoulSource } from "../sources.js";
+
+function readMonth(cell: string): string | undefined {
+  const month = parsePartialDate(cell)?.split("-")[1];
+  if (cell && !month)
+    throw new RowError(
+      `기준년월 ${quoted(cell)} names no month; write it as 2024-01-01`,
+    );
+  return month;
+}
+
+export const seoulPrices = lotTable({
+  title: "Seoul land prices",
+  source: seoulSource(
+    "seoul-land-prices",
+    { ko: "서울시 개별공시지가", en: "Seoul's assessed land prices" },
+    "OA-1180/F",
+  ),
+  required: {
+    pnu: "토지코드",
+    year: YEAR_HEADINGS,
+    price: ["공시지가(원/㎡)", "공시지가"],
+  },
+  optional: {
+    sido: "시도명",
+    district: "시군구명",
+    dong: "법정동명",
+    baseDate: "기준년월",
+  },
+  recordOf: ({ pnu, year, price, sido, district, dong, baseDate }) => ({
+    pnu,
+    year,
+    price,
+    month: readMonth(baseDate),
+    dongName: district && dong && `${sido} ${district} ${dong}`,
+  }),
+});
