@@ -1,0 +1,122 @@
+import { QueryClient } from "@tanstack/react-query";
+import {
+  DEFAULT_CACHE_BYTES,
+  deleteCached,
+  getCached,
+  setCached,
+} from "../offline/cache";
+import { createConnection } from "../offline/connection";
+import { worthOf } from "../offline/worth";
+import { failureOf, type Backend } from "./backend";
+import {
+  isLiveOnly,
+  pathOf,
+  type Params,
+  type Reply,
+  type Route,
+} from "./routes";
+
+const FRESH_MS = 5 * 60_000;
+
+export interface Loaded<Data> {
+  data: Data;
+  /** When the server gave it. */
+  fetchedAt: number;
+  /** The server was out of reach, so this is the device's copy. */
+  fromCache: boolean;
+}
+
+/** A copy from the cache is asked for again at the first chance. */
+export function freshFor(replies: (Loaded<unknown> | undefined)[]): number {
+  return replies.some((reply) => reply?.fromCache) ? 0 : FRESH_MS;
+}
+
+/** The app's one read path: memory, then the server, then the seven-day cache. */
+export function createReader(
+  backend: Backend,
+  budgetBytes = DEFAULT_CACHE_BYTES,
+) {
+  const queryClient = new QueryClient({
+    // Requests are always tried, and the connection decides when to try again.
+    defaultOptions: {
+      queries: {
+        networkMode: "always",
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
+    },
+  });
+  const refreshListeners = new Set<() => void>();
+
+  const connection = createConnection(
+    () =>
+      backend.get("health", {}).then(
+        () => true,
+        (error) => failureOf(error) !== "unreachable",
+      ),
+    () => {
+      void queryClient.refetchQueries({
+        type: "active",
+        predicate: (query) => query.isStale() || query.state.status === "error",
+      });
+      refreshListeners.forEach((listener) => listener());
+    },
+  );
+
+  async function load<Name extends Route>(
+    route: Name,
+    params: Params<Name>,
+    signal?: AbortSignal,
+  ): Promise<Loaded<Reply<Name>>> {
+    const url = backend.urlOf(pathOf(route, params));
+    try {
+      const data = await backend.get(route, params, signal);
+      if (!isLiveOnly(route)) setCached(url, data, { budgetBytes, worthOf });
+      return { data, fetchedAt: Date.now(), fromCache: false };
+    } catch (error) {
+      const failure = failureOf(error);
+      if (failure === "notFound")
+        await deleteCached(url).catch(() => undefined);
+      if (failure !== "unreachable") throw error;
+      connection.reportFailure();
+      const cached = await getCached(url);
+      if (!cached) throw error;
+      return {
+        data: cached.data as Reply<Name>,
+        fetchedAt: cached.savedAt,
+        fromCache: true,
+      };
+    }
+  }
+
+  function queryOf<Name extends Route>(route: Name, params: Params<Name>) {
+    return {
+      queryKey: [route, pathOf(route, params)],
+      // Only what will not be cached is worth aborting once nobody is waiting for it.
+      queryFn: (context: { signal: AbortSignal }) =>
+        load(route, params, isLiveOnly(route) ? context.signal : undefined),
+      staleTime: (query: { state: { data?: Loaded<unknown> } }) =>
+        freshFor([query.state.data]),
+    };
+  }
+
+  return {
+    queryClient,
+    connection,
+    load,
+    queryOf,
+    /** Reads outside React. Equal requests share one call, and a fresh reply is reused. */
+    read: <Name extends Route>(
+      route: Name,
+      params: Params<Name>,
+    ): Promise<Loaded<Reply<Name>>> =>
+      queryClient.fetchQuery(queryOf(route, params)),
+    /** Tells callers of `read` when to read again: the server is back, or the app has resumed. */
+    onRefresh(listener: () => void): () => void {
+      refreshListeners.add(listener);
+      return () => void refreshListeners.delete(listener);
+    },
+  };
+}
+
+export type Reader = ReturnType<typeof createReader>;

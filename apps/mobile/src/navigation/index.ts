@@ -1,0 +1,2 @@
+export type { RootScreenProps, TabParamList } from "./routes";
+export { useOpen, useRootNavigation } from "./useOpen";

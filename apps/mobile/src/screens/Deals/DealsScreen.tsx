@@ -1,0 +1,11 @@
+import { Loading, Screen } from "../../components";
+import { useT } from "../../i18n";
+
+export function DealsScreen() {
+  const t = useT();
+  return (
+    <Screen back title={t("common.appName")}>
+      <Loading />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { Loading, Screen } from "../../components";
+import { useT } from "../../i18n";
+
+export function MapScreen() {
+  const t = useT();
+  return (
+    <Screen title={t("common.appName")}>
+      <Loading />
+    </Screen>
+  );
+}

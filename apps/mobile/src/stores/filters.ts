@@ -1,0 +1,33 @@
+import type { DealFilter, ZoneFilter } from "@piljido/domain";
+import { z } from "zod";
+import { filtersSchema, type Filters } from "../storage/schemas";
+import { persistedValue } from "./persisted";
+
+export type { Filters } from "../storage/schemas";
+
+const store = persistedValue<{ filters: Filters }>(
+  "filters",
+  z.object({ filters: filtersSchema }),
+  () => ({ filters: {} }),
+);
+
+export const { useStore: useFilters, restore: restoreFilters } = store;
+
+/** Replaces the active filters. */
+export function setFilters(filters: Filters): void {
+  store.update({ filters });
+}
+
+export function dealFilterOf({
+  types,
+  dealTypes,
+  from,
+  to,
+}: Filters): DealFilter {
+  return { types, dealTypes, from, to };
+}
+
+export function zoneFilterOf(filters: Filters): ZoneFilter {
+  const { types, dealTypes, from, to, ...zoneFilter } = filters;
+  return zoneFilter;
+}

@@ -1,0 +1,29 @@
+import type { ParcelDto, ZoneDto } from "@piljido/domain";
+import type { Bookmark, Snapshot } from "../storage/schemas";
+
+/** What can be bookmarked, shared and linked to. */
+export type Target = ParcelDto | ZoneDto;
+export type TargetRef = Pick<Bookmark, "targetType" | "targetId">;
+
+export function isParcel(target: Target): target is ParcelDto {
+  return "lotLabel" in target;
+}
+
+export function refOf(target: Target): TargetRef {
+  return isParcel(target)
+    ? { targetType: "parcel", targetId: target.pnu }
+    : { targetType: "zone", targetId: target.id };
+}
+
+export function labelOf(target: Target): string {
+  return isParcel(target) ? target.lotLabel : target.name;
+}
+
+export function snapshotOf(target: Target): Snapshot {
+  const counts = isParcel(target) ? target.history.counts : target.dealCounts;
+  const zones = isParcel(target) ? target.zones : [target];
+  return {
+    deals: counts && { total: counts.total, canceled: counts.canceled },
+    zones: zones.map(({ id, stage, status }) => ({ id, stage, status })),
+  };
+}

@@ -1,0 +1,19 @@
+import { create } from "zustand";
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({
+  toast: null,
+}));
+
+/** Shows a message for five seconds, in place of any earlier one. */
+export function showToast(message: string, action?: Toast["action"]): void {
+  useToast.setState({ toast: { message, action } });
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}

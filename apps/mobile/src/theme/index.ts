@@ -1,0 +1,5 @@
+export * from "./colors";
+export * from "./metrics";
+export * from "./typography";
+export * from "./useLayout";
+export * from "./useTheme";
