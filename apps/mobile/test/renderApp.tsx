@@ -1,20 +1,18 @@
-import { act, render } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { Linking, View } from "react-native";
 import App from "../App";
 import { createBackendStreetImages } from "../src/api/streetImages";
 import { useMapSelection } from "../src/stores/mapSelection";
 import { hideToast } from "../src/stores/toast";
+import { pass } from "./clock";
 import { createStandIn } from "./standIn";
 
-beforeEach(() => jest.useFakeTimers());
+export { pass };
 
-/** Lets time pass on the fake clock, and the app catch up. */
-export async function pass(ms = 0) {
-  await act(() => jest.advanceTimersByTimeAsync(ms));
-  // Each turn draws what the last one loaded, which may ask for more.
-  for (let turn = 0; turn < 4; turn++)
-    await act(() => jest.advanceTimersByTimeAsync(1));
+export async function press(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
 }
 
 /** The map's props are on the element with the test id `map`. */

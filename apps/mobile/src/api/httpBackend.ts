@@ -23,13 +23,15 @@ export function createHttpBackend(baseUrl: string): Backend {
           signal,
           headers: { Accept: "application/json" },
         });
+        // Our server's failures are JSON too. Any other page comes from something in between.
+        const body: unknown = await response.json();
         if (!response.ok) {
           throw new BackendError(
             failureOfStatus(response.status),
             `The server answered ${response.status}`,
           );
         }
-        return (await response.json()) as Reply<Name>;
+        return body as Reply<Name>;
       }, callerSignal),
   };
 }

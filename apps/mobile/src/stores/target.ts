@@ -21,7 +21,8 @@ export function labelOf(target: Target): string {
 
 export function snapshotOf(target: Target): Snapshot {
   const counts = isParcel(target) ? target.history.counts : target.dealCounts;
-  const zones = isParcel(target) ? target.zones : [target];
+  // A zone is compared with itself, even after its id has changed.
+  const zones = isParcel(target) ? target.zones : [{ ...target, id: "self" }];
   return {
     deals: counts && { total: counts.total, canceled: counts.canceled },
     zones: zones.map(({ id, stage, status }) => ({ id, stage, status })),

@@ -65,3 +65,31 @@ export const SERIES_COLORS = {
   light: ["#1e3a8a", "#d55e00", "#00876c", "#b5519c", "#2f8fd0", "#64748b"],
   dark: ["#93b4ff", "#ffa45c", "#4ade9b", "#eba0d6", "#67e8f9", "#cbd5e1"],
 };
+
+/** The small pictures that stand for the map styles. */
+export const MAP_STYLE_SWATCHES = {
+  light: {
+    ground: "#eef2f6",
+    lot: "#d3dbe6",
+    park: "#d3ebd5",
+    water: "#bfdcf5",
+    road: "#ffffff",
+    marker: light.primary,
+  },
+  dark: {
+    ground: "#141d31",
+    lot: "#27344e",
+    park: "#17352f",
+    water: "#16365c",
+    road: "#34435f",
+    marker: dark.primary,
+  },
+  satellite: {
+    ground: "#5f6553",
+    lot: "#858470",
+    park: "#2f4d2c",
+    water: "#27434d",
+    road: "#a8a595",
+    marker: light.surface,
+  },
+};

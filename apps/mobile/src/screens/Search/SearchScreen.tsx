@@ -1,11 +1,84 @@
-import { Loading, Screen } from "../../components";
+import { useIsFocused } from "@react-navigation/native";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useEffect, useState } from "react";
+import { useRead } from "../../api";
+import { ReadState, Screen } from "../../components";
+import { useDebounced } from "../../hooks/useDebounced";
 import { useT } from "../../i18n";
+import { ResultGroup } from "./ResultGroup";
+import { ResultRow } from "./ResultRow";
+import { SearchBox } from "./SearchBox";
+import { SearchStart } from "./SearchStart";
+import { useChooseResult } from "./useChooseResult";
+
+const TYPING_PAUSE_MS = 120;
 
 export function SearchScreen() {
   const t = useT();
+  const choose = useChooseResult();
+  const [text, setText] = useState("");
+  const [isSubmitted, setSubmitted] = useState(false);
+  const typed = text.normalize().trim();
+  const query = useDebounced(typed, TYPING_PAUSE_MS);
+  const read = useRead("search", query ? { q: query } : null, {
+    keepPrevious: true,
+  });
+
+  // The Search key opens a sole result, and otherwise leaves the choice to the user.
+  const isSettled = useIsFocused() && query === typed && !read.isFetching;
+  useEffect(() => {
+    if (!isSubmitted || !isSettled) return;
+    setSubmitted(false);
+    const [first, second] =
+      read.data?.groups.flatMap((group) => group.items) ?? [];
+    if (first && !second) choose(first);
+  }, [isSubmitted, isSettled, read.data, choose]);
+
+  function edit(newText: string) {
+    setText(newText);
+    setSubmitted(false);
+  }
+
   return (
-    <Screen back title={t("common.appName")}>
-      <Loading />
+    <Screen
+      back
+      scroll
+      title={
+        <SearchBox
+          value={text}
+          onChange={edit}
+          onSubmit={() => setSubmitted(true)}
+        />
+      }
+    >
+      {typed && query ? (
+        <ReadState
+          read={read}
+          empty={{
+            when: ({ groups }) => groups.length === 0,
+            icon: SearchX,
+            title: t("search.none", { query }),
+            message: t("search.noneAdvice"),
+          }}
+        >
+          {({ groups }) =>
+            groups.map(({ kind, items }) => (
+              <ResultGroup key={kind} title={t(`search.kind.${kind}`)}>
+                {items.map((item) => (
+                  <ResultRow
+                    key={item.id}
+                    item={item}
+                    query={query}
+                    onPress={() => choose(item)}
+                  />
+                ))}
+              </ResultGroup>
+            ))
+          }
+        </ReadState>
+      ) : (
+        <SearchStart onChoose={choose} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,68 @@
+import type { Read } from "../../api";
+import { Tag, TagRow, Text } from "../../components";
+import { useT } from "../../i18n";
+import type { Snapshot } from "../../storage/schemas";
+import { snapshotOf, type Target } from "../../stores/target";
+import { changesBetween } from "./changes";
+
+/** New deals, cancellations and stage changes since the user last opened a bookmark. */
+export function BookmarkNews({
+  seen,
+  read,
+}: {
+  seen: Snapshot | null;
+  read: Read<Target>;
+}) {
+  const t = useT();
+  const remark = (words: string) => (
+    <Text variant="caption" color="muted">
+      {words}
+    </Text>
+  );
+
+  if (read.failure === "notFound") {
+    return (
+      <Text variant="caption" color="warning">
+        {t("common.failure.notFound")}
+      </Text>
+    );
+  }
+  if (read.failure || !seen) return remark(t("saved.notChecked"));
+  if (!read.data) return remark(t("saved.checking"));
+
+  const { newDeals, cancellations, stages, statuses } = changesBetween(
+    seen,
+    snapshotOf(read.data),
+  );
+  const moves = new Set([
+    ...stages.map(
+      ({ from, to }) =>
+        `${t(`terms.stageShort.${from}`)} → ${t(`terms.stageShort.${to}`)}`,
+    ),
+    ...statuses.map(
+      ({ from, to }) =>
+        `${t(`terms.status.${from}`)} → ${t(`terms.status.${to}`)}`,
+    ),
+  ]);
+  if (newDeals + cancellations + moves.size === 0) {
+    return remark(
+      t(read.cachedAt === null ? "saved.noChange" : "saved.notChecked"),
+    );
+  }
+  return (
+    <TagRow>
+      <Text variant="captionStrong" color="secondary">
+        {t("saved.sinceLastLook")}
+      </Text>
+      {newDeals > 0 && (
+        <Tag tone="new" label={t("saved.newDeals", { count: newDeals })} />
+      )}
+      {cancellations > 0 && (
+        <Tag label={t("saved.cancellations", { count: cancellations })} />
+      )}
+      {[...moves].map((move) => (
+        <Tag key={move} tone="info" label={move} />
+      ))}
+    </TagRow>
+  );
+}
