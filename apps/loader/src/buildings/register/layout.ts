@@ -1,0 +1,156 @@
+import type { IsoDate, SourceCredit } from "@piljido/domain";
+import { RowError } from "../../errors.js";
+import { editionInName } from "../../land/edition.js";
+import { findHeader } from "../../reading/columns.js";
+import type { Dataset, TableReader } from "../../reading/dataset.js";
+import type { Output } from "../../reading/output.js";
+import { discreetly } from "../discreetly.js";
+import { withoutUnits } from "../headings.js";
+import { pastDate } from "../past-dates.js";
+import { readReply } from "./api-reply.js";
+import {
+  HEADINGS,
+  registerPnu,
+  type Field,
+  type RegisterRow,
+} from "./fields.js";
+
+/** How much of the register a file holds: all of a region, all of each lot in it, or one page of a reply. */
+export type Extent = "region" | "lots" | "page";
+
+interface FileFacts {
+  extent: Extent;
+  downloadedOn: IsoDate | null;
+}
+
+export interface Origin extends FileFacts {
+  pnu: string;
+  /** When the register last wrote the record. */
+  edition: IsoDate | null;
+}
+
+interface RegisterLayout {
+  title: string;
+  source: SourceCredit;
+  /** The fields that tell it from the layouts tried after it. */
+  marks: Field[];
+  /** The bulk file has no header. `lotAt` is the first of its five lot columns. */
+  bulk: {
+    width: number;
+    lotAt: number;
+    positions: Partial<Record<Field, number>>;
+  };
+  read(row: RegisterRow, origin: Origin, out: Output): void;
+}
+
+const LOT_FIELDS: Field[] = ["sigunguCd", "bjdongCd", "platGbCd", "bun", "ji"];
+
+function readRow(
+  layout: RegisterLayout,
+  row: RegisterRow,
+  { extent, downloadedOn }: FileFacts,
+  out: Output,
+): void {
+  discreetly(() => {
+    const pnu = registerPnu(
+      `${row.sigunguCd}${row.bjdongCd}`,
+      row.platGbCd,
+      row.bun,
+      row.ji,
+    );
+    const edition = pastDate(row.crtnDay);
+    layout.read(row, { pnu, edition, extent, downloadedOn }, out);
+    out.dated(edition);
+  });
+}
+
+function openBulk(
+  layout: RegisterLayout,
+  head: string[][],
+  downloadedOn: IsoDate | null,
+): TableReader | null {
+  const { width, lotAt, positions } = layout.bulk;
+  const fits = (cells: string[]) =>
+    cells.length === width &&
+    /^\d{5},\d{5}$/.test(cells.slice(lotAt, lotAt + 2).join());
+  if (!head.some(fits)) return null;
+  const columns = [
+    ...LOT_FIELDS.map((field, index) => [field, lotAt + index] as const),
+    ...Object.entries(positions),
+  ];
+  return {
+    skip: 0,
+    read(cells, out) {
+      if (cells.length !== width)
+        throw new RowError(
+          `it has ${cells.length} cells but the layout has ${width}`,
+        );
+      const row: Partial<Record<string, string>> = {};
+      for (const [field, index] of columns) row[field] = cells[index]?.trim();
+      readRow(layout, row, { extent: "region", downloadedOn }, out);
+    },
+  };
+}
+
+function openHeaded(
+  layout: RegisterLayout,
+  head: string[][],
+  downloadedOn: IsoDate | null,
+): TableReader | null {
+  const required = Object.fromEntries(
+    [...LOT_FIELDS, ...layout.marks].map((field) => [field, HEADINGS[field]]),
+  );
+  const header = findHeader(withoutUnits(head), required, HEADINGS);
+  return (
+    header && {
+      skip: header.skip,
+      read: (cells, out) =>
+        readRow(
+          layout,
+          header.pick(cells),
+          { extent: "lots", downloadedOn },
+          out,
+        ),
+    }
+  );
+}
+
+/** One table of 건축HUB in its three forms: a download with headings, a bulk file and a saved API reply. */
+export function registerDatasets(layout: RegisterLayout): Dataset[] {
+  const { title, source, marks } = layout;
+  return [
+    {
+      format: "table",
+      title,
+      source,
+      open(head, file) {
+        const downloadedOn = pastDate(editionInName(file.name));
+        return (
+          openHeaded(layout, head, downloadedOn) ??
+          openBulk(layout, head, downloadedOn)
+        );
+      },
+    },
+    {
+      format: "xml",
+      title: `${title} (API)`,
+      source,
+      open(head, file) {
+        if (
+          ![...LOT_FIELDS, ...marks].every((field) =>
+            head.includes(`<${field}`),
+          )
+        )
+          return null;
+        return async (out) => {
+          const { items, isPartial } = await readReply(file);
+          const extent = isPartial ? "page" : "lots";
+          for (const [index, item] of items.entries())
+            out.row(index + 1, () =>
+              readRow(layout, item, { extent, downloadedOn: null }, out),
+            );
+        };
+      },
+    },
+  ];
+}

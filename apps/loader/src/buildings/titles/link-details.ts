@@ -1,0 +1,33 @@
+import type { Step } from "../../pipeline/step.js";
+import { dongsWrittenBy, mergeNewest } from "../merge-newest.js";
+import { mergeParts } from "../register/merge-parts.js";
+import { ATTACHED_LOTS, FLOORS, PERMITS } from "./stages.js";
+
+export const linkDetails: Step = {
+  title: "Linking floors, attached lots and permits",
+  async run(context) {
+    await mergeParts(context, {
+      stage: FLOORS,
+      table: "building_floor",
+      partKeys: ["floor", "is_rooftop", "use_name"],
+      labels: ["block"],
+      change: "buildings",
+    });
+    if (context.hasRows(ATTACHED_LOTS)) {
+      await context.markChangedBy(
+        "buildings",
+        dongsWrittenBy(`INSERT INTO attached_lot AS known
+          SELECT DISTINCT pnu, attached_pnu FROM ${ATTACHED_LOTS.table} WHERE pnu <> attached_pnu ON CONFLICT DO NOTHING`),
+      );
+    }
+    if (context.hasRows(PERMITS)) {
+      await mergeNewest(context, {
+        table: "building_permit",
+        keys: ["pnu", "permit_key"],
+        values: ["started_on", "is_finished", "facts"],
+        from: PERMITS.table,
+        change: "buildings",
+      });
+    }
+  },
+};

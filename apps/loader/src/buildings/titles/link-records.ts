@@ -1,0 +1,53 @@
+import type { Step } from "../../pipeline/step.js";
+import { dongsWrittenBy } from "../merge-newest.js";
+import { RECORDS } from "./stages.js";
+
+/**
+ * A file is at least as new as its newest row. Only a whole region's file proves that every lot in
+ * it was listed on that day; an extract proves it for the day of the lot's own row.
+ * Equal rows with an id are one record drawn as several outlines. Without an id they are twins.
+ */
+const STAGED = `
+  SELECT pnu, source, fingerprint, facts, outline, file.edition AS listed_on,
+    CASE extent WHEN 'region' THEN file.edition WHEN 'lots' THEN record.edition END AS lot_listed_on,
+    extent <> 'page' AS has_whole_lot,
+    CASE WHEN facts ? 'record_key' THEN 1 ELSE row_number() OVER (PARTITION BY pnu, source, fingerprint, file_id ORDER BY outline) END AS twin
+  FROM (SELECT *, md5(facts::text)::uuid AS fingerprint FROM ${RECORDS.table}) record
+  JOIN (SELECT file_id, max(edition) AS edition FROM ${RECORDS.table} GROUP BY 1) file USING (file_id)`;
+
+/** An undated file is an edition of the load's day, but only for the lots in which it changes something. */
+const UNCHANGED_LOTS = `
+  SELECT pnu, source FROM (
+    SELECT pnu, source, array_agg(DISTINCT fingerprint::text || twin) AS records FROM staged WHERE listed_on IS NULL GROUP BY 1, 2) lot
+  WHERE records = (
+    SELECT array_agg(DISTINCT fingerprint::text || twin) FROM (
+      SELECT fingerprint, twin FROM building_source WHERE pnu = lot.pnu AND source = lot.source
+      ORDER BY listed_on[cardinality(listed_on)] DESC FETCH FIRST ROW WITH TIES) newest)`;
+
+const MERGE = `
+  INSERT INTO building_source AS known
+  WITH staged AS MATERIALIZED (${STAGED}), unchanged AS MATERIALIZED (${UNCHANGED_LOTS})
+  SELECT pnu, source, fingerprint, twin, first_known(facts),
+    ST_Centroid(ST_Collect(ST_Transform(outline, 4326))),
+    array_agg(DISTINCT coalesce(listed_on, $1)),
+    array_remove(array_agg(DISTINCT CASE WHEN listed_on IS NULL AND has_whole_lot THEN $1 ELSE lot_listed_on END), NULL)
+  FROM staged
+  WHERE NOT EXISTS (SELECT FROM unchanged WHERE pnu = staged.pnu AND source = staged.source AND staged.listed_on IS NULL)
+  GROUP BY 1, 2, 3, 4
+  ON CONFLICT (pnu, source, fingerprint, twin) DO UPDATE SET
+    listed_on = date_union(known.listed_on, excluded.listed_on),
+    lot_listed_on = date_union(known.lot_listed_on, excluded.lot_listed_on),
+    centroid = CASE WHEN excluded.listed_on[cardinality(excluded.listed_on)] > ALL (known.listed_on)
+      THEN coalesce(excluded.centroid, known.centroid) ELSE coalesce(known.centroid, excluded.centroid) END
+  WHERE NOT (known.listed_on @> excluded.listed_on AND known.lot_listed_on @> excluded.lot_listed_on)
+    OR (known.centroid IS NULL AND excluded.centroid IS NOT NULL)`;
+
+export const linkRecords: Step = {
+  title: "Linking buildings",
+  async run(context) {
+    if (context.hasRows(RECORDS))
+      await context.markChangedBy("buildings", dongsWrittenBy(MERGE), [
+        context.asOf,
+      ]);
+  },
+};

@@ -1,0 +1,62 @@
+import type { IsoDate } from "@piljido/domain";
+import type { BuildingFacts } from "./facts.js";
+
+/** Between editions of one day the register wins, since the other two are made from it. */
+const SOURCES = ["register", "uses", "outlines"] as const;
+export type RecordSource = (typeof SOURCES)[number];
+
+/** A row of `building_source`. Its dates are sorted. */
+export interface BuildingRecord {
+  pnu: string;
+  source: RecordSource;
+  facts: BuildingFacts;
+  centroid: string | null;
+  listedOn: IsoDate[];
+  lotListedOn: IsoDate[];
+}
+
+export interface TracedRecord extends BuildingRecord {
+  lastListedOn: IsoDate;
+  /** The later days on which its source listed the lot without it. */
+  missedOn: IsoDate[];
+}
+
+/** One lot's records, each with what later editions say of it. */
+export function traceRecords(records: BuildingRecord[]): TracedRecord[] {
+  return SOURCES.flatMap((source) => {
+    const own = records.filter((record) => record.source === source);
+    if (own.length === 0) return [];
+    const listings = [
+      ...new Set(own.flatMap((record) => record.lotListedOn)),
+    ].sort();
+    return own.map((record) => {
+      const lastListedOn = record.listedOn.at(-1) ?? "";
+      return {
+        ...record,
+        lastListedOn,
+        missedOn: listings.filter((day) => day > lastListedOn),
+      };
+    });
+  });
+}
+
+export function newestFirst(a: TracedRecord, b: TracedRecord): number {
+  return (
+    b.lastListedOn.localeCompare(a.lastListedOn) ||
+    SOURCES.indexOf(a.source) - SOURCES.indexOf(b.source)
+  );
+}
+
+export function approvalYear({
+  approval_date,
+}: BuildingFacts): number | undefined {
+  return approval_date ? Number(approval_date.slice(0, 4)) : undefined;
+}
+
+/** A blank contradicts nothing. */
+export function differ<Value>(
+  a: Value | undefined,
+  b: Value | undefined,
+): boolean {
+  return a !== undefined && b !== undefined && a !== b;
+}
