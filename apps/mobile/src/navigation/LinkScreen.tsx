@@ -13,10 +13,11 @@ export function LinkScreen({ route, navigation }: RootScreenProps<"Link">) {
   const t = useT();
   const open = useOpen();
   const isFocused = useIsFocused();
-  const read = useTarget(route.params);
+  const ref = targetOfPath(route.params.path);
+  const read = useTarget(ref);
   const target = read.data;
   const isGone =
-    !route.params || read.failure === "notFound" || read.failure === "refused";
+    !ref || read.failure === "notFound" || read.failure === "refused";
 
   useEffect(() => {
     if (!isFocused) return;

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
 } from "@react-navigation/native";
 import * as Linking from "expo-linking";
-import { APP_PREFIX, targetOfPath } from "./links";
+import { APP_PREFIX } from "./links";
 import type { RootParamList } from "./routes";
 
 type Options = LinkingOptions<RootParamList>;
@@ -56,9 +56,6 @@ export const linking: Options = {
   getStateFromPath: (path) =>
     screenStateOf(path) ?? {
       index: 1,
-      routes: [
-        { name: "Tabs" },
-        { name: "Link", params: targetOfPath(path), path },
-      ],
+      routes: [{ name: "Tabs" }, { name: "Link", params: { path }, path }],
     },
 };

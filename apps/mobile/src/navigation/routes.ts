@@ -1,7 +1,6 @@
 import type { DealsQuery } from "@piljido/domain";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { TargetRef } from "../stores/target";
 
 export type TabParamList = {
   MapTab: undefined;
@@ -19,8 +18,8 @@ export type RootParamList = {
   ZoneEstimates: { id: string };
   Calculator: { zoneId: string; pnu?: string };
   Deals: { query: DealsQuery; title: string };
-  /** Where a received link waits for its target. A malformed link has no parameters. */
-  Link: TargetRef | undefined;
+  /** Where a received link waits for its target. */
+  Link: { path: string };
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> =

@@ -1,5 +1,7 @@
 const MAX_AGE_MS = 7 * 86_400_000;
 const CLOCK_SLACK_MS = 3_600_000;
+/** Every write lists the keys, so tiny replies must not pile up without end. */
+const MAX_ENTRIES = 1_500;
 
 export interface CacheEntry {
   url: string;
@@ -30,6 +32,7 @@ export function entriesToKeep<Entry extends CacheEntry>(
   const kept = new Set<Entry>();
   let room = budgetBytes;
   for (const { entry } of ranked) {
+    if (kept.size === MAX_ENTRIES) break;
     if (entry.bytes > room) continue;
     room -= entry.bytes;
     kept.add(entry);
