@@ -57,3 +57,14 @@ export function readRoadAddress(
     ) ?? [];
   return address && road ? { address, road } : null;
 }
+
+/** Free text: `3`, `3층`, `B02`, `지하1`, `반지층`, or a room number such as `B103`. Negative below ground. */
+export function readFloorLabel(cell: string | undefined): number | null {
+  const [, basement, digits] =
+    /^(?:(B|-(?=\d)|반?지하?|반)|지상|제)?(\d{0,3})[층F]?$/.exec(
+      compact(cell ?? ""),
+    ) ?? [];
+  const number = Number(digits);
+  const floor = number >= 100 ? Math.floor(number / 100) : number;
+  return basement ? -(floor || 1) : floor || null;
+}

@@ -1,4 +1,5 @@
 import type { Change, LoadContext } from "../pipeline/step.js";
+import type { Stage } from "../reading/stage.js";
 
 interface Merge {
   table: string;
@@ -48,4 +49,23 @@ export async function mergeNewest(
 /** Wraps a statement on a table aliased `known` into a query for `markChangedBy`. */
 export function dongsWrittenBy(statement: string): string {
   return `WITH written AS (${statement} RETURNING known.pnu) SELECT DISTINCT left(pnu, 10) AS dong_code FROM written`;
+}
+
+/** Merges a stage into the lasting table that has its name and columns. */
+export async function mergeStage(
+  context: LoadContext,
+  stage: Stage,
+  keys: string[],
+  change?: Change,
+): Promise<void> {
+  if (!context.hasRows(stage)) return;
+  await mergeNewest(context, {
+    table: stage.table.replace("staging.", ""),
+    keys,
+    values: Object.keys(stage.columns).filter(
+      (name) => name !== "edition" && !keys.includes(name),
+    ),
+    from: stage.table,
+    change,
+  });
 }

@@ -1,4 +1,6 @@
 import type { IsoDate, PartialDate } from "@piljido/domain";
+import type { SourceFile } from "../files/source-file.js";
+import { editionInName } from "../land/edition.js";
 import { parseDate, parsePartialDate } from "../values/dates.js";
 
 /** Korea's day begins before UTC's. */
@@ -17,4 +19,9 @@ export function pastDate(cell: string | null | undefined): IsoDate | null {
 
 export function pastPartialDate(cell: string | undefined): PartialDate | null {
   return unlessFuture(parsePartialDate(cell));
+}
+
+/** The date in a file's name. 건축HUB follows it with the time of day. */
+export function namedEdition({ name }: SourceFile): IsoDate | null {
+  return unlessFuture(editionInName(name.replace(/(20\d{6})\d{6}/, "$1")));
 }

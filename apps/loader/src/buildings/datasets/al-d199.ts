@@ -1,45 +1,33 @@
-import { findHeader } from "../../reading/columns.js";
-import type { TableDataset } from "../../reading/dataset.js";
-import { withoutUnits } from "../headings.js";
+import { headedTable } from "../headed-table.js";
 import { BUILDING_USES } from "../sources.js";
-import { recordReader } from "../titles/vworld-record.js";
+import { stageRecord } from "../titles/vworld-record.js";
 
-const REQUIRED = {
-  pnu: "고유번호",
-  floor_area_m2: "건물연면적",
-  approval_date: "사용승인일자",
-};
-const OPTIONAL = {
-  record_key: "건물식별번호",
-  is_strata: "집합건물구분코드",
-  name: "건물명",
-  block: "건물동명",
-  is_annex: "건물주부구분코드",
-  site_area_m2: "건물대지면적",
-  footprint_m2: "건물건축면적",
-  floor_area_ratio_pct: ["용적율", "용적률"],
-  coverage_pct: "건폐율",
-  structure_code: "건축물구조코드",
-  structure: "건축물구조명",
-  use_code: "주요용도코드",
-  use_name: "주요용도명",
-  height_m: "건물높이",
-  floors_above: "지상층수",
-  floors_below: "지하층수",
-  edition: "데이터기준일자",
-};
-
-export const useTable: TableDataset = {
-  format: "table",
+export const useTable = headedTable({
   title: "AL_D199 buildings by use",
   source: BUILDING_USES,
-  open(head, file) {
-    const header = findHeader(withoutUnits(head), REQUIRED, OPTIONAL);
-    if (!header) return null;
-    const read = recordReader("uses", file);
-    return {
-      skip: header.skip,
-      read: (cells, out) => read(header.pick(cells), out),
-    };
+  required: {
+    pnu: "고유번호",
+    floor_area_m2: "건물연면적",
+    approval_date: "사용승인일자",
   },
-};
+  optional: {
+    record_key: "건물식별번호",
+    is_strata: "집합건물구분코드",
+    name: "건물명",
+    block: "건물동명",
+    is_annex: "건물주부구분코드",
+    site_area_m2: "건물대지면적",
+    footprint_m2: "건물건축면적",
+    floor_area_ratio_pct: ["용적율", "용적률"],
+    coverage_pct: "건폐율",
+    structure_code: "건축물구조코드",
+    structure: "건축물구조명",
+    use_code: "주요용도코드",
+    use_name: "주요용도명",
+    height_m: "건물높이",
+    floors_above: "지상층수",
+    floors_below: "지하층수",
+    edition: "데이터기준일자",
+  },
+  read: (row, out, edition) => stageRecord("uses", row, out, edition),
+});

@@ -1,12 +1,10 @@
 import type { IsoDate, SourceCredit } from "@piljido/domain";
 import { RowError } from "../../errors.js";
-import { editionInName } from "../../land/edition.js";
-import { findHeader } from "../../reading/columns.js";
 import type { Dataset, TableReader } from "../../reading/dataset.js";
 import type { Output } from "../../reading/output.js";
 import { discreetly } from "../discreetly.js";
-import { withoutUnits } from "../headings.js";
-import { pastDate } from "../past-dates.js";
+import { headedTable } from "../headed-table.js";
+import { namedEdition, pastDate } from "../past-dates.js";
 import { readReply } from "./api-reply.js";
 import {
   HEADINGS,
@@ -92,56 +90,34 @@ function openBulk(
   };
 }
 
-function openHeaded(
-  layout: RegisterLayout,
-  head: string[][],
-  downloadedOn: IsoDate | null,
-): TableReader | null {
-  const required = Object.fromEntries(
-    [...LOT_FIELDS, ...layout.marks].map((field) => [field, HEADINGS[field]]),
-  );
-  const header = findHeader(withoutUnits(head), required, HEADINGS);
-  return (
-    header && {
-      skip: header.skip,
-      read: (cells, out) =>
-        readRow(
-          layout,
-          header.pick(cells),
-          { extent: "lots", downloadedOn },
-          out,
-        ),
-    }
-  );
-}
-
 /** One table of 건축HUB in its three forms: a download with headings, a bulk file and a saved API reply. */
 export function registerDatasets(layout: RegisterLayout): Dataset[] {
   const { title, source, marks } = layout;
+  const telling = [...LOT_FIELDS, ...marks];
+  const download = headedTable({
+    title,
+    source,
+    required: Object.fromEntries(
+      telling.map((field) => [field, HEADINGS[field]]),
+    ),
+    optional: HEADINGS,
+    read: (row, out, downloadedOn) =>
+      readRow(layout, row, { extent: "lots", downloadedOn }, out),
+  });
   return [
     {
       format: "table",
       title,
       source,
-      open(head, file) {
-        const downloadedOn = pastDate(editionInName(file.name));
-        return (
-          openHeaded(layout, head, downloadedOn) ??
-          openBulk(layout, head, downloadedOn)
-        );
-      },
+      open: (head, file) =>
+        download.open(head, file) ?? openBulk(layout, head, namedEdition(file)),
     },
     {
       format: "xml",
       title: `${title} (API)`,
       source,
       open(head, file) {
-        if (
-          ![...LOT_FIELDS, ...marks].every((field) =>
-            head.includes(`<${field}`),
-          )
-        )
-          return null;
+        if (!telling.every((field) => head.includes(`<${field}`))) return null;
         return async (out) => {
           const { items, isPartial } = await readReply(file);
           const extent = isPartial ? "page" : "lots";

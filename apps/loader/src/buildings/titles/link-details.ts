@@ -1,5 +1,5 @@
 import type { Step } from "../../pipeline/step.js";
-import { dongsWrittenBy, mergeNewest } from "../merge-newest.js";
+import { dongsWrittenBy, mergeStage } from "../merge-newest.js";
 import { mergeParts } from "../register/merge-parts.js";
 import { ATTACHED_LOTS, FLOORS, PERMITS } from "./stages.js";
 
@@ -20,14 +20,6 @@ export const linkDetails: Step = {
           SELECT DISTINCT pnu, attached_pnu FROM ${ATTACHED_LOTS.table} WHERE pnu <> attached_pnu ON CONFLICT DO NOTHING`),
       );
     }
-    if (context.hasRows(PERMITS)) {
-      await mergeNewest(context, {
-        table: "building_permit",
-        keys: ["pnu", "permit_key"],
-        values: ["started_on", "is_finished", "facts"],
-        from: PERMITS.table,
-        change: "buildings",
-      });
-    }
+    await mergeStage(context, PERMITS, ["pnu", "permit_key"], "buildings");
   },
 };

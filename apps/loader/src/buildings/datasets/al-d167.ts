@@ -1,0 +1,12 @@
+import { readPnu } from "../../values/text.js";
+import { headedTable } from "../headed-table.js";
+import { HOUSING_PRICES } from "../sources.js";
+import { PRICE_HEADINGS, stagePricedUnit } from "../units/stage-unit.js";
+
+export const vworldHousingPrices = headedTable({
+  title: "AL_D167 official housing prices",
+  source: HOUSING_PRICES,
+  required: { ...PRICE_HEADINGS, pnu: "고유번호" },
+  optional: { month: "기준월", name: "공동주택명", floor: "층명" },
+  read: (row, out) => stagePricedUnit(readPnu(row.pnu), row, out),
+});
