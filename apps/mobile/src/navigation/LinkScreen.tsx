@@ -5,6 +5,7 @@ import { useTarget } from "../hooks/useTarget";
 import { useT } from "../i18n";
 import { isParcel } from "../stores/target";
 import { showToast } from "../stores/toast";
+import { targetOfPath } from "./links";
 import type { RootScreenProps } from "./routes";
 import { useOpen } from "./useOpen";
 
