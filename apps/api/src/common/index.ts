@@ -1,0 +1,4 @@
+export * from "./json-text.js";
+export * from "./paging.js";
+export * from "./query/dtos.js";
+export * from "./query/params.js";

@@ -1,0 +1,35 @@
+import { promisify } from "node:util";
+import { constants, gzip } from "node:zlib";
+import { Negotiator } from "@fastify/accept-negotiator";
+import type { FastifyRequest } from "fastify";
+
+const MIN_COMPRESSED_BYTES = 1024;
+const gzipAsync = promisify(gzip);
+const negotiator = new Negotiator({ supportedValues: ["gzip"] });
+
+export interface ReplyBody {
+  bytes: Buffer;
+  isGzip: boolean;
+}
+
+export function acceptsGzip(request: FastifyRequest): boolean {
+  return (
+    negotiator.negotiate(request.headers["accept-encoding"] ?? "") === "gzip"
+  );
+}
+
+/** Compresses off the main thread. */
+export async function encodeBody(
+  text: string,
+  mayGzip: boolean,
+): Promise<ReplyBody> {
+  const bytes = Buffer.from(text);
+  if (!mayGzip || bytes.length < MIN_COMPRESSED_BYTES)
+    return { bytes, isGzip: false };
+  // Output that fits one chunk takes one trip to the thread pool.
+  const options = {
+    level: constants.Z_BEST_SPEED,
+    chunkSize: Math.max(constants.Z_DEFAULT_CHUNK, bytes.length >> 2),
+  };
+  return { bytes: await gzipAsync(bytes, options), isGzip: true };
+}

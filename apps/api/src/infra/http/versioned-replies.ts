@@ -1,0 +1,96 @@
+import { createHash } from "node:crypto";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { ApiConfig } from "../../config.js";
+import type { DataVersion } from "../database/data-version.js";
+import { isDocsRequest } from "./openapi.js";
+import { RELEASE } from "./release.js";
+import { acceptsGzip, encodeBody, type ReplyBody } from "./reply-body.js";
+import { ReplyCache } from "./reply-cache.js";
+
+const KEPT_HEADERS = ["content-type", "content-security-policy"];
+
+interface Miss {
+  key: string;
+  mayGzip: boolean;
+  /** A version that was seen before the route read anything. */
+  versionBefore: string | undefined;
+}
+
+function withEncoding(
+  reply: FastifyReply,
+  { bytes, isGzip }: ReplyBody,
+): Buffer {
+  if (isGzip) reply.header("content-encoding", "gzip");
+  return bytes;
+}
+
+/**
+ * Compresses replies, labels them with the data's version and keeps the latest.
+ * A reply is labelled only if the version was the same before and after it was made,
+ * and is reused only after a look-up that began after the new request came.
+ * A route opts out by setting its own Cache-Control.
+ */
+export function addVersionedReplies(
+  server: FastifyInstance,
+  versions: DataVersion,
+  config: ApiConfig,
+): void {
+  const cache = new ReplyCache(config.responseCacheMb);
+  const misses = new WeakMap<FastifyRequest, Miss>();
+  const deployment = createHash("sha256")
+    .update(`${RELEASE} ${config.publicUrl}`)
+    .digest("hex")
+    .slice(0, 8);
+  const tagOf = (version: string) => `"${version}.${deployment}"`;
+  const label = (reply: FastifyReply, version: string) =>
+    reply
+      .header("etag", `W/${tagOf(version)}`)
+      .header("cache-control", "public, max-age=0, must-revalidate");
+
+  server.addHook("preHandler", async (request, reply) => {
+    if (request.is404 || isDocsRequest(request)) return;
+    reply.header("vary", "accept-encoding");
+    const mayGzip = acceptsGzip(request);
+    const key = `${mayGzip} ${request.url}`;
+    const cached = cache.get(key);
+    const heldTags = request.headers["if-none-match"];
+    if (cached || heldTags || !versions.lastSeen) {
+      const version = await versions.current();
+      if (heldTags?.includes(tagOf(version)))
+        return label(reply, version).code(304).send();
+      if (cached?.version === version) {
+        return label(reply, version)
+          .headers(cached.headers)
+          .header("x-cache", "hit")
+          .send(withEncoding(reply, cached));
+      }
+    }
+    misses.set(request, { key, mayGzip, versionBefore: versions.lastSeen });
+  });
+
+  server.addHook("onSend", async (request, reply, payload) => {
+    const miss = misses.get(request);
+    if (
+      !miss ||
+      reply.statusCode !== 200 ||
+      typeof payload !== "string" ||
+      reply.hasHeader("cache-control")
+    )
+      return payload;
+    const [body, version] = await Promise.all([
+      encodeBody(payload, miss.mayGzip),
+      // The reply is still right without a label.
+      versions.current().catch(() => null),
+    ]);
+    if (version === miss.versionBefore) {
+      const headers = Object.fromEntries(
+        KEPT_HEADERS.map((name) => [name, String(reply.getHeader(name))]),
+      );
+      cache.set(miss.key, { ...body, version, headers });
+      label(reply, version);
+    } else {
+      reply.header("cache-control", "no-store");
+    }
+    return withEncoding(reply, body);
+  });
+}
