@@ -1,21 +1,22 @@
 -- Up Migration
 
--- One station on one track, as one list gives it.
 CREATE TABLE station_source (
-  list code,
   name code,
-  track code,
+  line code, -- as riders call it
+  second_name code NOT NULL, -- the one in brackets, or empty
   edition date NOT NULL,
   point geometry(Point, 4326) NOT NULL,
-  PRIMARY KEY (list, name, track)
+  PRIMARY KEY (name, line)
 );
+CREATE INDEX station_source_point ON station_source USING gist (point);
 
 -- Derived: one row for each station, with all its lines.
 CREATE TABLE station (
   id code PRIMARY KEY,
   name text NOT NULL, -- without a trailing 역
   lines text[] NOT NULL,
-  point geometry(Point, 4326) NOT NULL
+  point geometry(Point, 4326) NOT NULL,
+  other_names text[] NOT NULL DEFAULT '{}' -- second and former ones
 );
 CREATE INDEX station_point ON station USING gist (point);
 
@@ -53,6 +54,7 @@ CREATE TABLE slope_tile (
   cell_width double precision NOT NULL,
   cell_height double precision NOT NULL,
   cell_meters double precision NOT NULL,
+  edition date,
   tenths smallint[] NOT NULL, -- of a degree, by row and column; null where the model is empty
   bounds geometry(Polygon, 4326) NOT NULL
 );
@@ -69,7 +71,7 @@ AS $$
     [1 + floor((tile.north - ST_Y(projected.point)) / tile.cell_height)]
     [1 + floor((ST_X(projected.point) - tile.west) / tile.cell_width)]) cell
   WHERE tile.bounds && place AND cell.tenths IS NOT NULL
-  ORDER BY tile.cell_meters, tile.id LIMIT 1
+  ORDER BY tile.cell_meters, tile.edition DESC NULLS LAST, tile.id LIMIT 1
 $$;
 
 CREATE TABLE street_image (

@@ -1,6 +1,6 @@
 export interface DistrictChange {
   month: string;
-  /** Code prefixes. Every code under `from` was abolished. */
+  /** Code prefixes. Every dong under `from` lost its code. */
   from: string[];
   to: string[];
   /** Each district moved whole and kept its name. */

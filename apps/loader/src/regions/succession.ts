@@ -88,15 +88,19 @@ function districtChangeLinks(regions: KnownRegion[]): Link[] {
     regions.filter(({ code }) =>
       prefixes.some((prefix) => code.startsWith(prefix)),
     );
-  return DISTRICT_CHANGES.flatMap(({ from, to, keepsDistricts }) =>
-    namesakes(under(from), under(to), ({ district, placeName }) =>
+  return DISTRICT_CHANGES.flatMap(({ from, to, keepsDistricts = false }) => {
+    // A city that is divided into districts keeps its own code.
+    const moved = under(from).filter(
+      (old) => keepsDistricts || old.isAbolished || old.placeName !== null,
+    );
+    return namesakes(moved, under(to), ({ district, placeName }) =>
       [keepsDistricts && district, placeName].join(),
     ).map(({ old, heir }) => ({
       from: old.code,
       to: heir.code,
       mayBePartial: to.length > 1 && !heir.isListed,
-    })),
-  );
+    }));
+  });
 }
 
 /** A place that got a new code inside its district, as each 리 does when its 면 becomes an 읍. */

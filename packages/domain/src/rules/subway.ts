@@ -3,7 +3,7 @@ export interface SubwayLine {
   color: string;
 }
 
-/** The capital region's lines by the names riders use, in the colours of the operators' maps (2026). */
+/** Lines by the names riders use, in the colours of the operators' maps (2026). */
 const LINES = new Map<string, SubwayLine>(
   Object.entries({
     "1호선": { english: "Line 1", color: "#0052a4" },
@@ -30,6 +30,17 @@ const LINES = new Map<string, SubwayLine>(
     인천1호선: { english: "Incheon 1", color: "#7ca8d5" },
     인천2호선: { english: "Incheon 2", color: "#ed8b00" },
     "GTX-A": { english: "GTX-A", color: "#9a6292" },
+    부산1호선: { english: "Busan 1", color: "#f06a00" },
+    부산2호선: { english: "Busan 2", color: "#81bf48" },
+    부산3호선: { english: "Busan 3", color: "#bb8c00" },
+    부산4호선: { english: "Busan 4", color: "#217dcb" },
+    부산김해경전철: { english: "Busan–Gimhae", color: "#8652a1" },
+    동해선: { english: "Donghae", color: "#003da5" },
+    대구1호선: { english: "Daegu 1", color: "#d93f5c" },
+    대구2호선: { english: "Daegu 2", color: "#00aa80" },
+    대구3호선: { english: "Daegu 3", color: "#ffb100" },
+    대전1호선: { english: "Daejeon 1", color: "#007448" },
+    광주1호선: { english: "Gwangju 1", color: "#009088" },
   }),
 );
 
