@@ -1,0 +1,2 @@
+export { findLandmarks, type Landmarks } from "./landmarks.js";
+export { loadSampleTown } from "./load.js";

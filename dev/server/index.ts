@@ -1,0 +1,3 @@
+export { startApi } from "./api.js";
+export { findChromium, launchChromium } from "./chromium.js";
+export { exportWeb, serveWeb } from "./web-export.js";
