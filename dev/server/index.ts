@@ -1,3 +1,2 @@
-export { startApi } from "./api.js";
 export { findChromium, launchChromium } from "./chromium.js";
 export { exportWeb, serveWeb } from "./web-export.js";

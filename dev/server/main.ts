@@ -1,3 +1,4 @@
+import { startApi } from "@piljido/api";
 import { SetupError } from "@piljido/database";
 import {
   EVERY_INTERFACE,
@@ -5,12 +6,11 @@ import {
   lanAddress,
   LOOPBACK,
 } from "./addresses.js";
-import { startApi } from "./api.js";
 import { folderDatabase, sampleDatabase } from "./databases.js";
 import { startPreview } from "./expo.js";
 import { readOptions } from "./options.js";
 
-/** Runs until it is interrupted or one of its servers stops. */
+/** Runs until it is interrupted or Expo stops. */
 async function serve(): Promise<never> {
   const { folder, lan, ...wanted } = readOptions();
   const host = lan ? EVERY_INTERFACE : LOOPBACK;
@@ -20,10 +20,10 @@ async function serve(): Promise<never> {
   const apiUrl = `http://${address}:${apiPort}`;
 
   console.log("Bundling the app. The first time takes about a minute…");
-  const servers = await Promise.all([
+  const [preview] = await Promise.all([
     startPreview(port, apiUrl, lan),
-    (folder ? folderDatabase(folder) : sampleDatabase()).then((url) =>
-      startApi(url, { host, port: apiPort }),
+    (folder ? folderDatabase(folder) : sampleDatabase()).then((databaseUrl) =>
+      startApi({ databaseUrl, host, port: apiPort, logLevel: "warn" }),
     ),
   ]);
   console.log(
@@ -33,10 +33,9 @@ async function serve(): Promise<never> {
     `  App  http://${address}:${port}\n  API  ${apiUrl} (reference at /docs)\n`,
   );
 
-  for (const server of servers) server.relay();
-  throw await Promise.race(
-    servers.map(({ ended, failure }) => ended.then(() => failure("stopped"))),
-  );
+  preview.relay();
+  await preview.ended;
+  throw preview.failure("stopped");
 }
 
 // Exiting runs the hooks that end the child processes; a signal's default action would skip them.

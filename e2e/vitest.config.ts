@@ -1,0 +1,29 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    // Each browser draws the map in software, and keeps more than one core busy.
+    maxWorkers: "50%",
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 30_000, interval: 200 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "app",
+          include: ["app/**/*.test.ts"],
+          globalSetup: "harness/global-setup.ts",
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "real-data",
+          include: ["real-data/**/*.test.ts"],
+          globalSetup: "real-data/global-setup.ts",
+        },
+      },
+    ],
+  },
+});
