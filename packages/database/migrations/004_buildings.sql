@@ -15,11 +15,12 @@ CREATE TABLE building_source (
   pnu code,
   source code,
   fingerprint uuid, -- of the facts
-  twin integer, -- counts equal records that have no id
+  twin integer, -- numbers a file's records that share an id, or that are equal and have none
   facts jsonb NOT NULL,
   centroid geometry(Point, 4326),
   listed_on date[] NOT NULL, -- the editions that hold it
   lot_listed_on date[] NOT NULL, -- days on which those editions held every building of the lot
+  loaded_at timestamptz NOT NULL DEFAULT now(), -- decides between two files of one edition
   PRIMARY KEY (pnu, source, fingerprint, twin)
 );
 

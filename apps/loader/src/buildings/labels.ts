@@ -19,10 +19,12 @@ export function readBlock(
   cell: string | undefined,
   withoutOwners = withoutOwnerNames,
 ): string | null {
+  const labelIn = (text: string | null) =>
+    text && NUMBERED_BLOCK.exec(compact(text))?.[1];
   const text = textOrNull(cell);
-  if (text === null) return null;
-  const label = NUMBERED_BLOCK.exec(compact(text))?.[1];
-  if (label === undefined) return withoutOwners(text);
+  const name = labelIn(text) ?? withoutOwners(text);
+  const label = labelIn(name);
+  if (!label) return name;
   return label === "0" ? null : (SPELT_LETTERS[label] ?? label);
 }
 

@@ -1,6 +1,7 @@
 import {
   FULL_NAME,
   GIVEN,
+  LIKELY_NAME,
   MASKED_NAME,
   NOT_LOOK_ALIKE,
   SURNAME,
@@ -11,7 +12,8 @@ const MAX_NAME_LENGTH = 200;
 
 const USE =
   "(?:(?:단독|다가구|다세대|다중|공동|연립|상가|농가|전원)용?\\s?(?:주택)?|주택|제?\\s?[12]종\\s?근[가-힣]*|근린생활(?:시설)?|근생(?:시설)?|(?:업무|숙박|판매)?시설|건축물|건물|가옥|자택|창고|공장|축사|점포|신축(?:공사)?|소유|댁)";
-const WORD_START = "(?<![가-힣])";
+/** The 차 of `2차` and the 동 of `11동` begin no word. */
+const WORD_START = "(?<![가-힣]|\\d(?=[차동]))";
 const WORD_END = "(?![가-힣])";
 const NOT_ADDRESS = "(?![가-힣]+[동리로길가]\\s?산?\\s?\\d+(?![\\d종인명]))";
 
@@ -21,8 +23,10 @@ const OWNER = new RegExp(
     `(?:${MASKED_NAME}|[가-힣A-Za-z]+)\\s?(?:[외外]\\s?\\d+(?:\\s?[인명人]|(?![\\d가-힣]))|등\\s?\\d+\\s?[인명])`,
     `(?:${MASKED_NAME}|${SURNAME}${GIVEN}{0,3})\\s?(?:씨|氏|님)(?:의|네)?(?=${WORD_END}|${USE}|집|빌딩)`,
     `${WORD_START}${MASKED_NAME}`,
-    `${WORD_START}${NOT_ADDRESS}${FULL_NAME}(?:의|네|\\s?외)?(?=${WORD_END}|${USE}|집|빌딩|빌라|하우스)`,
-    `(?:(?<=[가-힣]{2}[동리])${FULL_NAME}(?=${USE})|(?<=주택|시설)${FULL_NAME}${WORD_END})`,
+    `${WORD_START}${NOT_ADDRESS}${FULL_NAME}[의네]?(?=\\s?${USE})`,
+    `${WORD_START}${NOT_ADDRESS}${LIKELY_NAME}(?:의|네|\\s?외)?(?=${WORD_END}|집|빌딩|빌라|하우스)`,
+    `${WORD_START}[김박최]${GIVEN}{2}(?=빌|맨션|아파트|타운|타워)`,
+    `(?:(?<=[가-힣]{2}[동리])${FULL_NAME}(?=${USE})|(?<=주택|시설)${LIKELY_NAME}${WORD_END})`,
     `${WORD_START}(?:[김박최]${GIVEN}|[김이박최정강조윤장임홍] ${GIVEN} ?${GIVEN})(?=${WORD_END}|${USE})`,
     "[金李朴崔鄭姜趙尹張林韓吳徐申權黃安宋洪]\\p{Script=Han}{2}",
   ].join("|"),
@@ -37,13 +41,13 @@ const LABEL =
 const ENDS_IN_LOT_OR_USE =
   /(?:[동리가]\s?산?[\d-]+(?:번지)?|시설|(?:^|\s|단독|공동|다가구|다세대|다중)주택)\s?$/;
 const ONLY_GENERIC = new RegExp(
-  `${USE}|빌딩|빌라|하우스|집|[^\\p{L}\\p{N}]`,
+  `${USE}|빌[딩라]?|하우스|맨션|아파트|타[운워]|집|\\d+차|\\([\\d-]+\\)|[^\\p{L}\\p{N}]`,
   "gu",
 );
 
 const DOUBTFUL = new RegExp(
   [
-    `${WORD_START}${NOT_ADDRESS}${NOT_LOOK_ALIKE}(?!${USE})${SURNAME}[가-힣]{1,3}(?<!빌|빌딩|빌라|타워|타운|센터|교회|성당|학교|호텔|맨션|하우스|상가|[동호관])(?=$|\\s?(?:${USE}|[(,]))`,
+    `${WORD_START}${NOT_ADDRESS}${NOT_LOOK_ALIKE}(?!${USE})${SURNAME}[가-힣]{1,3}(?<![빌힐홈]|빌딩|빌라|타워|타운|센터|교회|성당|학교|호텔|맨션|하우스|상가|[동호관])(?=$|\\s?(?:${USE}|[(,]))`,
     `${WORD_START}[김박최]${GIVEN}{2}`,
     "\\b(?:kim|lee|choi|jung|kang|yoon|jang|hong)\\b",
   ].join("|"),
@@ -66,7 +70,9 @@ export function withoutOwnerNames(name: string | null): string | null {
   const cleaned = withoutBrackets(
     text,
     (inside, before) =>
-      ENDS_IN_LOT_OR_USE.test(before) || inside.search(OWNER) >= 0,
+      ENDS_IN_LOT_OR_USE.test(before) ||
+      inside.search(OWNER) >= 0 ||
+      (inside.length > 2 && DOUBTFUL.test(inside)),
   ).replace(OWNER, " ");
   if (cleaned === text) return text || null;
   if (cleaned.replace(ONLY_GENERIC, "") === "") return null;
@@ -78,5 +84,6 @@ export function withoutOwnerNames(name: string | null): string | null {
 export function soleOwnerBuildingName(name: string | null): string | null {
   const cleaned = withoutOwnerNames(name);
   const plain = cleaned && withoutBrackets(cleaned, () => true).trim();
+  if (plain !== cleaned) return soleOwnerBuildingName(plain);
   return plain && !DOUBTFUL.test(plain) ? plain : null;
 }

@@ -1,7 +1,9 @@
 /** Pieces of regular expressions that describe Korean personal names. */
 
-export const SURNAME =
-  "(?:남궁|황보|제갈|선우|독고|사공|서문|[김이박최정강조윤장임한오서신권황안송전홍유류고문양손배백허남심노하곽성차주우구민나진지엄채원천방공현함변염여추도소석선설마길연위표명기반라왕금옥육인맹제모탁국어은편용예경봉사부가복태목형피두감음빈동온호범좌팽승간상시갈단견당화창옹순빙종풍엽궁평림리])";
+const COMMON_SURNAME =
+  "(?:남궁|황보|제갈|선우|독고|사공|서문|[김이박최정강조윤장임한오서신권황안송전홍유류고문양손배백허남심노하곽성차주우구민나진지엄채원천방공현함변염여추도소석선설마길연위표명기왕옥육맹탁])";
+
+export const SURNAME = `(?:${COMMON_SURNAME}|[반라금인제모국어은편용예경봉사부가복태목형피두감음빈동온호범좌팽승간상시갈단견당화창옹순빙종풍엽궁평림리])`;
 
 /** Syllables that given names are made of. Those of loan words (빌, 홈, 스) are not among them. */
 export const GIVEN =
@@ -14,14 +16,18 @@ const LOOK_ALIKES = `
   상가동 신관동 구관동 동관동 서관동 남관동 공장동 창고동 사무동 주택동 주차동 연구동 강의동 장미동 국화동
   신동아 신현대 신우성 신세계 신세기 신한양 신삼호 신금호 신도림 신천지 신시가 남서울 동서울 선수촌 명수대
   한가람 한아름 한마음 한우리 한누리 한나래 한마루 한두리 한울림 진달래 채송화 봉선화 은하수 은방울 백향목
-  정다운 노량진 이태원 여의도 경희궁 동대문 서대문 남대문 어울림 어울채 하늘채 도담채 예다음 시범동`
+  정다운 노량진 이태원 여의도 경희궁 동대문 서대문 남대문 어울림 어울채 하늘채 도담채 예다음 시범동
+  상록수 오피스텔 주건축물 부속`
   .trim()
   .split(/\s+/);
 
 export const NOT_LOOK_ALIKE = `(?!${LOOK_ALIKES.join("|")})`;
 
 /** The usual three syllables, or four with a two-syllable surname. */
-export const FULL_NAME = `${NOT_LOOK_ALIKE}${SURNAME}${GIVEN}{2}`;
+export const FULL_NAME = `${NOT_LOOK_ALIKE}${SURNAME}${GIVEN}{2}(?<!가)`;
+
+/** With nothing else to mark it as a person, a word that begins with a rare surname is a brand: 예미지, 가온재. */
+export const LIKELY_NAME = `(?=${COMMON_SURNAME})${FULL_NAME}`;
 
 const MASK = "[○◯〇●□■△*＊ㅇ×]";
 

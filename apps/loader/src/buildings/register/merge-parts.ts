@@ -18,15 +18,17 @@ export async function mergeParts(
 ): Promise<void> {
   if (!context.hasRows(stage)) return;
   const keys = ["pnu", "register_key", ...partKeys];
+  const newestKnown = `(SELECT max(edition) FROM ${table} WHERE pnu = record.pnu AND register_key = record.register_key)`;
   await mergeNewest(context, {
     table,
     keys,
     values: ["area_m2", ...labels],
-    from: `(
+    from: `(SELECT * FROM (
       SELECT ${[...keys, ...labels.map((name) => `min(${name}) AS ${name}`)].join()},
         sum(area_m2::numeric)::float8 AS area_m2,
         max(max(edition)) OVER (PARTITION BY pnu, register_key, file_id) AS edition
-      FROM ${stage.table} GROUP BY pnu, register_key, file_id, ${partKeys.join()})`,
+      FROM ${stage.table} GROUP BY pnu, register_key, file_id, ${partKeys.join()}) record
+      WHERE (edition < ${newestKnown}) IS NOT TRUE)`,
     change,
   });
   await context.markChangedBy(
@@ -34,7 +36,6 @@ export async function mergeParts(
     dongsWrittenBy(`
       DELETE FROM ${table} known
       USING (SELECT DISTINCT pnu, register_key FROM ${stage.table} WHERE edition IS NOT NULL) record
-      WHERE known.pnu = record.pnu AND known.register_key = record.register_key AND known.edition < (
-        SELECT max(edition) FROM ${table} WHERE pnu = record.pnu AND register_key = record.register_key)`),
+      WHERE known.pnu = record.pnu AND known.register_key = record.register_key AND known.edition < ${newestKnown}`),
   );
 }

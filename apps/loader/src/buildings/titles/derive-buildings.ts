@@ -22,8 +22,8 @@ async function buildingsOf(
   liveSince: IsoDate,
 ): Promise<Building[]> {
   const records = await db.query<BuildingRecord>(
-    `SELECT pnu, source, facts, centroid, to_json(listed_on) AS "listedOn", to_json(lot_listed_on) AS "lotListedOn"
-     FROM building_source WHERE in_dong(pnu, $1) ORDER BY pnu, source, fingerprint, twin`,
+    `SELECT pnu, source, twin, facts, centroid, to_json(listed_on) AS "listedOn", to_json(lot_listed_on) AS "lotListedOn"
+     FROM building_source WHERE in_dong(pnu, $1) ORDER BY pnu, source, twin, loaded_at DESC, fingerprint`,
     [dong],
   );
   const floors = await db.query<FloorList>(

@@ -11,28 +11,29 @@ const STAGED = `
   SELECT pnu, source, fingerprint, facts, outline, file.edition AS listed_on,
     CASE extent WHEN 'region' THEN file.edition WHEN 'lots' THEN record.edition END AS lot_listed_on,
     extent <> 'page' AS has_whole_lot,
-    CASE WHEN facts ? 'record_key' THEN 1 ELSE row_number() OVER (PARTITION BY pnu, source, fingerprint, file_id ORDER BY outline) END AS twin
-  FROM (SELECT *, md5(facts::text)::uuid AS fingerprint FROM ${RECORDS.table}) record
+    CASE WHEN record_key IS NOT NULL THEN dense_rank() OVER (PARTITION BY pnu, file_id, record_key ORDER BY fingerprint)
+      ELSE row_number() OVER (PARTITION BY pnu, file_id, record_key, fingerprint ORDER BY outline) END AS twin
+  FROM (SELECT *, md5(facts::text)::uuid AS fingerprint, (facts ->> 'record_key') COLLATE "C" AS record_key
+    FROM ${RECORDS.table}) record
   JOIN (SELECT file_id, max(edition) AS edition FROM ${RECORDS.table} GROUP BY 1) file USING (file_id)`;
 
 /** An undated file is an edition of the load's day, but only for the lots in which it changes something. */
-const UNCHANGED_LOTS = `
-  SELECT pnu, source FROM (
-    SELECT pnu, source, array_agg(DISTINCT fingerprint::text || twin) AS records FROM staged WHERE listed_on IS NULL GROUP BY 1, 2) lot
-  WHERE records = (
+const UNDATED_LOTS = `
+  SELECT pnu, source, array_agg(DISTINCT fingerprint::text || twin) = (
     SELECT array_agg(DISTINCT fingerprint::text || twin) FROM (
       SELECT fingerprint, twin FROM building_source WHERE pnu = lot.pnu AND source = lot.source
-      ORDER BY listed_on[cardinality(listed_on)] DESC FETCH FIRST ROW WITH TIES) newest)`;
+      ORDER BY listed_on[cardinality(listed_on)] DESC FETCH FIRST ROW WITH TIES) newest) AS is_unchanged
+  FROM staged lot WHERE listed_on IS NULL GROUP BY 1, 2`;
 
 const MERGE = `
   INSERT INTO building_source AS known
-  WITH staged AS MATERIALIZED (${STAGED}), unchanged AS MATERIALIZED (${UNCHANGED_LOTS})
+  WITH staged AS MATERIALIZED (${STAGED}), undated AS MATERIALIZED (${UNDATED_LOTS})
   SELECT pnu, source, fingerprint, twin, first_known(facts),
     ST_Centroid(ST_Collect(ST_Transform(outline, 4326))),
     array_agg(DISTINCT coalesce(listed_on, $1)),
     array_remove(array_agg(DISTINCT CASE WHEN listed_on IS NULL AND has_whole_lot THEN $1 ELSE lot_listed_on END), NULL)
-  FROM staged
-  WHERE NOT EXISTS (SELECT FROM unchanged WHERE pnu = staged.pnu AND source = staged.source AND staged.listed_on IS NULL)
+  FROM staged LEFT JOIN undated USING (pnu, source)
+  WHERE listed_on IS NOT NULL OR is_unchanged IS NOT TRUE
   GROUP BY 1, 2, 3, 4
   ON CONFLICT (pnu, source, fingerprint, twin) DO UPDATE SET
     listed_on = date_union(known.listed_on, excluded.listed_on),

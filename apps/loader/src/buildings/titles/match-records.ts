@@ -2,6 +2,7 @@ import { groupBy } from "../collections.js";
 import {
   approvalYear,
   differ,
+  entryOf,
   newestFirst,
   type TracedRecord,
 } from "./records.js";
@@ -49,6 +50,7 @@ const MAX_CANDIDATES = 50;
 function areDistinct(a: TracedRecord, b: TracedRecord): boolean {
   if (differ(blockLabel(a), blockLabel(b))) return true;
   if (a.source !== b.source) return false;
+  if (entryOf(a) && entryOf(a) === entryOf(b)) return false;
   if (a.listedOn.some((day) => b.listedOn.includes(day))) return true;
   return (
     a.missedOn.length + b.missedOn.length === 0 &&
@@ -58,9 +60,8 @@ function areDistinct(a: TracedRecord, b: TracedRecord): boolean {
 
 /** Sorts one lot's records into real buildings. Each building's records come newest first. */
 export function matchRecords(records: TracedRecord[]): TracedRecord[][] {
-  const editionOf = (record: TracedRecord) =>
-    record.source + record.lastListedOn;
-  if (groupBy(records, editionOf).size === 1)
+  const batchOf = (record: TracedRecord) => record.batch;
+  if (groupBy(records, batchOf).size === 1)
     return records.map((record) => [record]);
 
   const buildings = new Map(records.map((record) => [record, [record]]));
@@ -94,13 +95,13 @@ export function matchRecords(records: TracedRecord[]): TracedRecord[][] {
       return shared.includes(undefined) ? null : shared.join();
     });
     for (const alike of groups.values()) {
-      const editions = [
-        ...groupBy(alike.toSorted(newestFirst), editionOf).values(),
+      const batches = [
+        ...groupBy(alike.toSorted(newestFirst), batchOf).values(),
       ];
-      for (const [index, edition] of editions.entries()) {
-        for (const older of editions.slice(index + 1)) {
+      for (const [index, batch] of batches.entries()) {
+        for (const older of batches.slice(index + 1)) {
           const waiting = [...older];
-          for (const record of edition) {
+          for (const record of batch) {
             const taken = waiting
               .slice(0, MAX_CANDIDATES)
               .findIndex((other) => join(record, other, likeness));

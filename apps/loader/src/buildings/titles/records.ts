@@ -9,6 +9,7 @@ export type RecordSource = (typeof SOURCES)[number];
 export interface BuildingRecord {
   pnu: string;
   source: RecordSource;
+  twin: number;
   facts: BuildingFacts;
   centroid: string | null;
   listedOn: IsoDate[];
@@ -19,6 +20,13 @@ export interface TracedRecord extends BuildingRecord {
   lastListedOn: IsoDate;
   /** The later days on which its source listed the lot without it. */
   missedOn: IsoDate[];
+  /** Shared by records that were last published side by side. */
+  batch: string;
+}
+
+/** What a source calls the record, if it gives it an id. */
+export function entryOf({ facts, twin }: BuildingRecord): string | undefined {
+  return facts.record_key && `${facts.record_key} ${twin}`;
 }
 
 /** One lot's records, each with what later editions say of it. */
@@ -29,11 +37,17 @@ export function traceRecords(records: BuildingRecord[]): TracedRecord[] {
     const listings = [
       ...new Set(own.flatMap((record) => record.lotListedOn)),
     ].sort();
+    // Two files of one edition can hold different versions of a record.
+    const versions = new Map<string, number>();
     return own.map((record) => {
       const lastListedOn = record.listedOn.at(-1) ?? "";
+      const entry = `${lastListedOn} ${entryOf(record)}`;
+      const version = versions.get(entry) ?? 0;
+      if (entryOf(record)) versions.set(entry, version + 1);
       return {
         ...record,
         lastListedOn,
+        batch: `${source} ${lastListedOn} ${version}`,
         missedOn: listings.filter((day) => day > lastListedOn),
       };
     });
