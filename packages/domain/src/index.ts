@@ -15,3 +15,5 @@ export * from "./rules/pnu.js";
 export * from "./rules/polygon.js";
 export * from "./rules/pyeong.js";
 export * from "./rules/subway.js";
+export * from "./rules/regulated-areas.js";
+export * from "./rules/zone-law.js";

@@ -197,6 +197,8 @@ export interface Entitlement {
 /** `GET /zones/{id}`. An earlier id answers with today's. */
 export interface ZoneDto extends ZoneSummaryDto {
   address: string | null;
+  /** Set once every table has dropped the project, which is all that its stage or status then rests on. */
+  unlistedSince?: IsoDate;
   polygon: Outline | null;
   bbox: Bbox | null;
   stageDates: StageDate[];
