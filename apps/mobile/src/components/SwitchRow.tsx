@@ -1,5 +1,5 @@
-import { Switch, View } from "react-native";
-import { SPACE, TOUCH_TARGET, useTheme } from "../theme";
+import { View } from "react-native";
+import { RADIUS, themedStyles } from "../theme";
 import type { Glyph } from "./Icon";
 import { ListRow } from "./ListRow";
 
@@ -11,25 +11,39 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, so the toggle at its end is only drawn. */
 export function SwitchRow({ label, note, icon, value, onChange }: Props) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <ListRow
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
       title={label}
       subtitle={note}
       icon={icon}
+      onPress={() => onChange(!value)}
       trailing={
-        <View style={{ minHeight: TOUCH_TARGET, justifyContent: "center" }}>
-          <Switch
-            aria-label={label}
-            value={value}
-            onValueChange={onChange}
-            hitSlop={SPACE.md}
-            thumbColor={colors.onNavy}
-            trackColor={{ false: colors.muted, true: colors.accent }}
-          />
+        <View style={[styles.track, value && styles.on]}>
+          <View style={styles.thumb} />
         </View>
       }
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.muted,
+  },
+  on: { alignItems: "flex-end", backgroundColor: colors.primary },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));

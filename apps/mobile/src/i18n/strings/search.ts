@@ -3,7 +3,7 @@ import { defineStrings } from "../defineStrings";
 export const search = defineStrings({
   en: {
     title: "Search",
-    placeholder: "Address, building, station or zone",
+    placeholder: "Address, building, station, zone",
     kind: {
       address: "Addresses",
       lot: "Lots",

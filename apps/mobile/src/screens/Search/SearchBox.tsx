@@ -26,7 +26,9 @@ export function SearchBox({ value, onChange, onSubmit }: Props) {
   }
 
   return (
-    <View style={[styles.box, styles.focused, { paddingRight: 0 }]}>
+    <View
+      style={[styles.box, styles.focused, value !== "" && { paddingRight: 0 }]}
+    >
       <Icon icon={Search} size={18} color="muted" />
       <TextInput
         ref={input}
