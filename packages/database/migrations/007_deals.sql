@@ -2,14 +2,23 @@
 
 -- What the ministry published, normalised. Nothing here depends on a placement.
 CREATE TABLE deal_source (
-  id code PRIMARY KEY,
+  id code PRIMARY KEY, -- a hash, a dash and a repeat counter
+  fingerprint bigint NOT NULL, -- equal for rows that CSV and API cannot tell apart within one place
+  kind code NOT NULL, -- the ministry's service, such as AptTrade
+  place_key code NOT NULL, -- see deal_place
   property_type property_type NOT NULL,
   deal_type deal_type NOT NULL,
   dong_code code NOT NULL, -- today's code; '' until the code table knows the place
   dong_name text NOT NULL,
-  lot text,
-  lot_form text NOT NULL CHECK (lot_form IN ('full', 'masked', 'none', 'unreadable')),
+  readable_lot text,
+  unreadable_lot text,
   lot_key code, -- a full lot as the last nine digits of its PNU
+  lot text GENERATED ALWAYS AS (coalesce(readable_lot, unreadable_lot)) STORED,
+  lot_form text NOT NULL GENERATED ALWAYS AS (CASE
+    WHEN lot_key IS NOT NULL THEN 'full'
+    WHEN readable_lot IS NOT NULL THEN 'masked'
+    WHEN unreadable_lot IS NOT NULL THEN 'unreadable'
+    ELSE 'none' END) STORED,
   contract_date date NOT NULL,
   price_won bigint NOT NULL, -- the deposit, for a lease
   monthly_rent_won bigint,
@@ -25,15 +34,46 @@ CREATE TABLE deal_source (
   land_category text,
   road_name text,
   road_width text,
-  lease jsonb,
+  lease_start text, -- YYYY-MM
+  lease_end text,
+  is_renewal boolean,
+  used_renewal_right boolean,
+  previous_deposit_won bigint,
+  previous_rent_won bigint,
   is_share boolean NOT NULL,
-  is_direct boolean NOT NULL,
+  is_direct boolean,
   is_canceled boolean NOT NULL,
   canceled_on date,
+  first_seen_on date NOT NULL,
   confirmed_on date NOT NULL,
   withdrawn_on date
 );
 CREATE INDEX deal_source_dong ON deal_source (dong_code, contract_date);
+
+-- Each place within which deals were compared: the dong code of that time or, while no code is known,
+-- the place as its source wrote it. When that changes, its deals are compared again.
+CREATE TABLE deal_place (place_key code PRIMARY KEY);
+
+-- What files have covered, month by month, and on which day the newest of them were fetched.
+CREATE TABLE deal_coverage (
+  kind code,
+  scope code, -- a district code, the start of a place_spelling(), or '' for the whole country
+  month date,
+  first_day date,
+  last_day date,
+  seen_on date NOT NULL, -- any file, a single page included
+  whole_on date, -- every page, with no filter
+  complete_on date, -- whole, and allowed to withdraw
+  PRIMARY KEY (kind, scope, month, first_day, last_day)
+);
+
+-- One spelling for what downloads and the code list have called a place: 성남시 분당구 gives 성남분당구.
+CREATE FUNCTION place_spelling(name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$
+  SELECT regexp_replace(regexp_replace(regexp_replace(name,
+    '^(강원|제주)특별자치도', '\1도'), '^전북특별자치도', '전라북도'), '^(\S+ \S+)시 (\S+구)( |$)', '\1\2\3')
+$$;
 
 -- Derived: the deals that users see, without the withdrawn and the metropolitan ones before 2006.
 CREATE TABLE deal (

@@ -1,3 +1,4 @@
 import type { Subject } from "../pipeline/step.js";
+import { deriveMarkers } from "./derive-markers.js";
 
-export const markers: Subject = {};
+export const markers: Subject = { derive: [deriveMarkers] };

@@ -1,0 +1,68 @@
+import { basename } from "node:path";
+import { quoted, RowError } from "../../errors.js";
+import type { TableDataset } from "../../reading/dataset.js";
+import { tidyName } from "../../regions/codes.js";
+import { businessFamilyOf, kindOf, MINISTRY_SOURCE } from "../kinds.js";
+import { isDateLike } from "../reported-lot.js";
+import { stageDeal } from "../stage-deal.js";
+import { findDownloadHeader, kindOfDownload } from "./download-layout.js";
+import { DownloadRange, readConditions } from "./download-range.js";
+
+const PLACE = /^(\S+(?: \S+){0,2}?) ((?:\S+[읍면] )?\S+)$/;
+const DISTRICT_ENDING = /[시군구]$/;
+
+/** Unit downloads repeat the lot as two numbers, which a spreadsheet leaves alone. */
+function lotOf({
+  lot,
+  mainNumber,
+  subNumber,
+}: Record<"lot" | "mainNumber" | "subNumber", string>): string {
+  return Number(mainNumber) > 0 && isDateLike(lot)
+    ? `${Number(mainNumber)}-${Number(subNumber)}`
+    : lot;
+}
+
+/** CSV and XLSX files from rt.molit.go.kr, in the layouts before and since 2024. */
+export const download: TableDataset = {
+  format: "table",
+  title: "deals, download",
+  source: MINISTRY_SOURCE,
+  open(head, file) {
+    const header = findDownloadHeader(head);
+    if (!header) return null;
+    const conditions = readConditions(head.slice(0, header.skip - 1));
+    const label = conditions.get("실거래구분") ?? "";
+    const fileKind = kindOfDownload(
+      head,
+      header,
+      label,
+      basename(file.name).normalize("NFC"),
+    );
+    const range = new DownloadRange(fileKind, conditions);
+
+    return {
+      skip: header.skip,
+      read(cells, out) {
+        const row = header.pick(cells);
+        const [place, district, dongName] =
+          PLACE.exec(tidyName(row.place)) ?? [];
+        if (!place || !district || !dongName || DISTRICT_ENDING.test(dongName))
+          throw new RowError(
+            `place ${quoted(row.place)} does not name a district and a dong`,
+          );
+        const family = label === "" ? businessFamilyOf(row.buildingUse) : null;
+        const kind =
+          family && header.has("buildingType")
+            ? kindOf(family, false)
+            : fileKind;
+        row.lot = lotOf(row);
+        range.include(
+          place,
+          district,
+          stageDeal(row, { kind, place, dongName }, out),
+        );
+      },
+      finish: (out) => range.stage(out),
+    };
+  },
+};

@@ -1,0 +1,138 @@
+import type { Queryable } from "@piljido/database";
+import { analyseRoughly, tempTable } from "../temp-table.js";
+
+const SHARED_DETAILS = `lot_key, area_m2, land_area_m2, land_share_m2, block, build_year, building_use, land_category,
+  lease_start, lease_end, is_renewal, used_renewal_right, previous_deposit_won, previous_rent_won, is_share, is_direct`;
+const OTHER_DETAILS =
+  "property_type, readable_lot, unreadable_lot, building_name, zoning, road_name, road_width";
+
+/** What tells rows apart, from a staged row or a `deal_source` row. CSV and API agree on the shared details. */
+export const TRAITS = `fingerprint, contract_date, is_canceled, coalesce(canceled_on, 'infinity') AS canceled_on,
+  hashtext(concat(${SHARED_DETAILS})) AS shared_details, hashtext(concat(${OTHER_DETAILS})) AS other_details`;
+
+const TWINS = "fingerprint, place_group";
+const LIKENESSES = [
+  `${TWINS}, shared_details, other_details`,
+  `${TWINS}, shared_details`,
+  TWINS,
+];
+const ROW_ORDER =
+  "shared_details, is_canceled DESC, canceled_on, other_details, file_id, line";
+
+type Pass = [likeness: string, rowIsCanceled: boolean, dealIsCanceled: boolean];
+
+/**
+ * A canceled row takes a live deal only when no canceled deal is left for it, so it never cancels its live twin.
+ * The last pass is for a source that is older than the cancellation.
+ */
+const PASSES: Pass[] = [
+  ...LIKENESSES.map((likeness): Pass => [
+    `${likeness}, canceled_on`,
+    true,
+    true,
+  ]),
+  [TWINS, true, true],
+  ...LIKENESSES.flatMap((likeness): Pass[] => [
+    [likeness, true, false],
+    [likeness, false, false],
+  ]),
+  ...LIKENESSES.map((likeness): Pass => [likeness, false, true]),
+];
+
+async function pair(
+  db: Queryable,
+  [likeness, ...states]: Pass,
+): Promise<number> {
+  const { rowCount } = await db.query(
+    `WITH pairs AS (
+       SELECT file_id, line, place_key, round, id
+       FROM (SELECT *, row_number() OVER (PARTITION BY ${likeness} ORDER BY ${ROW_ORDER}) AS position
+             FROM open_row WHERE is_canceled = $1) sighted
+       JOIN (SELECT *, row_number() OVER (PARTITION BY ${likeness} ORDER BY is_withdrawn, length(id), id) AS position
+             FROM open_deal WHERE is_canceled = $2) known USING (${likeness}, position)),
+     taken_rows AS (DELETE FROM open_row USING pairs WHERE (open_row.file_id, open_row.line) = (pairs.file_id, pairs.line)),
+     taken_deals AS (DELETE FROM open_deal USING pairs WHERE open_deal.id = pairs.id)
+     INSERT INTO identified SELECT * FROM pairs`,
+    states,
+  );
+  return rowCount ?? 0;
+}
+
+async function pairWithKnownDeals(db: Queryable, round: number): Promise<void> {
+  const deals = await tempTable(
+    db,
+    "open_deal",
+    `SELECT * FROM known_deal WHERE (${TWINS}) IN (SELECT ${TWINS} FROM sighting WHERE round = $1)`,
+    [round],
+  );
+  if (deals === 0) return;
+  const rows = await tempTable(
+    db,
+    "open_row",
+    `SELECT * FROM sighting WHERE round = $1 AND (${TWINS}) IN (SELECT ${TWINS} FROM open_deal)`,
+    [round],
+  );
+  let possiblePairs = Math.min(deals, rows);
+  for (const pass of PASSES)
+    if (possiblePairs > 0) possiblePairs -= await pair(db, pass);
+}
+
+const counterOf = (id: string) => `split_part(${id}, '-', 2)::integer`;
+
+async function nameNewDeals(db: Queryable, round: number): Promise<void> {
+  await analyseRoughly(db, "identified");
+  await db.query(
+    `WITH used AS (
+       SELECT split_part(id, '-', 1) AS id_stem, max(${counterOf("id")}) AS counter FROM identified WHERE round < $1 GROUP BY 1),
+     named AS (
+       SELECT sighting.*, coalesce(own_id, id_stem || '-' || row_number() OVER (PARTITION BY id_stem ORDER BY place_key, ${ROW_ORDER})
+         + greatest(0, used.counter,
+             (SELECT max(${counterOf("id")}) FROM deal_source WHERE id > id_stem AND id < id_stem || '.'))) AS id
+       FROM sighting LEFT JOIN used USING (id_stem)
+       WHERE round = $1
+         AND NOT EXISTS (SELECT FROM identified WHERE (file_id, line) = (sighting.file_id, sighting.line))),
+     remembered AS (
+       INSERT INTO known_deal
+       SELECT id, place_group, false, fingerprint, contract_date, is_canceled, canceled_on, shared_details, other_details
+       FROM named WHERE (${TWINS}) IN (SELECT ${TWINS} FROM sighting WHERE round > $1))
+     INSERT INTO identified SELECT file_id, line, place_key, round, id FROM named`,
+    [round],
+  );
+}
+
+/**
+ * Gives each sighted row a deal's id, in `identified(file_id, line, place_key, round, id)`. Each pull is compared
+ * with the known deals as a multiset. Pulls that overlap take turns, in rounds.
+ *
+ * `sighted` is a query for file_id, line, pull, place_key, kind, id_stem, own_id and the TRAITS.
+ */
+export async function identify(db: Queryable, sighted: string): Promise<void> {
+  await tempTable(
+    db,
+    "sighting",
+    `SELECT sighted.*, dong_code, place_group, dense_rank() OVER (PARTITION BY ${TWINS} ORDER BY pull)::integer AS round
+     FROM (${sighted}) sighted JOIN place USING (place_key)`,
+  );
+  await tempTable(
+    db,
+    "known_deal",
+    `SELECT id, place_group, withdrawn_on IS NOT NULL AS is_withdrawn, ${TRAITS}
+     FROM (SELECT DISTINCT place.dong_code, contract_date FROM sighting JOIN place USING (place_group)
+           WHERE EXISTS (SELECT FROM deal_source)) day
+     JOIN deal_source USING (dong_code, contract_date) JOIN place USING (place_key)`,
+  );
+  await tempTable(
+    db,
+    "identified",
+    "SELECT file_id, line, place_key, round, id_stem AS id FROM sighting LIMIT 0",
+  );
+
+  const { rows } = await db.query<{ round: number }>(
+    "SELECT generate_series(1, max(round)) AS round FROM sighting",
+  );
+  for (const { round } of rows) {
+    await pairWithKnownDeals(db, round);
+    await nameNewDeals(db, round);
+  }
+  await analyseRoughly(db, "identified");
+}

@@ -1,0 +1,40 @@
+import type { Step } from "../../pipeline/step.js";
+import { DEALS, RANGES } from "../stages.js";
+import { analyseRoughly } from "../temp-table.js";
+import { identify, TRAITS } from "./identify.js";
+import { moveDeals } from "./move-deals.js";
+import { listScopes, resolvePlaces } from "./places.js";
+import { listPulls, recallHistory, recordCoverage } from "./pulls.js";
+import { withdrawMissingDeals } from "./withdraw.js";
+import { addNewDeals, reviseKnownDeals } from "./write-deals.js";
+
+/** Leaves `changed_deal(id)` for the steps that derive from deals. An id may repeat in it. */
+export const linkDeals: Step = {
+  title: "Matching deals with the known ones",
+  async run(context) {
+    const { db } = context;
+    await db.query(
+      "CREATE TEMPORARY TABLE changed_deal (id code NOT NULL) ON COMMIT DROP",
+    );
+    const regionsChanged = context.changedDongs("regions").length > 0;
+    const hasFiles = context.hasRows(RANGES);
+    if (regionsChanged || hasFiles) await resolvePlaces(db, regionsChanged);
+    if (regionsChanged) await moveDeals(context);
+
+    if (hasFiles) {
+      await listPulls(context);
+      await identify(
+        db,
+        `SELECT file_id, line, pull, place_key, kind, id_stem, NULL::code AS own_id, ${TRAITS}
+         FROM ${DEALS.table} JOIN pull USING (file_id) JOIN resolved_place ON written = place`,
+      );
+      await listScopes(db);
+      await recallHistory(context);
+      if (context.complete) await withdrawMissingDeals(context);
+      await reviseKnownDeals(context);
+      await addNewDeals(context);
+      await recordCoverage(context);
+    }
+    await analyseRoughly(db, "changed_deal");
+  },
+};
