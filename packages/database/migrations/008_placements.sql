@@ -8,6 +8,11 @@ AS $$
 $$;
 CREATE INDEX deal_source_mask ON deal_source (mask_prefix(dong_code, lot)) WHERE lot_form = 'masked';
 
+-- The prefix of the mask that would hide this PNU.
+CREATE FUNCTION mask_prefix_of(pnu text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$ SELECT left(pnu, least(14, 16 - length(ltrim(substr(pnu, 12, 4), '0')))) $$;
+
 -- Units sold under their full lot tell which areas a building holds.
 CREATE INDEX deal_source_reported_unit ON deal_source ((dong_code || lot_key))
 WHERE lot_form = 'full' AND property_type IN ('commercialUnit', 'knowledgeCenter');
@@ -20,3 +25,6 @@ CREATE TABLE deal_placement (
   unplaced_reason text,
   CHECK ((pnu IS NULL) = (evidence IS NULL) AND (pnu IS NULL) = (unplaced_reason IS NOT NULL))
 );
+
+-- Dongs where many fully reported lots have no parcel, so a masked deal's lot may be missing too.
+CREATE TABLE partly_loaded_dong (dong_code code PRIMARY KEY);

@@ -1,3 +1,4 @@
 import type { Subject } from "../pipeline/step.js";
+import { deriveCases } from "./derive-cases.js";
 
-export const cases: Subject = {};
+export const cases: Subject = { derive: [deriveCases] };
