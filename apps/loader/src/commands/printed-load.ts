@@ -75,6 +75,7 @@ export async function printedLoad(options: LoadOptions): Promise<LoadReport> {
     console.log(
       `The other rejections are listed in ${String(overflow.log.path)}`,
     );
+  for (const warning of report.warnings) console.log(printable(warning));
   const loaded = report.files.filter(({ outcome }) => outcome === "loaded");
   console.log(
     `Loaded ${loaded.length} of ${report.files.length} files: ${rowCounts(loaded)}.`,

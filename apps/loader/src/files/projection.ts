@@ -1,7 +1,7 @@
 import { FileError } from "../errors.js";
 
 export const WGS84 = 4326;
-const WEB_MERCATOR = 3857;
+export const WEB_MERCATOR = 3857;
 
 type Belt = [
   srid: number,

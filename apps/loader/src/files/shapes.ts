@@ -11,7 +11,7 @@ export interface Shape {
 }
 
 function textOf(value: unknown): string {
-  if (typeof value === "string") return value.trim();
+  if (typeof value === "string") return value.replaceAll("\0", "").trim();
   if (value instanceof Date)
     return (
       (value.getFullYear() > 1900 &&

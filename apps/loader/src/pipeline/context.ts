@@ -1,7 +1,7 @@
 import type { Change, LoadContext } from "./step.js";
 
 export function createContext(
-  base: Pick<LoadContext, "db" | "asOf" | "complete">,
+  base: Pick<LoadContext, "db" | "asOf" | "complete" | "warn">,
   filledTables: Set<string>,
 ): LoadContext {
   const changesByDong = new Map<string, Set<Change>>();

@@ -69,6 +69,7 @@ export async function load(options: LoadOptions): Promise<LoadReport> {
   } = options;
   const { onProgress = () => undefined, onRejection = () => undefined } =
     options;
+  const warnings: string[] = [];
   const timings: LoadReport["timings"] = [];
   async function timed<Result>(
     title: string,
@@ -99,7 +100,7 @@ export async function load(options: LoadOptions): Promise<LoadReport> {
       readFiles(databaseUrl, found.files, threads, onProgress),
     );
     const context = createContext(
-      { db, asOf, complete },
+      { db, asOf, complete, warn: (message) => warnings.push(message) },
       await analyseStaging(db),
     );
 
@@ -126,6 +127,7 @@ export async function load(options: LoadOptions): Promise<LoadReport> {
     );
     return {
       files: [...files, ...unreadable],
+      warnings,
       changed,
       changedDongs: context.changedDongs().length,
       timings,

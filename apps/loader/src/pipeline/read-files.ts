@@ -61,6 +61,8 @@ export async function readFiles(
     minThreads: 0,
     maxThreads: threads,
     idleTimeout: 1000,
+    // geotiff imports web-worker, which fails in a thread that has no workerData.
+    workerData: {},
   });
   try {
     const inThread = (job: StagingJob) =>

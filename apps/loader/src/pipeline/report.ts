@@ -22,6 +22,7 @@ export interface Rejection {
 
 export interface LoadReport {
   files: FileReport[];
+  warnings: string[];
   changed: boolean;
   changedDongs: number;
   timings: { title: string; ms: number }[];

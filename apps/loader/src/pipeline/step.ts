@@ -20,6 +20,8 @@ export interface LoadContext {
   asOf: IsoDate;
   /** The deal files hold everything for their range. */
   complete: boolean;
+  /** Tells the operator of a decision that belongs to no one row. */
+  warn(message: string): void;
   hasRows(...stages: Stage[]): boolean;
   markChanged(change: Change, dongCodes: Iterable<string>): void;
   /** Runs a query whose rows have a `dong_code`, and marks those dongs. */

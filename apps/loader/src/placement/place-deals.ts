@@ -48,6 +48,11 @@ async function staleMasks(context: LoadContext): Promise<string[]> {
 export const placeMaskedDeals: Step = {
   title: "Placing masked deals",
   async run(context) {
+    // Two rows that turn out to be one deal leave a spare id behind.
+    await context.db.query(
+      `DELETE FROM deal_placement WHERE deal_id IN (
+         SELECT id FROM changed_deal WHERE NOT EXISTS (SELECT FROM deal_source WHERE id = changed_deal.id))`,
+    );
     for await (const groups of readGroups(
       context.db,
       await staleMasks(context),
@@ -66,7 +71,7 @@ export const placeMaskedDeals: Step = {
            INSERT INTO deal_placement AS old SELECT id, pnu, evidence, reason FROM outcome
            ON CONFLICT (deal_id) DO UPDATE SET pnu = excluded.pnu, evidence = excluded.evidence, unplaced_reason = excluded.unplaced_reason
            WHERE old IS DISTINCT FROM excluded RETURNING deal_id AS id),
-         noted AS (INSERT INTO changed_deal (id) SELECT id FROM written ON CONFLICT DO NOTHING)
+         noted AS (INSERT INTO changed_deal (id) SELECT id FROM written)
          SELECT DISTINCT left(prefix, 10) AS dong_code FROM outcome JOIN written USING (id)`,
         [JSON.stringify(outcomes)],
       );
