@@ -145,7 +145,7 @@ CREATE TABLE rent_figure (
   survey smallint, -- the kind of building; the lowest is shown
   won_per_m2 integer NOT NULL,
   edition date NOT NULL,
-  PRIMARY KEY (district_id, quarter, survey)
+  PRIMARY KEY (survey, district_id, quarter)
 );
 
 -- Derived: one row for each lot and theme, from shops and building works.

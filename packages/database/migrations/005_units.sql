@@ -5,6 +5,7 @@ CREATE TABLE unit_source (
   pnu code,
   record_key code, -- the register's key, or a hash of what another source says of the unit
   source text NOT NULL,
+  property_type text,
   register_key code,
   complex_name text,
   block text,
@@ -41,6 +42,7 @@ CREATE TABLE unit_price (
 CREATE TABLE unit (
   id code PRIMARY KEY,
   pnu code NOT NULL,
+  property_type property_type,
   complex_name text,
   block text, -- without a trailing 동
   ho text NOT NULL,
@@ -50,3 +52,15 @@ CREATE TABLE unit (
   official_prices jsonb NOT NULL DEFAULT '[]' -- [{ year, won }], oldest first
 );
 CREATE INDEX unit_pnu ON unit (pnu, area_m2);
+
+-- Derived: a lot's units of one exact area, so that no request unpacks the prices of 10,000 units.
+CREATE TABLE unit_size (
+  pnu code,
+  area_m2 double precision,
+  property_type property_type,
+  units integer NOT NULL,
+  low_share_m2 double precision,
+  high_share_m2 double precision,
+  prices jsonb NOT NULL, -- [{ year, lowWon, highWon }], oldest first
+  PRIMARY KEY (pnu, area_m2)
+);

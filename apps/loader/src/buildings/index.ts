@@ -23,6 +23,7 @@ import { deriveBuildings } from "./titles/derive-buildings.js";
 import { linkDetails } from "./titles/link-details.js";
 import { linkRecords } from "./titles/link-records.js";
 import * as titleStages from "./titles/stages.js";
+import { deriveUnitSizes } from "./units/derive-unit-sizes.js";
 import { deriveUnits } from "./units/derive-units.js";
 import { linkUnits } from "./units/link-units.js";
 import * as unitStages from "./units/stages.js";
@@ -50,5 +51,5 @@ export const buildings: Subject = {
   ],
   stages: Object.values({ ...titleStages, ...unitStages, ...themeStages }),
   link: [linkRecords, linkDetails, linkUnits, linkThemes],
-  derive: [deriveBuildings, deriveUnits, deriveThemePoints],
+  derive: [deriveBuildings, deriveUnits, deriveUnitSizes, deriveThemePoints],
 };

@@ -80,6 +80,7 @@ it("joins the register, both price lists and land shares into one unit, in any o
   const together = await allUnits();
   expect(together).toMatchObject([
     {
+      property_type: "apartment",
       complex_name: "햇살아파트",
       block: "101",
       ho: "301",
@@ -140,6 +141,26 @@ it("keeps apart units that share a number but not a block, floor or building", a
     ),
   });
   expect(new Set((await allUnits()).map(({ id }) => id)).size).toBe(5);
+});
+
+it("sums up the units of each area", async () => {
+  await db.loadFiles({
+    "a.csv": portalPrices(
+      {},
+      { 호명: "302", 공시가격: 360_000_000 },
+      { 호명: "303", 전용면적: 84 },
+    ),
+  });
+  expect(
+    await db.query("SELECT * FROM unit_size ORDER BY area_m2"),
+  ).toMatchObject([
+    {
+      area_m2: 59.9,
+      units: 2,
+      prices: [{ year: 2025, lowWon: 350_000_000, highWon: 360_000_000 }],
+    },
+    { area_m2: 84, units: 1 },
+  ]);
 });
 
 it("follows a unit through a renaming of its complex", async () => {

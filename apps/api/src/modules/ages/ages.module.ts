@@ -1,4 +1,10 @@
 import { Module } from "@nestjs/common";
+import { AgesController } from "./ages.controller.js";
+import { AgesRepository } from "./ages.repository.js";
+import { AgesService } from "./ages.service.js";
 
-@Module({})
+@Module({
+  controllers: [AgesController],
+  providers: [AgesService, AgesRepository],
+})
 export class AgesModule {}

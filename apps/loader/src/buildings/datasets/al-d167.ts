@@ -7,6 +7,11 @@ export const vworldHousingPrices = headedTable({
   title: "AL_D167 official housing prices",
   source: HOUSING_PRICES,
   required: { ...PRICE_HEADINGS, pnu: "고유번호" },
-  optional: { month: "기준월", name: "공동주택명", floor: "층명" },
+  optional: {
+    month: "기준월",
+    kind: "공동주택구분코드",
+    name: "공동주택명",
+    floor: "층명",
+  },
   read: (row, out) => stagePricedUnit(readPnu(row.pnu), row, out),
 });

@@ -6,6 +6,7 @@ import { mergeUnits, type UnitRecord } from "./merge-units.js";
 
 const COLUMNS = [
   "pnu",
+  "property_type",
   "complex_name",
   "block",
   "ho",
@@ -17,7 +18,7 @@ const COLUMNS = [
 
 /** A record older than every building on its lot is of one that stood there before. */
 const RECORDS = `
-  SELECT pnu, source, register_key, complex_name, block, ho, floor, share_top, share_bottom, edition,
+  SELECT pnu, source, property_type, register_key, complex_name, block, ho, floor, share_top, share_bottom, edition,
     coalesce(area_m2, (
       SELECT sum(area_m2::numeric)::float8 FROM unit_area WHERE pnu = own.pnu AND register_key = own.record_key)) AS area_m2,
     (SELECT json_agg(json_build_object('year', year, 'won', won)) FROM unit_price

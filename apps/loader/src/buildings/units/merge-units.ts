@@ -1,3 +1,4 @@
+import type { PropertyType } from "@piljido/domain";
 import { derivedId, groupBy, onlyOne } from "../collections.js";
 import { landShareM2 } from "./land-share.js";
 
@@ -5,6 +6,7 @@ import { landShareM2 } from "./land-share.js";
 export interface UnitRecord {
   pnu: string;
   source: "register" | "prices" | "shares";
+  property_type: PropertyType | null;
   register_key: string | null;
   complex_name: string | null;
   block: string | null;
@@ -128,6 +130,7 @@ export function mergeUnits(records: UnitRecord[], siteAreasM2: number[]) {
         id: derivedId(pnu, label, place),
         pnu,
         ho,
+        property_type: known(unit, "property_type"),
         complex_name: known(unit, "complex_name"),
         block: known(unit, "block"),
         floor: known(unit, "floor"),

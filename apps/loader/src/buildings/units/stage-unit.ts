@@ -8,6 +8,7 @@ import { readBlock, readFloorLabel, readHo, readRecordKey } from "../labels.js";
 import { floorOf, requiredKey, type RegisterRow } from "../register/fields.js";
 import type { Origin } from "../register/layout.js";
 import { UNIT_PRICES, UNITS } from "./stages.js";
+import { HOUSING_KINDS, typeOfUse } from "./unit-type.js";
 
 /** The register names each block's building, as in `가람아파트 제214동`. */
 const TRAILING_BLOCK = /\s?(?:제\s?)?\d+동$/;
@@ -37,6 +38,7 @@ export function stageRegisterUnit(
     record_key: key,
     register_key: key,
     source: "register",
+    property_type: typeOfUse(row.mainPurpsCd),
     floor: floorOf(row),
     edition,
     ...readUnitLabels(row.bldNm, row.dongNm, row.hoNm),
@@ -72,7 +74,7 @@ export const PRICE_HEADINGS = {
 };
 
 type PriceRow = Record<keyof typeof PRICE_HEADINGS, string> &
-  Partial<Record<"month" | "name" | "floor" | "registerKey", string>>;
+  Partial<Record<"month" | "kind" | "name" | "floor" | "registerKey", string>>;
 
 export function stagePricedUnit(pnu: string, row: PriceRow, out: Output): void {
   const unit = {
@@ -90,6 +92,7 @@ export function stagePricedUnit(pnu: string, row: PriceRow, out: Output): void {
     pnu,
     record_key,
     source: "prices",
+    property_type: HOUSING_KINDS[row.kind ?? ""],
     register_key: readRecordKey(row.registerKey),
     edition,
     ...unit,

@@ -3,7 +3,8 @@ import { defineStage } from "../../reading/stage.js";
 export const UNITS = defineStage("unit_source", {
   pnu: "code",
   record_key: "code",
-  source: "text",
+  source: "code",
+  property_type: "code",
   register_key: "code",
   complex_name: "code",
   block: "code",

@@ -1,0 +1,82 @@
+import { addDays, koreanDate } from "@piljido/domain";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { startTestApi } from "./harness.js";
+import { pnuOf, point } from "./rows.js";
+
+let api;
+let count = 0;
+
+const today = koreanDate(new Date());
+const yearsBefore = (years, day = today) =>
+  `${Number(day.slice(0, 4)) - years}${day.slice(4)}`;
+const building = (lng, date, columns = {}) => ({
+  id: `b${++count}`,
+  pnu: pnuOf(1),
+  point: point(lng, 37.5),
+  approval_date: date,
+  approval_year: date?.slice(0, 4),
+  ...columns,
+});
+
+/** A triangle whose box also holds the points 0.0009 degrees to either side. */
+const around = async (lng) =>
+  (
+    await api.get(
+      `/layers/age?polygon=${lng - 0.001},37.499;${lng + 0.001},37.499;${lng},37.501`,
+    )
+  ).body;
+
+beforeAll(async () => {
+  api = await startTestApi();
+  await api.insert(
+    "building",
+    building(127, yearsBefore(5), { old_after_years: 30 }),
+    building(127, yearsBefore(25), { old_after_years: 20 }),
+    building(127, yearsBefore(35).slice(0, 4)),
+    building(127, null),
+    building(127, yearsBefore(60), { retired_on: "2020-01-01" }),
+    building(127.0009, yearsBefore(15)),
+    building(127.5, yearsBefore(30)),
+    building(127.5, yearsBefore(30, addDays(today, 2))),
+    building(127.5, null, { under_construction: true }),
+  );
+});
+afterAll(() => api.close());
+
+test("buildings of 5, 25 and 35 years give a third each, with unknown ages apart", async () => {
+  const ages = await around(127);
+  expect(ages.bands.map(({ band, pct }) => [band, Math.round(pct)])).toEqual([
+    ["under10", 33],
+    ["10to19", 0],
+    ["20to29", 33],
+    ["30plus", 33],
+    ["underConstruction", 0],
+  ]);
+  expect(ages).toMatchObject({
+    total: 3,
+    unknown: 1,
+    deterioration: { old: 2, total: 3, assumed: 1 },
+  });
+});
+
+test("a building ages on its anniversary, and building work is neither old nor new", async () => {
+  const ages = await around(127.5);
+  expect(ages.bands.map((band) => band.count)).toEqual([0, 0, 1, 1, 1]);
+  expect(ages.deterioration).toEqual({ pct: 50, old: 1, total: 2, assumed: 2 });
+});
+
+test("an empty area has no deterioration", async () => {
+  expect(await around(128)).toMatchObject({
+    total: 0,
+    unknown: 0,
+    deterioration: null,
+  });
+});
+
+test.each([
+  "",
+  "127,37.5;127.01,37.51;127.01,37.5;127,37.51",
+  "127,37.5;127.1,37.5;127.1,37.6",
+])("refuses the polygon %j", async (polygon) => {
+  expect((await api.get(`/layers/age?polygon=${polygon}`)).status).toBe(400);
+});
