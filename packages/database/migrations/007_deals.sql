@@ -67,6 +67,13 @@ CREATE TABLE deal_coverage (
   PRIMARY KEY (kind, scope, month, first_day, last_day)
 );
 
+-- Calls made to each of the ministry's services on the last day that it was called.
+CREATE TABLE sync_quota (
+  kind code PRIMARY KEY,
+  day date NOT NULL,
+  calls integer NOT NULL
+);
+
 -- One spelling for what downloads and the code list have called a place: 성남시 분당구 gives 성남분당구.
 CREATE FUNCTION place_spelling(name text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

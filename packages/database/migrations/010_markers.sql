@@ -24,7 +24,7 @@ CREATE INDEX marker_summary_point ON marker_summary USING gist (point);
 CREATE TABLE marker (
   pnu code,
   is_sales_only boolean, -- or else every deal type
-  in_zone boolean NOT NULL,
+  zone_id code,
   point geometry(Point, 4326) NOT NULL,
   lng double precision NOT NULL,
   lat double precision NOT NULL,

@@ -1,5 +1,5 @@
 import { XMLParser } from "fast-xml-parser";
-import { FileError, quoted } from "../errors.js";
+import { FileError } from "../errors.js";
 
 export type ReplyItem = Partial<Record<string, unknown>>;
 
@@ -36,7 +36,7 @@ export class Refusal extends FileError {
       "the service failed",
     ];
     super(
-      `it is the API's error reply ${/^\d{1,3}$/.test(code) ? code : quoted(code)}: ${meaning}`,
+      `it is the API's error reply ${/^\d{1,3}$/.test(code) ? code : "of no known code"}: ${meaning}`,
     );
     this.reason = reason;
   }

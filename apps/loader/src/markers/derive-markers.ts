@@ -35,7 +35,7 @@ const SUMMARIES = `
 const FEATURES = `
   SELECT lot.pnu, is_sales_only, made.* FROM (VALUES (true), (false)) AS selection (is_sales_only), LATERAL (
     SELECT pnu FROM unnest($1::text[]) AS pnu WHERE is_sales_only IS NOT NULL OFFSET 0) lot, LATERAL (
-    SELECT min(zone_id) IS NOT NULL, ST_Point(min(lng), min(lat), 4326), min(lng), min(lat),
+    SELECT min(zone_id), ST_Point(min(lng), min(lat), 4326), min(lng), min(lat),
       marker_feature(lot.pnu, min(zone_id), min(lng), min(lat), max(price), sum(deal_count), max(newest_rank), max(confirmed_on))
     FROM marker_summary WHERE pnu = lot.pnu AND (deal_type = 'sale' OR NOT is_sales_only) HAVING count(*) > 0) made`;
 
@@ -66,7 +66,7 @@ async function redoParcels(db: Queryable, pnus: string[]): Promise<void> {
     {
       table: "marker",
       keys: ["pnu", "is_sales_only"],
-      values: ["in_zone", "point", "lng", "lat", "feature"],
+      values: ["zone_id", "point", "lng", "lat", "feature"],
       wanted: FEATURES,
       scope,
     },
@@ -86,8 +86,8 @@ export const deriveMarkers: Step = {
          UNION
          SELECT pnu FROM unnest($1::text[]) AS dong (code), LATERAL (
            SELECT * FROM marker WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND NOT is_sales_only OFFSET 0) marked,
-           LATERAL (SELECT zone_id FROM marker_summary WHERE pnu = marked.pnu LIMIT 1) summed, ${siteOf("marked.pnu")} site
-         WHERE (marked.lng, marked.lat, summed.zone_id) IS DISTINCT FROM (site.lng, site.lat, site.zone_id)
+           ${siteOf("marked.pnu")} site
+         WHERE (marked.lng, marked.lat, marked.zone_id) IS DISTINCT FROM (site.lng, site.lat, site.zone_id)
            OR strpos(marked.feature, marked.pnu) = 0) stale
        ORDER BY (SELECT point FROM parcel WHERE pnu = stale.pnu)`,
       [context.changedDongs("parcels", "zones")],
