@@ -17,3 +17,4 @@ export * from "./rules/pyeong.js";
 export * from "./rules/subway.js";
 export * from "./rules/regulated-areas.js";
 export * from "./rules/zone-law.js";
+export * from "./rules/terms.js";

@@ -1,3 +1,4 @@
+export * from "./distance-sql.js";
 export * from "./json-text.js";
 export * from "./paging.js";
 export * from "./query/dtos.js";

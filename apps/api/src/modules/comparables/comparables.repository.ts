@@ -1,0 +1,84 @@
+import { Injectable } from "@nestjs/common";
+import type { Period, PropertyType } from "@piljido/domain";
+import { boxAroundSql, metersBetweenSql } from "../../common/index.js";
+import type { Reader } from "../../infra/database/reader.js";
+import { DEAL_JSON, type DealRow } from "../deals/deal-row.js";
+import { MAX_SALES, MAX_SALES_PER_NEIGHBOUR, RULE } from "./rule.js";
+import type { LotFacts, Subject } from "./subject.js";
+
+interface SaleRow {
+  deal: DealRow;
+  pnu: string;
+  areaM2: number;
+  lat: number;
+  lng: number;
+  meters: number;
+}
+
+// A deal from before the building's approval was for whatever stood there earlier.
+const latestDeal = (dealType: "sale" | "jeonse") => `(
+  SELECT json_build_object('propertyType', d.property_type, 'areaM2', priced.area_m2, 'zoning', d.zoning)
+  FROM deal d, priced_areas(d) priced
+  WHERE d.pnu = p.pnu AND d.deal_type = '${dealType}' AND priced.is_main AND NOT d.is_canceled
+    AND d.property_type = coalesce($2, d.property_type)
+    AND d.contract_date::text >= coalesce(p.approval_date, '') COLLATE "C"
+  ORDER BY d.contract_date DESC, d.id DESC LIMIT 1)`;
+
+const LOT = `
+  SELECT p.pnu, p.area_m2 AS "areaM2", p.zoning, p.land_category AS "landCategory",
+    (SELECT json_build_object('useClass', use_class, 'useName', use_name, 'isStrata', is_strata)
+      FROM building WHERE id = p.building_id) AS building,
+    coalesce(${latestDeal("sale")}, ${latestDeal("jeonse")}) AS deal,
+    (SELECT max(newest_contract_date) FROM dong_summary WHERE in_dong(dong_code, left(p.pnu, 5))) AS "newestContractDate"
+  FROM parcel p
+  WHERE p.pnu = (SELECT current_code($1))`;
+
+const SALES = `
+  SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(chosen.point) AS lat, ST_X(chosen.point) AS lng, chosen.meters
+  FROM (
+    SELECT sale.*, near.point
+    FROM parcel subject
+    JOIN parcel near ON near.geom && ${boxAroundSql("subject.point", RULE.radiusM)},
+    LATERAL (
+      SELECT d.id, d.contract_date, priced.area_m2, ${metersBetweenSql("subject.point", "near.point")} AS meters
+      FROM deal d, priced_areas(d) priced
+      WHERE d.pnu = near.pnu AND d.contract_date BETWEEN $2 AND $3
+        AND d.property_type = $4 AND d.deal_type = 'sale' AND NOT d.is_canceled AND NOT d.is_bulk
+        AND priced.is_main AND abs(priced.area_m2 - $5) * 100 <= $5 * ${RULE.sizeTolerancePct}
+        AND ($6::text IS NULL OR coalesce(d.zoning, near.zoning) = $6)
+        AND (near.pnu <> subject.pnu OR priced.basis = 'exclusiveArea')
+        AND (d.property_type <> 'land' OR coalesce(d.land_category, near.land_category) = subject.land_category)
+      ORDER BY d.contract_date DESC, d.id DESC
+      LIMIT CASE WHEN near.pnu = subject.pnu THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
+    WHERE subject.pnu = $1 AND sale.meters <= ${RULE.radiusM}
+    ORDER BY sale.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
+  JOIN deal d USING (id)
+  ORDER BY chosen.meters, d.contract_date DESC, d.id`;
+
+@Injectable()
+export class ComparablesRepository {
+  lot(
+    reader: Reader,
+    pnu: string,
+    type: PropertyType | undefined,
+  ): Promise<LotFacts | undefined> {
+    return reader.first<LotFacts>(LOT, [pnu, type]);
+  }
+
+  /** Nearest first. A unit's own complex counts; a whole property's own sales do not. */
+  sales(
+    reader: Reader,
+    pnu: string,
+    subject: Subject,
+    { from, to }: Period,
+  ): Promise<SaleRow[]> {
+    return reader.query<SaleRow>(SALES, [
+      pnu,
+      from,
+      to,
+      subject.propertyType,
+      subject.areaM2,
+      subject.zoning,
+    ]);
+  }
+}

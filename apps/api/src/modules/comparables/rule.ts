@@ -1,0 +1,30 @@
+import {
+  addDays,
+  type ComparablesDto,
+  type IsoDate,
+  type Period,
+} from "@piljido/domain";
+import type { Subject } from "./subject.js";
+
+export const RULE = { radiusM: 500, sizeTolerancePct: 30, minimumSales: 5 };
+export const MAX_SALES = 12;
+/** So that one neighbouring complex cannot set the figure. */
+export const MAX_SALES_PER_NEIGHBOUR = 3;
+
+/** Whole properties sell too rarely for a single year. */
+export function periodEnding(to: IsoDate, { basis }: Subject): Period {
+  const years = basis === "exclusiveArea" ? 1 : 3;
+  const day = to.slice(4).replace("-02-29", "-02-28");
+  return { from: addDays(`${Number(to.slice(0, 4)) - years}${day}`, 1), to };
+}
+
+export function quartiles(prices: number[]): ComparablesDto["range"] {
+  if (prices.length < RULE.minimumSales) return null;
+  const sorted = prices.toSorted((a, b) => a - b);
+  const at = (share: number) => {
+    const position = (sorted.length - 1) * share;
+    const [below = NaN, above = below] = sorted.slice(Math.floor(position));
+    return below + (above - below) * (position % 1);
+  };
+  return { lowWon: at(0.25), medianWon: at(0.5), highWon: at(0.75) };
+}

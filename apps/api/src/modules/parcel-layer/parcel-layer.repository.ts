@@ -1,0 +1,55 @@
+import { Injectable } from "@nestjs/common";
+import {
+  ageBandOf,
+  type AgeBand,
+  type Bbox,
+  type IsoDate,
+} from "@piljido/domain";
+import { featureCollectionSql } from "../../common/index.js";
+import { Database } from "../../infra/database/database.js";
+
+const BAND_STARTS_IN_YEARS = [30, 20, 10];
+
+const band = (name: AgeBand) => `',"ageBand":"${name}"'`;
+
+// A partial date sorts before every day within it, so it counts from its earliest day.
+const AGE_BAND = `CASE
+  WHEN under_construction THEN ${band("underConstruction")}
+  ${BAND_STARTS_IN_YEARS.map((years, at) => `WHEN approval_date COLLATE "C" <= $${5 + at} THEN ${band(ageBandOf(years))}`).join(" ")}
+  WHEN approval_date IS NOT NULL THEN ${band(ageBandOf(0))} END`;
+
+// || gives null for an unknown value, which concat() then leaves out with its key.
+const PROPERTIES = `concat(
+  '{"pnu":"', pnu, '"',
+  ',"landCategory":' || to_json(land_category)::text,
+  ',"wonPerM2":' || won_per_m2::text,
+  ',"approvalYear":' || left(approval_date, 4),
+  ${AGE_BAND},
+  ',"use":"' || use_class || '"',
+  ',"slopeDeg":' || slope_deg::text,
+  '}')`;
+
+const BOX = "ST_MakeEnvelope($1, $2, $3, $4, 4326)";
+
+// Only outlines on the box's edge need the exact test.
+const LAYER = `
+  SELECT ${featureCollectionSql("geom", PROPERTIES)} AS body
+  FROM parcel
+  WHERE geom && ${BOX} AND retired_on IS NULL
+    AND CASE WHEN geom @ ${BOX} THEN true ELSE ST_Intersects(${BOX}, geom) END`;
+
+@Injectable()
+export class ParcelLayerRepository {
+  constructor(private readonly database: Database) {}
+
+  async geoJson(bbox: Bbox, today: IsoDate): Promise<string> {
+    const cutoffs = BAND_STARTS_IN_YEARS.map(
+      (years) => `${Number(today.slice(0, 4)) - years}${today.slice(4)}`,
+    );
+    const { body } = await this.database.one<{ body: string }>(LAYER, [
+      ...bbox,
+      ...cutoffs,
+    ]);
+    return body;
+  }
+}
