@@ -3,7 +3,7 @@ import { addDays, type IsoDate } from "@piljido/domain";
 export const YEAR_DAYS = 365.25;
 
 export const rounded = (value: number, decimals: number) =>
-  Number(value.toFixed(decimals));
+  Math.round(value * 10 ** decimals) / 10 ** decimals;
 
 /** Three digits, as prices are agreed and assessed. */
 export const roundPrice = (won: number) => Number(won.toPrecision(3));

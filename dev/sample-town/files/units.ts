@@ -9,6 +9,7 @@ import { times } from "../lists.js";
 import { buildYearOf } from "../market/deal.js";
 import { assessor, unitValueOf } from "../market/prices.js";
 import { DISTRICT, PROVINCE } from "../plan/places.js";
+import { distance } from "../plan/shapes.js";
 import { unitsOf, type Unit } from "../town/buildings.js";
 import { roadAddressOf } from "../town/parcels.js";
 import type { Site } from "../town/sites.js";
@@ -25,7 +26,11 @@ import {
 } from "./register-cells.js";
 import { floorUseOf } from "./register.js";
 
-const PRICED_YEARS = 3;
+const PRICED_YEARS = 4;
+
+/** The outskirts have only the latest year, which keeps the town quick to load. */
+const pricedYearsOf = ({ parcel }: Site) =>
+  distance(parcel.middle, [0, 0]) < 520 ? PRICED_YEARS : 1;
 
 const hasOfficialPrices = ({ kind }: Site) =>
   kind.type === "apartment" || kind.type === "villa";
@@ -77,7 +82,7 @@ export function unitFiles({ standing }: Town, today: IsoDate): Files {
     폐쇄구분명: "현재",
     ...lotCells(site.parcel, edition),
   }));
-  // Homes get their areas with their official prices, which keeps the town quick to load.
+  // Homes get their areas with their official prices.
   const areas = ofUnits(
     standing.filter((site) => !hasOfficialPrices(site)),
     (site, unit) => ({
@@ -96,7 +101,10 @@ export function unitFiles({ standing }: Town, today: IsoDate): Files {
   const prices = times(PRICED_YEARS, (back): [string, Buffer] => {
     const year = assessedYearOf(today) - back;
     const homes = standing.filter(
-      (site) => hasOfficialPrices(site) && buildYearOf(site, today) < year,
+      (site) =>
+        hasOfficialPrices(site) &&
+        back < pricedYearsOf(site) &&
+        buildYearOf(site, today) < year,
     );
     return [`공동주택_공시가격_${year}.csv`, officialPrices(homes, year)];
   });
