@@ -80,3 +80,15 @@ export function zoneRow(id: string, columns: Record<string, unknown> = {}) {
     ...columns,
   };
 }
+
+export function dongSummaryRow(columns: Record<string, unknown> = {}) {
+  const counts =
+    "parcels buildings deals canceled reported inferred unplaced off_map marked_parcels".split(
+      " ",
+    );
+  return {
+    dong_code: DONG,
+    ...Object.fromEntries(counts.map((name) => [name, 0])),
+    ...columns,
+  };
+}

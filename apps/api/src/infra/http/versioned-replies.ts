@@ -13,7 +13,7 @@ interface Miss {
   key: string;
   mayGzip: boolean;
   /** A version that was seen before the route read anything. */
-  versionBefore: string | undefined;
+  versionBefore: string;
 }
 
 function withEncoding(
@@ -54,18 +54,18 @@ export function addVersionedReplies(
     const key = `${mayGzip} ${request.url}`;
     const cached = cache.get(key);
     const heldTags = request.headers["if-none-match"];
-    if (cached || heldTags || !versions.lastSeen) {
-      const version = await versions.current();
-      if (heldTags?.includes(tagOf(version)))
-        return label(reply, version).code(304).send();
-      if (cached?.version === version) {
-        return label(reply, version)
-          .headers(cached.headers)
-          .header("x-cache", "hit")
-          .send(withEncoding(reply, cached));
-      }
+    const version = await (cached || heldTags
+      ? versions.current()
+      : versions.recent());
+    if (heldTags?.includes(tagOf(version)))
+      return label(reply, version).code(304).send();
+    if (cached?.version === version) {
+      return label(reply, version)
+        .headers(cached.headers)
+        .header("x-cache", "hit")
+        .send(withEncoding(reply, cached));
     }
-    misses.set(request, { key, mayGzip, versionBefore: versions.lastSeen });
+    misses.set(request, { key, mayGzip, versionBefore: version });
   });
 
   server.addHook("onSend", async (request, reply, payload) => {
