@@ -1,4 +1,5 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { rmSync } from "node:fs";
+import { mkdtemp, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { IsoDate } from "@piljido/domain";
@@ -13,6 +14,8 @@ export async function loadSampleTown(
   const reports: LoadReport[] = [];
   for (const { asOf, files } of deliveriesUpTo(today)) {
     const folder = await mkdtemp(join(tmpdir(), "piljido-sample-"));
+    const remove = () => rmSync(folder, { recursive: true });
+    process.once("exit", remove);
     try {
       for (const [name, content] of Object.entries(files))
         await writeFile(join(folder, name), content);
@@ -26,7 +29,8 @@ export async function loadSampleTown(
         }),
       );
     } finally {
-      await rm(folder, { recursive: true });
+      process.off("exit", remove);
+      remove();
     }
   }
   return reports;
