@@ -97,8 +97,8 @@ CREATE TABLE attached_lot (
 CREATE FUNCTION is_legally_old(b building, on_day date) RETURNS boolean
 LANGUAGE sql STABLE PARALLEL SAFE
 AS $$
-  SELECT (b.approval_year + coalesce(b.old_after_years, 30))::text || substr(b.approval_date, 5)
-    <= to_char(on_day, 'YYYY-MM-DD') COLLATE "C"
+  SELECT (b.approval_year + coalesce(b.old_after_years, 30), substr(b.approval_date, 5) COLLATE "C")
+    <= (date_part('year', on_day)::integer, to_char(on_day, '-MM-DD'))
 $$;
 
 CREATE TABLE shop (

@@ -44,12 +44,11 @@ export function traceRecords(records: BuildingRecord[]): TracedRecord[] {
       const entry = `${lastListedOn} ${entryOf(record)}`;
       const version = versions.get(entry) ?? 0;
       if (entryOf(record)) versions.set(entry, version + 1);
-      return {
-        ...record,
+      return Object.assign({}, record, {
         lastListedOn,
         batch: `${source} ${lastListedOn} ${version}`,
         missedOn: listings.filter((day) => day > lastListedOn),
-      };
+      });
     });
   });
 }
