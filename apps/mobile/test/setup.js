@@ -16,6 +16,7 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-linking", () => ({
   getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
 }));

@@ -2,6 +2,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type ReactNode } from "react";
 import { View } from "react-native";
 import { useT } from "../i18n";
+import { selectParcel } from "../stores/mapSelection";
 import { themedStyles } from "../theme";
 import { EmptyState } from "./EmptyState";
 
@@ -15,9 +16,15 @@ export class ErrorBoundary extends Component<
     return { hasCrashed: true };
   }
 
+  startOver = () => {
+    // The open parcel may be what crashed.
+    selectParcel(null);
+    this.setState({ hasCrashed: false });
+  };
+
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ hasCrashed: false })} />;
+    return <Crashed onRetry={this.startOver} />;
   }
 }
 

@@ -52,7 +52,11 @@ export const linking: Options = {
   // A development build is launched through the app's own scheme.
   filter: (url) => !url.includes("expo-development-client"),
   // React Navigation's default gives up after 150 ms, which loses the link on a slow start.
-  getInitialURL: () => Linking.getLinkingURL(),
+  getInitialURL() {
+    const url = Linking.getLinkingURL();
+    Linking.clearInitialURL();
+    return url;
+  },
   getStateFromPath: (path) =>
     screenStateOf(path) ?? {
       index: 1,

@@ -1,40 +1,15 @@
+import { TERMS } from "@piljido/domain";
 import { defineStrings } from "../defineStrings";
 
 /** The API's enums, keyed by their values: t(`terms.stage.${zone.stage}`). */
 export const terms = defineStrings({
   en: {
-    propertyType: {
-      detached: "Detached house",
-      multiFamily: "Multi-family house",
-      commercial: "Commercial building",
-      land: "Land",
-      factory: "Factory or warehouse",
-      apartment: "Apartment",
-      villa: "Villa",
-      officetel: "Officetel",
-      knowledgeCenter: "Knowledge industry center",
-      commercialUnit: "Commercial unit",
-    },
+    ...TERMS.en,
     dealType: { sale: "Sale", jeonse: "Jeonse", monthly: "Monthly rent" },
-    basis: {
-      exclusiveArea: "Exclusive area",
-      landShare: "Land share",
-      landArea: "Land area",
-      floorArea: "Floor area",
-    },
     placement: {
       reported: "Lot reported",
       inferred: "Lot inferred",
       unplaced: "Lot unknown",
-    },
-    stage: {
-      candidate: "Candidate",
-      designated: "Designated",
-      association: "Association formed",
-      implementationApproved: "Implementation approved",
-      dispositionApproved: "Disposition approved",
-      construction: "Under construction",
-      completed: "Completed",
     },
     stageShort: {
       candidate: "Candidate",
@@ -44,15 +19,6 @@ export const terms = defineStrings({
       dispositionApproved: "Disposition",
       construction: "Construction",
       completed: "Completed",
-    },
-    status: { active: "Active", suspended: "Suspended", canceled: "Canceled" },
-    projectType: {
-      redevelopment: "Redevelopment",
-      reconstruction: "Reconstruction",
-      moaTown: "Moa Town",
-      streetHousing: "Street Housing",
-      rapidIntegrated: "Rapid Integrated Planning",
-      urbanPublic: "Urban Public Housing",
     },
     theme: {
       medical: "Medical",
@@ -84,38 +50,12 @@ export const terms = defineStrings({
     },
   },
   ko: {
-    propertyType: {
-      detached: "단독주택",
-      multiFamily: "다가구",
-      commercial: "상업·업무 건물",
-      land: "토지",
-      factory: "공장·창고",
-      apartment: "아파트",
-      villa: "연립·다세대",
-      officetel: "오피스텔",
-      knowledgeCenter: "지식산업센터",
-      commercialUnit: "구분상가",
-    },
+    ...TERMS.ko,
     dealType: { sale: "매매", jeonse: "전세", monthly: "월세" },
-    basis: {
-      exclusiveArea: "전용면적",
-      landShare: "대지지분",
-      landArea: "토지면적",
-      floorArea: "연면적",
-    },
     placement: {
       reported: "지번 공개",
       inferred: "지번 추정",
       unplaced: "지번 미확인",
-    },
-    stage: {
-      candidate: "후보지",
-      designated: "구역지정",
-      association: "조합설립인가",
-      implementationApproved: "사업시행인가",
-      dispositionApproved: "관리처분인가",
-      construction: "착공",
-      completed: "준공",
     },
     stageShort: {
       candidate: "후보지",
@@ -125,15 +65,6 @@ export const terms = defineStrings({
       dispositionApproved: "관리처분",
       construction: "착공",
       completed: "준공",
-    },
-    status: { active: "진행 중", suspended: "중단", canceled: "해제" },
-    projectType: {
-      redevelopment: "재개발",
-      reconstruction: "재건축",
-      moaTown: "모아타운",
-      streetHousing: "가로주택",
-      rapidIntegrated: "신속통합기획",
-      urbanPublic: "도심공공주택",
     },
     theme: {
       medical: "병의원",
