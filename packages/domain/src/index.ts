@@ -18,3 +18,5 @@ export * from "./rules/subway.js";
 export * from "./rules/regulated-areas.js";
 export * from "./rules/zone-law.js";
 export * from "./rules/terms.js";
+export * from "./rules/search-query.js";
+export * from "./rules/search-text.js";

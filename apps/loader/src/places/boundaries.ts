@@ -39,7 +39,7 @@ const SIMPLIFY = `
   INSERT INTO boundary_outline
   SELECT code, zooms, coalesce(ST_Simplify(geom, tolerance), ST_SimplifyPreserveTopology(geom, tolerance))
   FROM boundary,
-    (VALUES (int4range(NULL, 9), 0.005), ('[9,12)', 0.0005), ('[12,14)', 0.0001), ('[14,)', 0.00001)) AS detail (zooms, tolerance)
+    (VALUES (int4range(NULL, 9), 0.005), ('[9,12)', 0.0005), ('[12,14)', 0.0001), ('[14,)', 0.00002)) AS detail (zooms, tolerance)
   WHERE code = ANY($1) AND (kind = 'district' OR lower(zooms) >= 12)
   ON CONFLICT (code, zooms) DO UPDATE SET geom = excluded.geom`;
 

@@ -1,7 +1,7 @@
 import { groupDigits } from "@piljido/domain";
 import type { GeoTIFFImage } from "geotiff";
 import { FileError } from "../errors.js";
-import { knownSrid, WGS84 } from "../files/projection.js";
+import { knownSrid, sridOfPrj, WGS84 } from "../files/projection.js";
 import { readWhole, type SourceFile } from "../files/source-file.js";
 import type { Heights } from "./slope.js";
 
@@ -19,20 +19,39 @@ export interface ElevationGrid {
 
 const MOST_CELLS = 64_000_000;
 const KOREA_2000_DEGREES = 4737;
+const USER_DEFINED = 32767;
+const BESSEL_AXIS_M = 6_377_397;
 const PIXEL_IS_POINT = 2;
 
 /** Models mark empty cells with -9999 or the like, often without saying so. No ground in Korea lies outside this. */
 const GROUND_METERS = { lowest: -90, highest: 3000 };
 
+function sridOf(keys: ReturnType<GeoTIFFImage["getGeoKeys"]>): number {
+  const code = Number(
+    keys?.ProjectedCSTypeGeoKey ?? keys?.GeographicTypeGeoKey,
+  );
+  if (!keys || !code)
+    throw new FileError("it names no coordinate system, so it is no GeoTIFF");
+  if (code !== USER_DEFINED)
+    return knownSrid(code === KOREA_2000_DEGREES ? WGS84 : code);
+  // It gives the system's parameters in place of its code, as a .prj does.
+  return sridOfPrj(
+    [
+      Math.round(Number(keys.GeogSemiMajorAxisGeoKey)) === BESSEL_AXIS_M
+        ? "Bessel"
+        : "GRS80",
+      `"central_meridian",${Number(keys.ProjNatOriginLongGeoKey)}`,
+      `"false_easting",${Number(keys.ProjFalseEastingGeoKey)}`,
+      `"false_northing",${Number(keys.ProjFalseNorthingGeoKey)}`,
+    ].join(),
+  );
+}
+
 function placementOf(
   image: GeoTIFFImage,
 ): Omit<ElevationGrid, "columns" | "rows" | "readRows"> {
   const keys = image.getGeoKeys();
-  const code = Number(
-    keys?.ProjectedCSTypeGeoKey ?? keys?.GeographicTypeGeoKey,
-  );
-  if (!code)
-    throw new FileError("it names no coordinate system, so it is no GeoTIFF");
+  const srid = sridOf(keys);
   const [x = NaN, y = NaN] = image.getOrigin();
   const [cellWidth = NaN, southward = NaN] = image.getResolution();
   const rotation = image
@@ -42,7 +61,7 @@ function placementOf(
     throw new FileError("its grid is not north-up; resample it with gdalwarp");
   const shift = keys?.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
   return {
-    srid: knownSrid(code === KOREA_2000_DEGREES ? WGS84 : code),
+    srid,
     west: x - shift * cellWidth,
     north: y - shift * southward,
     cellWidth,

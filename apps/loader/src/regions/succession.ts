@@ -1,5 +1,6 @@
 import { isVillage, type NameParts } from "./codes.js";
 import { DISTRICT_CHANGES, RENAMED_DONGS } from "./district-changes.js";
+import { grouped } from "./grouped.js";
 
 export interface KnownRegion extends NameParts {
   code: string;
@@ -21,16 +22,6 @@ interface Link {
   from: string;
   to: string;
   mayBePartial?: boolean;
-}
-
-function grouped<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items)
-    groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
-  return groups;
 }
 
 /** A place's name without the endings that change when a 면 becomes an 읍, or a 리 a dong. */

@@ -1,5 +1,5 @@
 import { FileError } from "../../errors.js";
-import { isPlausible, WGS84 } from "../../files/projection.js";
+import { isPlausible, WEB_MERCATOR, WGS84 } from "../../files/projection.js";
 import { editionInName } from "../../land/edition.js";
 import type { DocumentDataset } from "../../reading/dataset.js";
 import { openElevationGrid, type ElevationGrid } from "../elevation-grid.js";
@@ -12,7 +12,6 @@ const TILE_CELLS = 16;
 const ROWS_AT_ONCE = 32 * TILE_CELLS;
 const TILE_OFFSETS = [...Array(TILE_CELLS).keys()];
 
-const WEB_MERCATOR = 3857;
 const EARTH_RADIUS_M = 6_378_137;
 const RADIANS = Math.PI / 180;
 

@@ -1,0 +1,39 @@
+import type { Queryable } from "@piljido/database";
+import { entriesOf, replaceEntries, type Named } from "./entries.js";
+
+/** Enough to rank a complex, while one with 20,000 deals costs no more than any other. */
+const NEWEST_DEALS = 127;
+
+/** Sources put a lot number or a block's label where a building has no name. */
+const NO_NAME =
+  /^[\s()]*(산?[\d\s-]*|(제?\d+|[A-Za-z가나다라마바])\s?동|주?건축물.*|(단독|다가구|다세대|공동)주택)[\s()]*$/;
+
+/** A lot's names all weigh the same: its deals count most, then its floor area. */
+const NAMES = `
+  WITH named (pnu, title, deals, floor_area_m2) AS (
+    SELECT found.* FROM unnest($1::text[]) AS prefix,
+    LATERAL (
+      SELECT pnu, name, 0, sum(floor_area_m2) FROM building
+      WHERE in_dong(pnu, prefix) AND name IS NOT NULL AND retired_on IS NULL GROUP BY 1, 2
+      UNION ALL
+      SELECT pnu, complex_name, 0, 0 FROM unit WHERE in_dong(pnu, prefix) AND complex_name IS NOT NULL GROUP BY 1, 2
+      UNION ALL
+      SELECT parcel.pnu, building_name, count(*), 0 FROM parcel,
+        LATERAL (SELECT building_name FROM deal WHERE pnu = parcel.pnu ORDER BY contract_date DESC, id DESC LIMIT ${NEWEST_DEALS}) newest
+      WHERE in_dong(parcel.pnu, prefix) AND building_name IS NOT NULL GROUP BY 1, 2) found)
+  SELECT pnu AS target, title,
+    16 * doublings(sum(deals) OVER lot) + least(15, doublings(coalesce(sum(floor_area_m2) OVER lot, 0) / 100)) AS weight
+  FROM named WHERE (SELECT true FROM parcel WHERE pnu = named.pnu)
+  WINDOW lot AS (PARTITION BY pnu)`;
+
+/** Each prefix is a dong's code or a PNU. */
+export async function indexBuildings(
+  db: Queryable,
+  prefixes: string[],
+): Promise<void> {
+  const { rows } = await db.query<Named>(NAMES, [prefixes]);
+  const entries = rows
+    .filter(({ title }) => !NO_NAME.test(title))
+    .flatMap((row) => entriesOf(row));
+  await replaceEntries(db, "building", prefixes, entries);
+}
