@@ -251,6 +251,9 @@ export interface ZoneDto extends ZoneSummaryDto {
   sources: { name: string; asOf: IsoDate | null }[];
 }
 
+/** The part of a zone that comes straight from the project tables. */
+export type ZoneFacts = Pick<ZoneDto, "address" | "unlistedSince" | "constructionCostWon" | "plannedName" | "rentalUnits" | "existingHouseholds" | "memberCount" | "supplyBySize" | "floorAreaRatioPct" | "proportionalRatePct" | "rightsCutoffDate" | "sources">;
+
 /** `GET /zones/contractors` gives `Page<ContractorDto>`, most zones first. */
 export interface ContractorDto {
   name: string;

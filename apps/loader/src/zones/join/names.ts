@@ -1,0 +1,52 @@
+const GENERIC_WORDS =
+  /조합설립|추진위원회|추진위|준비위원회|주민대표회의|사업시행자|소규모주택정비|관리지역|모아타운|도심공공주택|복합지구|재정비촉진|(주택|도시)정비형|도시환경|(공공)?(주택)?재(개발|건축)|가로주택|특별계획|뉴타운|아파트|정비|사업|조합|번지|일대|(?<=.)일원/g;
+/** Outline names are cut off at a fixed length, often inside a generic word. */
+const CUT_OFF_WORD = /(주택재[개건]?|도시환?|재[개건]|정비사|(?<=도시환경|재개발|재건축)정)$/;
+
+/** What is left of a name once spelling and generic words are gone; empty if nothing is. */
+export function nameKey(name: string, district = ""): string {
+  return name
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/^\d+\.\s|^가칭\)|\(.*?(\)|$)|^서울(특별시|시)?\s|舊/g, "")
+    .replace(/\s/g, "")
+    .replace(district, "")
+    .replace(CUT_OFF_WORD, "")
+    .replace(GENERIC_WORDS, "")
+    .replace(/(?<!홍)제(?=\d)/g, "")
+    .replace(/(?<=\d)(구역|지구|의)(?=\d)/g, "-")
+    .replace(/구역|지구|지역/g, "")
+    .replace(/[·.ㆍ]/g, ",")
+    .replace(/(?<!\d)(-0*|0+)(?=\d)/g, "");
+}
+
+function numbersIn(key: string): string {
+  return key.match(/\d+/g)?.join() ?? "";
+}
+
+function wordsIn(key: string): string {
+  return key.replace(/(?<=\d)(차|단지)|[^가-힣A-Z]/g, "");
+}
+
+/** 장위8 and 장위9: neighbours, whatever else they share. */
+export function areSiblings(a: string, b: string): boolean {
+  return wordsIn(a) === wordsIn(b) && numbersIn(a) !== numbersIn(b) && /\d/.test(a) && /\d/.test(b);
+}
+
+/** 한양2차 and 송파한양2차: one name's letters all occur in the other, and their numbers agree. */
+export function areAlike(a: string, b: string): boolean {
+  const [shorter = "", longer = ""] = [wordsIn(a), wordsIn(b)].sort((x, y) => x.length - y.length);
+  return shorter.length >= 2 && numbersIn(a) === numbersIn(b) && [...shorter].every((letter) => longer.includes(letter));
+}
+
+/** A site list names the association. Users know the zone. */
+export function displayName(name: string): string {
+  const shortened = name
+    .replace(/^\d+\.\s|^\(?(가칭|임시)\)\s?|^서울\s/g, "")
+    .replace(/\s?((주택|도시)\s?정비형|도시환경\s?정비|(공공)?(주택)?\s?재(개발|건축)|조합설립|추진위|조합$).*/, "")
+    .replace(/가로주택\s?정비.*/, "가로주택")
+    .replace(/\s?\([^)]*$/, "")
+    .replace(/\s+/g, " ")
+    .trim();
+  return nameKey(shortened) ? shortened : name;
+}
