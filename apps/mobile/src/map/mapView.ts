@@ -61,10 +61,10 @@ export interface MapViewProps {
   /** Each new object moves the camera once. */
   move: CameraMove | null;
   tapLayers: string[];
-  /** How much of the bottom edge is covered, so that the provider's credit can stay in sight. */
-  bottomInset: number;
+  /** How far a panel covers the map's corner, so that the provider's credit can stay in sight. */
+  creditInset: { left: number; bottom: number };
   accessibilityLabel: string;
-  /** Called once the map is ready, and whenever the camera comes to rest. */
+  /** Called once the map is ready, and as often as the camera moves. */
   onViewChange: (viewport: MapViewport) => void;
   onTap: (tap: MapTap) => void;
   /** Whether a provider's tiles lie under the scene. Without them the scene draws its own base. */

@@ -1,3 +1,60 @@
 import { defineStrings } from "../defineStrings";
 
-export const layers = defineStrings({ en: {}, ko: {} });
+export const layers = defineStrings({
+  en: {
+    colorBy: "Color parcels by",
+    name: {
+      none: "None",
+      landPrice: "Land price",
+      age: "Building age",
+      use: "Building use",
+      slope: "Slope",
+    },
+    basis: {
+      landPrice: "Assessed value per m²",
+      age: "Each lot's largest building",
+      use: "Each lot's largest building",
+      slope: "0° to 40°, in 5° bands",
+    },
+    cadastral: "Cadastral map",
+    cadastralNote: "Lot lines, with lot numbers close in",
+    themes: "Theme overlays",
+    legend: "Legend",
+    noData: "No data",
+    zoomIn: "Zoom in to see this layer",
+    drawArea: "Draw an area",
+    latestDeal: "Latest deal",
+    newToday: "Added today",
+    canceledOrShare: "Void or share",
+    otherDeals: "More deals",
+    badges: "Badges: stage, median price, deterioration",
+  },
+  ko: {
+    colorBy: "필지 색상",
+    name: {
+      none: "없음",
+      landPrice: "공시지가",
+      age: "건물 연식",
+      use: "건물 용도",
+      slope: "경사도",
+    },
+    basis: {
+      landPrice: "㎡당 개별공시지가",
+      age: "필지에서 가장 큰 건물 기준",
+      use: "필지에서 가장 큰 건물 기준",
+      slope: "0°~40°, 5° 간격",
+    },
+    cadastral: "지적도",
+    cadastralNote: "필지 경계를 강조하고, 확대하면 지번을 표시해요",
+    themes: "테마",
+    legend: "범례",
+    noData: "정보 없음",
+    zoomIn: "지도를 확대하면 표시돼요",
+    drawArea: "영역 그리기",
+    latestDeal: "최근 실거래",
+    newToday: "오늘 등록",
+    canceledOrShare: "해제·지분",
+    otherDeals: "그 외 거래",
+    badges: "배지: 단계, 중위 매매가, 노후도",
+  },
+});

@@ -1,11 +1,39 @@
-import { Loading, Screen } from "../../components";
-import { useT } from "../../i18n";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { selectParcel, useMapSelection } from "../../stores/mapSelection";
+import { LayersSheet } from "../Layers/LayersSheet";
+import { ParcelPanel } from "../Parcel/ParcelPanel";
+import { MapCanvas } from "./MapCanvas";
+import { MapControls } from "./MapControls";
+import { closeTool, resetMapState, showLayers, useMapState } from "./mapState";
+import { useBackButton } from "./useBackButton";
+import { useMapFrames } from "./useMapFrames";
+
+const closePanel = () => selectParcel(null);
+const closeLayers = () => showLayers(false);
 
 export function MapScreen() {
-  const t = useT();
+  const pnu = useMapSelection((state) => state.pnu);
+  const layersOpen = useMapState((state) => state.layersOpen);
+  const { frames, onLayout } = useMapFrames(pnu !== null);
+
+  useBackButton();
+  useEffect(() => resetMapState, []);
+  // A parcel can also be opened from a link or another screen.
+  useEffect(() => {
+    if (!pnu) return;
+    closeTool();
+    closeLayers();
+  }, [pnu]);
+
   return (
-    <Screen title={t("common.appName")}>
-      <Loading />
-    </Screen>
+    <View testID="map-screen" style={styles.screen} onLayout={onLayout}>
+      <MapCanvas frames={frames} />
+      <MapControls frame={frames.now} hasPanel={pnu !== null} />
+      {pnu && <ParcelPanel pnu={pnu} onClose={closePanel} />}
+      {layersOpen && <LayersSheet onClose={closeLayers} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: "hidden" } });

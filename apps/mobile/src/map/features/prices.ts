@@ -1,0 +1,110 @@
+import {
+  daysBetween,
+  type IsoDate,
+  type MarkerProperties,
+  type MarkersDto,
+} from "@piljido/domain";
+import { featureCollection, feature } from "@turf/helpers";
+import type { Feature, Point } from "geojson";
+import type { BubbleTone } from "../spriteFrames";
+import { dotted, onNewLine, type Wording } from "./wording";
+
+type Marker = MarkersDto["features"][number];
+
+type Bubble = Feature<
+  Point,
+  Record<
+    "pnu" | "tags" | "price" | "detail" | "fullDetail" | "warning",
+    string
+  > & {
+    tap: "price";
+    tone: BubbleTone;
+    order: number;
+  }
+>;
+
+const YEAR_DAYS = 365;
+const FIRST = -1_000_000;
+
+/** Lowest first where bubbles compete: today's news, then the recent, then the busy. */
+function orderOf(marker: MarkerProperties, today: IsoDate): number {
+  if (marker.confirmedAt === today) return FIRST;
+  const doubt = marker.priceTag ? YEAR_DAYS : 0;
+  return Math.round(
+    daysBetween(marker.contractDate, today) +
+      doubt -
+      (YEAR_DAYS / 6) * Math.log2(marker.count),
+  );
+}
+
+function toneOf({ priceTag }: MarkerProperties, isNew: boolean): BubbleTone {
+  if (priceTag === "canceled") return "struck";
+  if (isNew) return "fresh";
+  return priceTag ? "muted" : "price";
+}
+
+/** Makes a function that words each marker once. */
+export function bubbleMaker(
+  { t, format }: Wording,
+  today: IsoDate,
+): (marker: Marker) => Bubble {
+  const bubbles = new WeakMap<Marker, Bubble>();
+  // Thousands of markers share a few dozen phrases, and translating is the slow part.
+  const phrases: Record<string, string> = {};
+
+  function propertiesOf(marker: MarkerProperties): Bubble["properties"] {
+    const { pnu, propertyType, priceTag, count, canceled } = marker;
+    const isNew = marker.confirmedAt === today;
+    const year = format.year(marker.contractDate);
+    const type = (phrases[propertyType] ??= t(
+      `map.propertyType.${propertyType}`,
+    ));
+    const deals = (phrases[count] ??= t("common.deals", { count }));
+    const tags = dotted(
+      isNew && t("common.new"),
+      priceTag &&
+        (phrases[priceTag] ??= t(
+          priceTag === "share" ? "map.shareSale" : "common.canceled",
+        )),
+    );
+    const detail = dotted(year, count > 1 && deals);
+    return {
+      tap: "price",
+      pnu,
+      tone: toneOf(marker, isNew),
+      order: orderOf(marker, today),
+      tags: tags && `${tags}\n`,
+      price: format.shortDealPrice(marker),
+      detail: onNewLine(detail),
+      fullDetail: onNewLine(`${type} ${detail}`),
+      warning:
+        canceled && priceTag !== "canceled"
+          ? onNewLine((phrases.warning ??= t("map.latestCanceled")))
+          : "",
+    };
+  }
+
+  return (marker) => {
+    const bubble =
+      bubbles.get(marker) ??
+      feature(marker.geometry, propertiesOf(marker.properties));
+    bubbles.set(marker, bubble);
+    return bubble;
+  };
+}
+
+/** The server's rule for Redevelopment Mode, for replies that were cached without it. */
+export function isInZone(marker: Marker): boolean {
+  return Boolean(marker.properties.zoneId);
+}
+
+export function priceSources(bubbles: Bubble[]) {
+  return {
+    prices: featureCollection(bubbles),
+    priceDots: featureCollection(
+      bubbles.map(({ geometry, properties }) =>
+        feature(geometry, { tone: properties.tone }),
+      ),
+    ),
+  };
+}

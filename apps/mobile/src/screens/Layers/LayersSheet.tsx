@@ -1,0 +1,133 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton, SwitchRow, Text } from "../../components";
+import { useT } from "../../i18n";
+import { updateSettings, useSettings } from "../../stores/settings";
+import {
+  FLOATING,
+  MOTION_MS,
+  RADIUS,
+  SPACE,
+  themedStyles,
+  TOUCH_TARGET,
+  useLayout,
+} from "../../theme";
+import { ColorLayerChoice } from "./ColorLayerChoice";
+import { ThemeChoice } from "./ThemeChoice";
+
+interface Props {
+  onClose: () => void;
+}
+
+function LayerChoices({ onClose }: Props) {
+  const t = useT();
+  const styles = useStyles();
+  const cadastral = useSettings((settings) => settings.cadastral);
+  return (
+    <View role="region" aria-label={t("map.layers")} style={styles.content}>
+      <View style={styles.head}>
+        <Text variant="heading" role="heading">
+          {t("map.layers")}
+        </Text>
+        <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+      </View>
+      <ColorLayerChoice />
+      <SwitchRow
+        label={t("layers.cadastral")}
+        note={t("layers.cadastralNote")}
+        value={cadastral}
+        onChange={(value) => updateSettings({ cadastral: value })}
+      />
+      <Text variant="bodyStrong" style={styles.subtitle}>
+        {t("layers.themes")}
+      </Text>
+      <ThemeChoice />
+    </View>
+  );
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** Leaves the map in sight, so that each choice shows at once. */
+export function LayersSheet({ onClose }: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+
+  if (useLayout().isWide) {
+    return (
+      <View style={[styles.corner, { top }]}>
+        <View style={[styles.surface, styles.card]}>
+          <ScrollView>
+            <LayerChoices onClose={onClose} />
+          </ScrollView>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <BottomSheet
+      ref={sheet}
+      enablePanDownToClose
+      topInset={top + 2 * TOUCH_TARGET}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      handleComponent={Handle}
+      backgroundComponent={null}
+      style={styles.surface}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView>
+        <LayerChoices
+          onClose={() =>
+            sheet.current?.close({ duration: MOTION_MS.sheetLeave })
+          }
+        />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  surface: {
+    ...FLOATING,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  corner: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    width: 400,
+    padding: SPACE.md,
+    pointerEvents: "box-none",
+  },
+  card: { flexShrink: 1, paddingTop: SPACE.sm, borderRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  content: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xl,
+    paddingBottom: SPACE.xl,
+  },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginRight: -SPACE.md,
+  },
+  subtitle: { marginTop: SPACE.sm, marginBottom: SPACE.xs },
+}));

@@ -1,0 +1,87 @@
+import { DEAL_TYPES, PROJECT_TYPES, type DealType } from "@piljido/domain";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import LandPlot from "lucide-react-native/icons/land-plot";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipRow } from "../../components";
+import { useT } from "../../i18n";
+import { ZONE_COLORS } from "../../map/zoneColors";
+import { setFilters, useFilters } from "../../stores/filters";
+import { updateSettings, useSettings } from "../../stores/settings";
+import { SPACE, useTheme } from "../../theme";
+import { toggled } from "./toggled";
+
+export function QuickFilters() {
+  const t = useT();
+  const { scheme } = useTheme();
+  const filters = useFilters((state) => state.filters);
+  const redevMode = useSettings((settings) => settings.redevMode);
+  const [choosesDealType, setChoosesDealType] = useState(false);
+  const { projectTypes = [] } = filters;
+  const dealTypes: DealType[] = filters.dealTypes?.length
+    ? filters.dealTypes
+    : ["sale"];
+
+  function chooseDealType(type: DealType) {
+    // Sales are what the map shows without a filter.
+    setFilters({ ...filters, dealTypes: type === "sale" ? undefined : [type] });
+    setChoosesDealType(false);
+  }
+
+  return (
+    <View style={styles.rows}>
+      <ChipRow inset={SPACE.md} label={t("map.quickFilters")}>
+        <Chip
+          floating
+          icon={choosesDealType ? ChevronUp : ChevronDown}
+          label={dealTypes
+            .map((type) => t(`terms.dealType.${type}`))
+            .join(" · ")}
+          onPress={() => setChoosesDealType(!choosesDealType)}
+        />
+        <Chip
+          floating
+          role="switch"
+          icon={LandPlot}
+          label={t("map.redevMode")}
+          selected={redevMode}
+          onPress={() => updateSettings({ redevMode: !redevMode })}
+        />
+        {PROJECT_TYPES.map((type) => (
+          <Chip
+            key={type}
+            floating
+            dotColor={ZONE_COLORS[scheme][type]}
+            label={t(`terms.projectType.${type}`)}
+            selected={projectTypes.includes(type)}
+            onPress={() =>
+              setFilters({
+                ...filters,
+                projectTypes: toggled(PROJECT_TYPES, projectTypes, type),
+              })
+            }
+          />
+        ))}
+      </ChipRow>
+      {choosesDealType && (
+        <ChipRow inset={SPACE.md} role="radiogroup" label={t("map.dealType")}>
+          {DEAL_TYPES.map((type) => (
+            <Chip
+              key={type}
+              floating
+              role="radio"
+              label={t(`terms.dealType.${type}`)}
+              selected={dealTypes.includes(type)}
+              onPress={() => chooseDealType(type)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { alignSelf: "flex-start", maxWidth: "100%" },
+});

@@ -1,0 +1,94 @@
+import { MIN_ZOOM } from "@piljido/domain";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Pentagon from "lucide-react-native/icons/pentagon";
+import { ScrollView, View } from "react-native";
+import { Button, Icon, Text, Touchable } from "../../../components";
+import { useT } from "../../../i18n";
+import { updateSettings, useSettings } from "../../../stores/settings";
+import { FLOATING, RADIUS, SPACE, themedStyles } from "../../../theme";
+import { startTool, useMapState } from "../mapState";
+import { ColorLayerKey } from "./ColorLayerKey";
+import { PriceKey, ThemeKey, ZoneKey } from "./SymbolKeys";
+
+/** Explains what the view is mainly about: the colour layer, or else the zones or the prices. */
+export function Legend() {
+  const t = useT();
+  const styles = useStyles();
+  const isFolded = useSettings((settings) => settings.legendFolded);
+  const layer = useSettings((settings) => settings.activeLayer);
+  const isFarOut = useMapState(
+    ({ viewport }) => viewport !== null && viewport.zoom < MIN_ZOOM.colorLayers,
+  );
+
+  return (
+    <View role="region" aria-label={t("layers.legend")} style={styles.card}>
+      <Touchable
+        aria-expanded={!isFolded}
+        style={styles.head}
+        onPress={() => updateSettings({ legendFolded: !isFolded })}
+      >
+        <Text variant="captionStrong">
+          {layer === "none" ? t("layers.legend") : t(`layers.name.${layer}`)}
+        </Text>
+        <Icon
+          icon={isFolded ? ChevronUp : ChevronDown}
+          size={16}
+          color="muted"
+        />
+      </Touchable>
+      {!isFolded && (
+        <ScrollView
+          tabIndex={0}
+          style={styles.body}
+          contentContainerStyle={styles.keys}
+        >
+          {layer === "none" ? (
+            isFarOut ? (
+              <ZoneKey />
+            ) : (
+              <PriceKey />
+            )
+          ) : (
+            <>
+              <ColorLayerKey layer={layer} />
+              <Text variant="tag" color={isFarOut ? "warning" : "muted"}>
+                {isFarOut ? t("layers.zoomIn") : t(`layers.basis.${layer}`)}
+              </Text>
+            </>
+          )}
+          <ThemeKey />
+        </ScrollView>
+      )}
+      {layer === "age" && (
+        <Button
+          variant="plain"
+          icon={Pentagon}
+          label={t("layers.drawArea")}
+          style={styles.draw}
+          onPress={() => startTool("ages")}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    ...FLOATING,
+    flexShrink: 1,
+    maxHeight: "100%",
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+  },
+  body: { width: 204, maxWidth: "100%", marginTop: -SPACE.xs },
+  keys: { gap: 6, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  draw: { borderTopWidth: 1, borderRadius: 0, borderColor: colors.hairline },
+}));

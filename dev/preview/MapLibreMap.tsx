@@ -1,0 +1,99 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+import { ZOOM_RANGE } from "@piljido/mobile/src/map/camera";
+import type { MapViewProps, Scene } from "@piljido/mobile/src/map/mapView";
+import { Map as MapLibre } from "maplibre-gl";
+import { useEffect, useRef, useState } from "react";
+import { addSprites, drawScene, emptyStyle } from "./drawScene";
+
+declare global {
+  interface Window {
+    /** Lets browser tests find places on screen and read what is drawn. */
+    previewMap?: MapLibre;
+  }
+}
+
+/** The browser's stand-in for the phone's map. It has no tiles, so the scene draws its own base. */
+export function MapLibreMap(props: MapViewProps) {
+  const { scene, move, accessibilityLabel } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const latest = useRef(props);
+  const drawn = useRef<Scene>(null);
+  const [map, setMap] = useState<MapLibre | null>(null);
+
+  useEffect(() => {
+    latest.current = props;
+  });
+
+  useEffect(() => {
+    if (!container.current) return;
+    const created = new MapLibre({
+      container: container.current,
+      style: emptyStyle(latest.current.scene),
+      ...latest.current.initialCamera,
+      minZoom: ZOOM_RANGE.min,
+      maxZoom: ZOOM_RANGE.max,
+      maxPitch: 0,
+      dragRotate: false,
+      renderWorldCopies: false,
+      attributionControl: false,
+      // The scene's own tests validate it, and doing so on every change is slow.
+      validateStyle: false,
+    });
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+
+    const reportView = () => {
+      const [southWest, northEast] = created.getBounds().toArray();
+      latest.current.onViewChange({
+        center: created.getCenter().toArray(),
+        zoom: created.getZoom(),
+        bbox: [...southWest, ...northEast],
+      });
+    };
+    created.on("move", reportView);
+    created.on("click", ({ point, lngLat }) => {
+      if (!drawn.current) return;
+      const { tapLayers, onTap } = latest.current;
+      const features = created.queryRenderedFeatures(point, {
+        layers: tapLayers,
+      });
+      onTap({
+        lngLat: lngLat.toArray(),
+        hits: features.map((feature) => feature.properties),
+      });
+    });
+    void addSprites(created).then(() => {
+      setMap(created);
+      reportView();
+    });
+    latest.current.onTilesChange(false);
+
+    return () => {
+      drawn.current = null;
+      delete window.previewMap;
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    drawScene(map, scene, drawn.current);
+    drawn.current = scene;
+    window.previewMap = map;
+  }, [map, scene]);
+
+  useEffect(() => {
+    if (move)
+      map?.easeTo({
+        center: move.center,
+        zoom: move.zoom,
+        duration: move.durationMs,
+      });
+  }, [map, move]);
+
+  useEffect(() => {
+    map?.getCanvas().setAttribute("aria-label", accessibilityLabel);
+  }, [map, accessibilityLabel]);
+
+  return <div ref={container} style={{ position: "absolute", inset: 0 }} />;
+}

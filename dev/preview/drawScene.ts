@@ -1,0 +1,76 @@
+import { FIXED_SPRITES, STRETCHED_SPRITES } from "@piljido/mobile/assets/map";
+import type { Scene, SceneLayer } from "@piljido/mobile/src/map/mapView";
+import { withFont } from "@piljido/mobile/src/map/mapText";
+import {
+  bubbleFrame,
+  SPRITE_SCALE,
+} from "@piljido/mobile/src/map/spriteFrames";
+import { Asset } from "expo-asset";
+import type {
+  GeoJSONSource,
+  LayerSpecification,
+  Map as MapLibre,
+  StyleSpecification,
+} from "maplibre-gl";
+
+/** With no `glyphs` in the style, MapLibre draws text from the font that the app has loaded. */
+const FONT = ["Pretendard-Bold"];
+
+export function emptyStyle({ background }: Scene): StyleSpecification {
+  return {
+    version: 8,
+    sources: {},
+    layers: [
+      {
+        id: "background",
+        type: "background",
+        paint: { "background-color": background },
+      },
+    ],
+  };
+}
+
+export async function addSprites(map: MapLibre): Promise<void> {
+  const styleLoaded = map.once("style.load");
+  await Promise.all(
+    Object.entries({ ...STRETCHED_SPRITES, ...FIXED_SPRITES }).map(
+      async ([name, asset]) => {
+        const { data } = await map.loadImage(Asset.fromModule(asset).uri);
+        await styleLoaded;
+        map.addImage(name, data, {
+          pixelRatio: SPRITE_SCALE,
+          ...(name in STRETCHED_SPRITES && bubbleFrame(SPRITE_SCALE)),
+        });
+      },
+    ),
+  );
+}
+
+function restyle(
+  map: MapLibre,
+  { id, layout = {}, paint = {} }: SceneLayer,
+): void {
+  for (const [name, value] of Object.entries(layout))
+    map.setLayoutProperty(id, name, value);
+  for (const [name, value] of Object.entries(paint))
+    map.setPaintProperty(id, name, value);
+}
+
+/** Sends the map what differs from the scene that it has. */
+export function drawScene(
+  map: MapLibre,
+  scene: Scene,
+  drawn: Scene | null,
+): void {
+  for (const [id, data] of Object.entries(scene.sources)) {
+    if (!drawn) map.addSource(id, { type: "geojson", data });
+    else if (data !== drawn.sources[id])
+      map.getSource<GeoJSONSource>(id)?.setData(data);
+  }
+  if (scene.layers === drawn?.layers) return;
+  map.setPaintProperty("background", "background-color", scene.background);
+  for (const layer of scene.layers) {
+    if (drawn) restyle(map, layer);
+    else map.addLayer(withFont(layer, FONT) as LayerSpecification);
+  }
+}
