@@ -1,7 +1,7 @@
 import type { Queryable } from "@piljido/database";
 import { dongCodeOf } from "@piljido/domain";
 import type { AuditTable } from "../audit/table.js";
-import type { MaskedDeal, MaskGroup } from "./mask-group.js";
+import type { MaskedDeal, MaskGroup, Outcome } from "./mask-group.js";
 import { Matcher, placeGroup } from "./matcher.js";
 import { readGroups } from "./read-groups.js";
 
@@ -11,16 +11,20 @@ const DECOY_FACTORS = [0.93, 0.96, 1.04, 1.07];
 interface Trial {
   deal: MaskedDeal;
   rule: string | null;
-  /** With its parcel hidden, the deal was placed on another. */
-  landsElsewhere: boolean;
-  /** The rules that placed copies of the deal with falsified areas. */
-  decoyRules: string[];
+  /** The rule that placed the deal on another parcel while its own was hidden. */
+  strayRule: string | null;
+  /** The share of its copies with falsified areas that were placed. */
+  decoysPlaced: number;
 }
 
 function falsified(areaM2: number | null, factor: number): number | null {
   if (areaM2 === null) return null;
   // Whole square metres keep the area's decimals, and so its chance of meeting another.
   return Number((areaM2 + (Math.round(areaM2 * (factor - 1)) || 1)).toFixed(4));
+}
+
+function ruleOf(outcome: Outcome): string | null {
+  return outcome.pnu === null ? null : outcome.evidence.rule;
 }
 
 function trialsOf(group: MaskGroup): Trial[] {
@@ -39,12 +43,9 @@ function trialsOf(group: MaskGroup): Trial[] {
     );
     return {
       deal,
-      rule: outcome.pnu === null ? null : outcome.evidence.rule,
-      landsElsewhere:
-        hidden !== undefined && matcher.match(deal, hidden).pnu !== null,
-      decoyRules: decoys.flatMap((decoy) =>
-        decoy.pnu === null ? [] : [decoy.evidence.rule],
-      ),
+      rule: ruleOf(outcome),
+      strayRule: hidden ? ruleOf(matcher.match(deal, hidden)) : null,
+      decoysPlaced: decoys.filter(ruleOf).length / decoys.length,
     };
   });
 }
@@ -55,11 +56,11 @@ class Tally {
   elsewhere = 0;
   decoys = 0;
 
-  add({ rule, landsElsewhere, decoyRules }: Trial): void {
+  add({ rule, strayRule, decoysPlaced }: Trial): void {
     this.deals++;
     this.placed += Number(rule !== null);
-    this.elsewhere += Number(landsElsewhere);
-    this.decoys += decoyRules.length / DECOY_FACTORS.length;
+    this.elsewhere += Number(strayRule !== null);
+    this.decoys += decoysPlaced;
   }
 }
 
@@ -119,7 +120,9 @@ export async function auditPlacement(
           `${dongCodeOf(group.prefix)} ${names.get(group.prefix)}, ${propertyType}`,
         ).add(trial);
         if (trial.rule)
-          tallyIn(byRule, `${propertyType}, ${trial.rule}`).add(trial);
+          tallyIn(byRule, `${propertyType}, ${trial.rule}`).placed++;
+        if (trial.strayRule)
+          tallyIn(byRule, `${propertyType}, ${trial.strayRule}`).elsewhere++;
       }
     }
   }
@@ -129,14 +132,14 @@ export async function auditPlacement(
   const ruleRows = sorted(byRule).map(([rule, { placed, elsewhere }]) => {
     const type = tallyIn(byType, rule.slice(0, rule.indexOf(",")));
     const wrongPins = percent(
-      (elsewhere / placed) * (1 - type.placed / type.deals),
+      (elsewhere / type.placed) * (1 - type.placed / type.deals),
       2,
     );
     return {
       rule,
       placed,
       "placed share": percent(placed / type.deals),
-      "land elsewhere": percent(elsewhere / placed),
+      "stray landings": elsewhere,
       "wrong pins": wrongPins,
     };
   });
@@ -149,7 +152,11 @@ export async function auditPlacement(
       })),
       note: "Wrong pins: the share that lands elsewhere once its parcel is hidden, times the share left unplaced. Decoys are copies with falsified areas.",
     },
-    { title: "Masked sales by rule", rows: ruleRows },
+    {
+      title: "Masked sales by rule",
+      rows: ruleRows,
+      note: "A stray landing is charged to the rule that made it, so the rules of a type add up to its figures.",
+    },
     {
       title: "Masked sales by dong",
       rows: sorted(byDong).map(([dong, tally]) => ({

@@ -20,6 +20,48 @@ export function isSameYear(deal: MaskedDeal, year: number | null): boolean {
   return year !== null && year === deal.buildYear;
 }
 
+export function hasIdenticalFloor(
+  deal: MaskedDeal,
+  { structures }: CandidateLot,
+): boolean {
+  const hundredths = (areaM2: number | null) =>
+    Math.round((areaM2 ?? NaN) * 100);
+  return structures.some(
+    ({ floorM2 }) => hundredths(floorM2) === hundredths(deal.areaM2),
+  );
+}
+
+const LEAST_COMPARED_LOTS = 20;
+const LEAST_AGREEING_SHARE = 0.3;
+
+function fitsCadastre(
+  siteM2: number | null,
+  areaM2: number | null,
+  { areaIsRegistered }: CandidateLot,
+): boolean {
+  return areaIsRegistered
+    ? isSameArea(siteM2, areaM2)
+    : areaGap(siteM2, areaM2) <= MEASURED_TOLERANCE;
+}
+
+/** Rough outlines, and computed areas passed off as registered ones, seldom equal the building register's. */
+export function withRoughAreasMarked(lots: CandidateLot[]): CandidateLot[] {
+  const compared = lots.filter(
+    (lot) =>
+      lot.parcelM2 !== null &&
+      lot.structures.some(({ siteM2 }) => siteM2 !== null),
+  );
+  const agreeing = compared.filter((lot) =>
+    lot.structures.some(({ siteM2 }) =>
+      fitsCadastre(siteM2, lot.parcelM2, lot),
+    ),
+  );
+  const areRough =
+    compared.length >= LEAST_COMPARED_LOTS &&
+    agreeing.length < LEAST_AGREEING_SHARE * compared.length;
+  return areRough ? lots.map((lot) => ({ ...lot, areaIsRough: true })) : lots;
+}
+
 /** The lot with its attached lots, where it has any. */
 export function joinedArea({
   parcelM2,
@@ -40,13 +82,14 @@ export function cadastreMatch(
   deal: MaskedDeal,
   lot: CandidateLot,
 ): MatchedFact | null {
+  if (lot.areaIsRough) return null;
   const fits = (areaM2: number | null) =>
-    lot.areaIsRegistered
-      ? isSameArea(deal.siteM2, areaM2)
-      : areaGap(deal.siteM2, areaM2) <= MEASURED_TOLERANCE;
+    fitsCadastre(deal.siteM2, areaM2, lot);
   if (fits(lot.parcelM2)) return "parcelArea";
   return fits(joinedArea(lot)) ? "attachedLots" : null;
 }
+
+const UNBUILDABLE = ["도로", "하천", "구거", "제방", "철도용지", "공원"];
 
 /** The register's site area decides where it has one, and the cadastre's otherwise. */
 export function siteMatch(
@@ -55,6 +98,11 @@ export function siteMatch(
 ): MatchedFact | null {
   if (lot.structures.some(({ siteM2 }) => isSameArea(deal.siteM2, siteM2)))
     return "siteArea";
+  if (
+    lot.structures.length === 0 &&
+    UNBUILDABLE.includes(lot.landCategory ?? "")
+  )
+    return null;
   const registerHasSite = lot.structures.some(({ siteM2 }) => siteM2 !== null);
   return registerHasSite && !lot.areaIsRegistered
     ? null

@@ -49,6 +49,8 @@ export interface CandidateLot {
   /** Null where only the register knows the lot. It can then be a rival, but never the answer. */
   parcelM2: number | null;
   areaIsRegistered: boolean | null;
+  /** The area is too rough to match a deal by. */
+  areaIsRough?: boolean;
   attachedM2: number | null;
   landCategory: string | null;
   zonings: string[];

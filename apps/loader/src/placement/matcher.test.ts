@@ -84,11 +84,6 @@ describe("a masked deal is placed", () => {
       ),
     ],
     [
-      "extendedHouse",
-      { propertyType: "multiFamily" },
-      lot("A", { floorM2: 380 }),
-    ],
-    [
       "summedFloorArea",
       { siteM2: 210 },
       lot(

@@ -1,10 +1,12 @@
 import type { MatchedFact, UnplacedReason } from "@piljido/domain";
 import {
   circumstances,
+  hasIdenticalFloor,
   joinedArea,
   siteGap,
   siteMatch,
   summedFloorArea,
+  withRoughAreasMarked,
 } from "./facts.js";
 import type {
   CandidateLot,
@@ -39,10 +41,11 @@ function breakTie(
     lots: CandidateLot[],
     fits: (lot: CandidateLot) => boolean,
   ) => (lots.length > 1 && lots.some(fits) ? lots.filter(fits) : lots);
-  const left = narrow(
-    narrow(candidates, (lot) => siteMatch(deal, lot) !== null),
-    (lot) => isUncontradicted(deal, lot),
-  );
+  const left = [
+    (lot: CandidateLot) => siteMatch(deal, lot) !== null,
+    (lot: CandidateLot) => hasIdenticalFloor(deal, lot),
+    (lot: CandidateLot) => isUncontradicted(deal, lot),
+  ].reduce(narrow, candidates);
   return left.some((lot) => siteGap(deal, lot) <= CLOSE_SITE)
     ? narrow(left, (lot) => siteGap(deal, lot) <= NEAR_SITE)
     : left;
@@ -57,7 +60,8 @@ export class Matcher implements Surroundings {
 
   constructor(private readonly group: MaskGroup) {
     this.hasParcels = group.lots.some(({ parcelM2 }) => parcelM2 !== null);
-    for (const lot of group.lots) {
+    const lots = withRoughAreasMarked(group.lots);
+    for (const lot of lots) {
       this.index(lot, [
         lot.parcelM2,
         joinedArea(lot),
@@ -70,7 +74,7 @@ export class Matcher implements Surroundings {
       }
     }
     // All are matched before any is learnt from, so that the order of deals cannot matter.
-    const lotsByPnu = new Map(group.lots.map((lot) => [lot.pnu, lot]));
+    const lotsByPnu = new Map(lots.map((lot) => [lot.pnu, lot]));
     const firstPass = group.deals.map((deal) => ({
       deal,
       lot: lotsByPnu.get(this.match(deal).pnu ?? ""),

@@ -1,6 +1,7 @@
 import type { MatchedFact, PropertyType } from "@piljido/domain";
 import {
   areaGap,
+  hasIdenticalFloor,
   cadastreMatch,
   isSameArea,
   isSameYear,
@@ -61,6 +62,30 @@ function withFacts(
   return site && [site, ...others];
 }
 
+function isSiteBelievable(deal: MaskedDeal, lot: CandidateLot): boolean {
+  return (
+    deal.isShare || deal.siteM2 === null || siteGap(deal, lot) <= NEAR_SITE
+  );
+}
+
+/** Sites given in whole square metres repeat all along a street, so the building must be of a like size too. */
+function isDistinctive(
+  deal: MaskedDeal,
+  { structures }: CandidateLot,
+): boolean {
+  return (
+    !Number.isInteger(deal.siteM2) ||
+    structures.some(({ floorM2 }) => areaGap(deal.areaM2, floorM2) <= EXTENSION)
+  );
+}
+
+/** One building, or one that was built after the other was sold. */
+function canShareLot(a: MaskedDeal, b: MaskedDeal): boolean {
+  const replaces = (later: MaskedDeal, earlier: MaskedDeal) =>
+    (later.buildYear ?? Infinity) >= earlier.contractYear;
+  return a.buildYear === b.buildYear || replaces(a, b) || replaces(b, a);
+}
+
 /** The register shows the building before or after the one that was sold. */
 function wasRebuilt(
   deal: MaskedDeal,
@@ -68,11 +93,14 @@ function wasRebuilt(
   { registerYear }: Surroundings,
 ): boolean {
   const { buildYear, contractYear } = deal;
+  if (buildYear === null || registerYear === 0) return false;
+  const isTooNewForRegister = buildYear >= registerYear;
   const isOther = ({ year }: Structure) =>
     year !== null &&
-    buildYear !== null &&
-    (year > buildYear ? year >= contractYear : buildYear >= registerYear);
-  return structures.length > 0 && structures.every(isOther);
+    (year > buildYear ? year >= contractYear : isTooNewForRegister);
+  return structures.length > 0
+    ? structures.every(isOther)
+    : isTooNewForRegister;
 }
 
 /** Strongest first. The first rule that finds any candidate decides. */
@@ -86,6 +114,9 @@ export const RULES: Rule[] = [
       (deal, { floorM2, year }) =>
         isSameArea(deal.areaM2, floorM2) && isSameYear(deal, year),
     ),
+    // Floor areas that differ in their last digit are mostly chance, unless the site fits too.
+    confirms: (deal, lot) =>
+      hasIdenticalFloor(deal, lot) || isSiteBelievable(deal, lot),
   },
   {
     name: "floorAndSiteArea",
@@ -106,6 +137,7 @@ export const RULES: Rule[] = [
       (deal, { siteM2, year }) =>
         isSameArea(deal.siteM2, siteM2) && isSameYear(deal, year),
     ),
+    confirms: isDistinctive,
   },
   {
     name: "registeredLand",
@@ -125,21 +157,9 @@ export const RULES: Rule[] = [
     isExact: false,
     matches: (deal, lot) =>
       !deal.isShare && lot.structures.some(({ year }) => isSameYear(deal, year))
-        ? withFacts(cadastreMatch(deal, lot), "buildYear")
-        : null,
-  },
-  {
-    name: "extendedHouse",
-    types: HOUSES,
-    isExact: false,
-    matches: (deal, lot) =>
-      lot.structures.some(({ year }) => isSameYear(deal, year))
         ? withFacts(siteMatch(deal, lot), "buildYear")
         : null,
-    confirms: (deal, lot) =>
-      lot.structures.some(
-        ({ floorM2 }) => areaGap(deal.areaM2, floorM2) <= EXTENSION,
-      ),
+    confirms: isDistinctive,
   },
   {
     name: "summedFloorArea",
@@ -150,7 +170,8 @@ export const RULES: Rule[] = [
         ? ["floorArea", "buildYear"]
         : null,
     confirms: (deal, lot) =>
-      lot.structures.some(({ year }) => isSameYear(deal, year)),
+      lot.structures.some(({ year }) => isSameYear(deal, year)) &&
+      isSiteBelievable(deal, lot),
   },
   {
     name: "floorArea",
@@ -161,7 +182,7 @@ export const RULES: Rule[] = [
     ),
     // A share sale reports the whole building's floor area but only its own part of the land.
     confirms: (deal, lot) =>
-      lot.structures.some(({ floorM2 }) => floorM2 === deal.areaM2) &&
+      hasIdenticalFloor(deal, lot) &&
       (deal.isShare
         ? deal.buildYear === null && (deal.siteM2 ?? 0) < (lot.parcelM2 ?? 0)
         : siteGap(deal, lot) <= NEAR_SITE),
@@ -180,7 +201,10 @@ export const RULES: Rule[] = [
         return ["otherSale", "floorArea"];
       return !deal.isShare &&
         onRoad.some(
-          (sale) => !sale.isShare && isSameArea(deal.siteM2, sale.siteM2),
+          (sale) =>
+            !sale.isShare &&
+            canShareLot(deal, sale) &&
+            isSameArea(deal.siteM2, sale.siteM2),
         )
         ? ["otherSale", "siteArea"]
         : null;
@@ -192,7 +216,8 @@ export const RULES: Rule[] = [
     isExact: false,
     matches: (deal, lot) =>
       deal.isShare ? null : withFacts(siteMatch(deal, lot)),
-    confirms: wasRebuilt,
+    confirms: (deal, lot, around) =>
+      !Number.isInteger(deal.siteM2) && wasRebuilt(deal, lot, around),
   },
   {
     name: "unitArea",
