@@ -7,6 +7,8 @@ export default defineConfig({
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000, interval: 200 } },
+    // Node runs the built server as it is. Through Vite, it would get other copies of its libraries than Nest has.
+    server: { deps: { external: [/\/dist\//] } },
     projects: [
       {
         extends: true,
