@@ -4,9 +4,6 @@ import { createStore } from "zustand";
 
 const RETRY_MS = 5_000;
 
-// Left alone, NetInfo polls a Google address on iOS.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 /**
  * Knows whether the server answers. NetInfo only prompts a check: it can say offline while the
  * server is in reach, and online while it is down.
