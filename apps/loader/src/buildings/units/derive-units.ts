@@ -2,7 +2,8 @@ import type { Step } from "../../pipeline/step.js";
 import { syncRows } from "../../regions/sync-rows.js";
 import { groupBy } from "../collections.js";
 import { dongsWithRows } from "../dongs-with-rows.js";
-import { mergeUnits, type UnitRecord } from "./merge-units.js";
+import type { UnitRecord } from "./match-units.js";
+import { mergeUnits } from "./merge-units.js";
 
 const COLUMNS = [
   "pnu",
