@@ -112,6 +112,13 @@ describe("a masked deal is placed", () => {
     });
   });
 
+  it("without taking itself for another sale", () => {
+    expect(
+      place({ roadName: "새빛로" }, [lot("A", { floorM2: 760, year: 2022 })])
+        .evidence.rule,
+    ).toBe("rebuilt");
+  });
+
   it("by another sale of the same site on the same road", () => {
     const lots = [
       lot("A", { floorM2: 760, year: 2022 }),
@@ -165,6 +172,13 @@ describe("a masked deal stays unplaced", () => {
     ["parcelsNotLoaded", {}, []],
   ])("as %s (%#)", (reason, facts, lots) => {
     expect(place(facts, lots)).toEqual({ pnu: null, reason });
+  });
+
+  it("on a cadastre whose areas seldom equal the register's", () => {
+    const computed = Array.from({ length: 30 }, (_, index) =>
+      lot(String(index), { siteM2: 300 + index }, { parcelM2: 301.3 + index }),
+    );
+    expect(place(LAND, [...computed, lot("A", null)]).pnu).toBeNull();
   });
 
   it("on two facts in a partly loaded dong, but not on three", () => {

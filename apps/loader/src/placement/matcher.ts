@@ -13,6 +13,7 @@ import type {
   MaskedDeal,
   MaskGroup,
   Outcome,
+  Placed,
 } from "./mask-group.js";
 import { NEAR_SITE, RULES, type Rule, type Surroundings } from "./rules.js";
 
@@ -31,6 +32,13 @@ function slotOf(areaM2: number): number {
 
 function isUncontradicted(deal: MaskedDeal, lot: CandidateLot): boolean {
   return circumstances(deal, lot).every(([, agrees]) => agrees !== false);
+}
+
+function isByExactRule(outcome: Outcome): outcome is Placed {
+  return (
+    outcome.pnu !== null &&
+    RULES.some(({ name, isExact }) => isExact && name === outcome.evidence.rule)
+  );
 }
 
 function breakTie(
@@ -77,10 +85,11 @@ export class Matcher implements Surroundings {
     const lotsByPnu = new Map(lots.map((lot) => [lot.pnu, lot]));
     const firstPass = group.deals.map((deal) => ({
       deal,
-      lot: lotsByPnu.get(this.match(deal).pnu ?? ""),
+      outcome: this.match(deal),
     }));
-    for (const { deal, lot } of firstPass) {
-      if (!lot || deal.siteM2 === null) continue;
+    for (const { deal, outcome } of firstPass) {
+      const lot = isByExactRule(outcome) && lotsByPnu.get(outcome.pnu);
+      if (!lot) continue;
       this.salesByPnu.set(lot.pnu, [...this.salesOn(lot), deal]);
       this.index(lot, [deal.areaM2, deal.siteM2]);
     }

@@ -22,7 +22,7 @@ export interface Surroundings {
 export interface Rule {
   name: string;
   types: PropertyType[];
-  /** A loose rule needs a wholly loaded dong and no circumstance against the lot. */
+  /** A loose rule allows no circumstance against the lot, and other deals never lean on its result. */
   isExact: boolean;
   /** The facts by which the lot is a candidate, or null if it is none. */
   matches(
