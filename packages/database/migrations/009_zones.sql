@@ -106,6 +106,7 @@ CREATE TABLE zone_market (
   zone_id code PRIMARY KEY REFERENCES zone ON DELETE CASCADE,
   window_end date NOT NULL,
   popularity integer,
+  sales_by_type jsonb NOT NULL DEFAULT '{}', -- what popularity is made of
   price jsonb, -- PriceFigure
   investment jsonb -- InvestmentScale
 );
@@ -116,17 +117,27 @@ CREATE TABLE zone_history (
   trends jsonb NOT NULL
 );
 
-CREATE INDEX deal_confirmed ON deal (confirmed_on, deal_type) INCLUDE (pnu) WHERE on_map;
+-- The days on which the past year's deals of a zone were confirmed.
+CREATE TABLE zone_deal_day (
+  confirmed_on date,
+  zone_id code,
+  property_type property_type,
+  deal_type deal_type,
+  contract_date date, -- cut down to its year, as filters are
+  PRIMARY KEY (confirmed_on, zone_id, property_type, deal_type, contract_date)
+);
+CREATE INDEX deal_confirmed ON deal (confirmed_on) WHERE on_map;
 
 -- The last training of each kind of model, and its test.
 CREATE TABLE appraisal_model (
-  kind text PRIMARY KEY CHECK (kind IN ('villa', 'house')),
+  property_type property_type PRIMARY KEY, -- villa, or detached for all houses
   as_of date NOT NULL,
   sales integer NOT NULL,
   tested_sales integer NOT NULL,
   median_error_pct double precision NOT NULL,
   baseline_error_pct double precision NOT NULL,
-  passes boolean NOT NULL
+  passes boolean NOT NULL,
+  fitted json NOT NULL
 );
 
 CREATE TABLE zone_estimate (
@@ -136,7 +147,13 @@ CREATE TABLE zone_estimate (
   appraisal_won bigint NOT NULL,
   low_won bigint NOT NULL,
   high_won bigint NOT NULL,
-  area_m2 double precision NOT NULL, -- of the typical unit, or of a house's land
-  area_exponent double precision NOT NULL, -- how the appraisal grows with that area
   PRIMARY KEY (zone_id, pnu)
+);
+
+-- What the home in a recent sale would have been appraised at on that day.
+CREATE TABLE zone_sale_appraisal (
+  zone_id code REFERENCES zone ON DELETE CASCADE,
+  deal_id code,
+  appraisal_won bigint NOT NULL,
+  PRIMARY KEY (zone_id, deal_id)
 );

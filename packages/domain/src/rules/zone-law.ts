@@ -1,10 +1,11 @@
-import type { IsoDate } from "../api/common.js";
+import type { IsoDate, Period } from "../api/common.js";
 import {
   STAGES,
   type ProjectMethod,
   type Stage,
   type ZoneLink,
 } from "../api/zones.js";
+import { addDays, isoDate } from "./dates.js";
 
 /**
  * What Seoul asks of a housing redevelopment zone (도시 및 주거환경정비 조례, articles 2, 4 and 6, as of
@@ -30,6 +31,18 @@ export const ZONE_FIGURES = {
   minInvestmentSales: 3,
   popularityDays: 90,
 } as const;
+
+/** The twelve months that end on this day. */
+export function pricePeriod(to: IsoDate): Period {
+  const [year = NaN, month = NaN, day = NaN] = addDays(to, 1)
+    .split("-")
+    .map(Number);
+  return { from: isoDate(year - 1, month, day) ?? `${year - 1}-03-01`, to };
+}
+
+export function popularityPeriod(to: IsoDate): Period {
+  return { from: addDays(to, 1 - ZONE_FIGURES.popularityDays), to };
+}
 
 export function hasReached(stage: Stage, milestone: Stage): boolean {
   return STAGES.indexOf(stage) >= STAGES.indexOf(milestone);
