@@ -1,3 +1,4 @@
+import { byIndex } from "../deals/temp-table.js";
 import type { Step } from "../pipeline/step.js";
 import { PLANS } from "./stages.js";
 
@@ -9,9 +10,11 @@ const LEARN_NAMES = `
 /** What one file says of a lot is one list, as new as its newest row. */
 const MERGE_ENTRIES = `
   INSERT INTO land_plan AS known (pnu, plan_code, relation, edition, is_name_borrowed, name)
-  SELECT DISTINCT ON (pnu, plan_code, relation) pnu, plan_code, relation,
-    coalesce(max(edition) OVER (PARTITION BY pnu, file_id), '-infinity') AS list_edition, name IS NULL, coalesce(name, plan_code)
-  FROM ${PLANS.table} ORDER BY pnu, plan_code, relation, list_edition DESC, name DESC NULLS LAST
+  SELECT * FROM (
+    SELECT DISTINCT ON (pnu, plan_code, relation) pnu, plan_code, relation,
+      coalesce(max(edition) OVER (PARTITION BY pnu, file_id), '-infinity') AS list_edition, name IS NULL, coalesce(name, plan_code)
+    FROM ${PLANS.table} ORDER BY pnu, plan_code, relation, list_edition DESC, name DESC NULLS LAST) listed
+  WHERE list_edition >= ALL (SELECT edition FROM land_plan WHERE pnu = listed.pnu)
   ON CONFLICT (pnu, plan_code, relation) DO UPDATE
   SET (edition, is_name_borrowed, name) = (excluded.edition, excluded.is_name_borrowed, excluded.name)
   WHERE excluded.edition > known.edition OR (
@@ -36,9 +39,11 @@ export const linkPlans: Step = {
   title: "Linking land use plans",
   async run(context) {
     if (context.hasRows(PLANS))
-      await context.db.query(
-        [LEARN_NAMES, MERGE_ENTRIES, LEND_NAMES].join(";"),
-      );
+      await byIndex(context.db, async () => {
+        await context.db.query(
+          [LEARN_NAMES, MERGE_ENTRIES, LEND_NAMES].join(";"),
+        );
+      });
     await context.db.query(DROP_LIFTED, [context.changedDongs("parcels")]);
   },
 };

@@ -1,4 +1,5 @@
 import { inBatches, type LoadContext, type Subject } from "../pipeline/step.js";
+import { byIndex } from "../deals/temp-table.js";
 import { indexBuildings } from "./index-buildings.js";
 import { indexRegions, indexStations, indexZones } from "./index-places.js";
 import { indexRoads } from "./index-roads.js";
@@ -50,5 +51,10 @@ async function indexChanges(context: LoadContext): Promise<void> {
 }
 
 export const search: Subject = {
-  derive: [{ title: "Indexing for search", run: indexChanges }],
+  derive: [
+    {
+      title: "Indexing for search",
+      run: (context) => byIndex(context.db, () => indexChanges(context)),
+    },
+  ],
 };

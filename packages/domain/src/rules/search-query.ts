@@ -19,6 +19,8 @@ export interface SearchReadings {
   lots: { place: string; lot: Lot }[];
   roadAddress: RoadAddress | null;
   letters: string;
+  /** Where among the letters a space was typed. */
+  spaces: number[];
 }
 
 /** The first number that ends a word, so not those in 종로1가 or 학동로2길. A floor or a name may follow. */
@@ -45,25 +47,30 @@ function lotsAt(before: string, number: string): SearchReadings["lots"] {
 }
 
 export function parseSearchQuery(query: string): SearchReadings {
-  const letters = searchLetters(query);
-  if (isPnu(letters))
-    return { pnu: letters, lots: [], roadAddress: null, letters };
+  const words = normalizeSearchText(query)
+    .split(" ")
+    .map(searchLetters)
+    .filter(Boolean);
+  const letters = words.join("");
+  const spaces = words
+    .slice(1)
+    .map((_, at) => words.slice(0, at + 1).join("").length);
+  const asName = { pnu: null, lots: [], roadAddress: null, letters, spaces };
+  if (isPnu(letters)) return { ...asName, pnu: letters };
   const address = SUB_NUMBER_SPELLINGS.reduce(
     (text, spelling) =>
       /\d-\d+(?![\d호])/.test(text) ? text : text.replace(spelling, "-$1"),
     normalizeSearchText(query).replace(/ ?\([^)]*\)?/g, ""),
   );
   const [, before = "", main, sub] = ADDRESS.exec(address) ?? [];
-  if (main === undefined)
-    return { pnu: null, lots: [], roadAddress: null, letters };
+  if (main === undefined) return asName;
   const road = searchLetters(before).replace(/지하$/, "");
   return {
-    pnu: null,
+    ...asName,
     lots: lotsAt(before, sub ? `${main}-${sub}` : main),
     roadAddress: /.(로|길|거리)$/.test(road)
       ? { place: road, main: Number(main), sub: Number(sub ?? 0) }
       : null,
-    letters,
   };
 }
 

@@ -29,11 +29,16 @@ export function searchLetters(text: string): string {
   return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, "");
 }
 
+const keysByHangul = new Map<string, string>();
+
 /** Latin letters turn full-width, so that `sk` is not taken for the keys of 나. */
 function keysOf(letter: string): string {
-  return /[a-z]/.test(letter)
-    ? String.fromCharCode(letter.charCodeAt(0) + 0xfee0)
-    : convertHangulToQwerty(letter);
+  if (/[a-z]/.test(letter))
+    return String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+  if (!/[ㄱ-ㅣ가-힣]/.test(letter)) return letter;
+  const keys = keysByHangul.get(letter) ?? convertHangulToQwerty(letter);
+  keysByHangul.set(letter, keys);
+  return keys;
 }
 
 function keysByLetter(text: string): string[] {

@@ -30,6 +30,9 @@ const NAMESAKES = 6;
 /** Grams from a name's start are enough to find a rare one. */
 const MOST_GRAMS = 10;
 
+/** After a region, one letter or a bare number would match nearly everything in it. */
+const TOO_VAGUE = /^(.|\d+(번지)?)$/;
+
 /** The sub-number as typed, then those that one more digit would make: 37 gives 37-1, and 37-1 gives 37-10. */
 function subNumbers(typed: number): { sub: number; distance: number }[] {
   const longer = [...Array(10).keys()]
@@ -122,24 +125,35 @@ function nameAttempts(letters: string, regions?: Region[]): Attempt[] {
   });
 }
 
-export function attemptsFor(
-  { pnu, lots, roadAddress, letters }: SearchReadings,
+/** A name can start like a region too, so 용산구 한남 3구역 is split at both its spaces. */
+function namesInRegions(
+  { letters, spaces }: SearchReadings,
   finder: RegionFinder,
 ): Attempt[] {
+  return finder
+    .leading(letters)
+    .filter(
+      ({ rest }) =>
+        spaces.length === 0 || spaces.includes(letters.length - rest.length),
+    )
+    .filter(({ rest }) => !TOO_VAGUE.test(coreName(rest)))
+    .slice(0, 2)
+    .flatMap(({ regions, rest }) =>
+      nameAttempts(rest, regions.slice(0, NAMESAKES)),
+    );
+}
+
+export function attemptsFor(
+  readings: SearchReadings,
+  finder: RegionFinder,
+): Attempt[] {
+  const { pnu, lots, roadAddress, letters } = readings;
   if (pnu)
     return [{ lookup: { by: "pnu", key: pnu }, distance: DISTANCE.whole }];
-  const [split] = finder.leading(letters);
-  // After a region, one letter or a bare number would match nearly everything in it.
-  const isNameInRegion =
-    split &&
-    split.rest.length > 1 &&
-    !/^\d+(번지)?$/.test(coreName(split.rest));
   return [
     ...lots.flatMap(({ place, lot }) => lotAttempts(place, lot, finder)),
     ...(roadAddress ? roadAddressAttempts(roadAddress, finder) : []),
     ...nameAttempts(letters),
-    ...(isNameInRegion
-      ? nameAttempts(split.rest, split.regions.slice(0, NAMESAKES))
-      : []),
+    ...namesInRegions(readings, finder),
   ];
 }
