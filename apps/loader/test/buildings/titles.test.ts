@@ -63,6 +63,14 @@ describe("layouts", () => {
         },
       ]),
     ],
+    [
+      "a bulk file with spaces and a closing separator",
+      {
+        "a.txt": titles({ 34: "04000" })
+          .replaceAll("|", "| ")
+          .replace("\n", "|\n"),
+      },
+    ],
     ["a bulk file", { "a.txt": titles({ 34: "04000" }) }],
     [
       "a download",
@@ -149,6 +157,15 @@ describe("layouts", () => {
     expect(rejections).toMatchObject([
       { line: 2, cause: expect.stringContaining("special lot") },
     ]);
+  });
+
+  it("takes a mistyped date as unknown, but rejects one that a spreadsheet respelt", async () => {
+    const dates = ["09980207", "01/05/1990", "1 May 1990", "32994"];
+    const { rejections } = await db.loadFiles({
+      "a.txt": titles(...dates.map((date) => ({ 60: date }))),
+    });
+    expect(await buildings()).toMatchObject([{ approval_date: null }]);
+    expect(rejections.map(({ line }) => line)).toEqual([2, 3, 4]);
   });
 
   it("keeps owners out of the database and out of messages", async () => {

@@ -2,6 +2,7 @@ import { basename } from "node:path";
 import { FileError, quoted, RowError } from "../../errors.js";
 import { findHeader } from "../../reading/columns.js";
 import type { TableDataset } from "../../reading/dataset.js";
+import { readInteger } from "../../values/numbers.js";
 import { required, textOrNull } from "../../values/text.js";
 import { pastDate } from "../past-dates.js";
 import { AGENCY_LIST } from "../sources.js";
@@ -52,7 +53,7 @@ export const agencies: TableDataset = {
         const edition = pastDate(row.edition);
         // A closed one is kept by its number alone, so that an older file cannot reopen it.
         out.put(AGENCIES, {
-          id: `${row.office}-${required(textOrNull(row.number), "the licence number")}`,
+          id: `${readInteger(row.office, "the office code")}-${required(textOrNull(row.number), "the licence number")}`,
           is_open: isOpen,
           name: isOpen ? textOrNull(row.name) : null,
           point: isOpen

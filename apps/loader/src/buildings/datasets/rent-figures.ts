@@ -64,9 +64,12 @@ export const rentFigures: TableDataset = {
       throw new FileError(
         "the two rows under its quarters do not say 임대료 and 천원/㎡, so it is no table of rents",
       );
-    const places = header.flatMap((heading, column) =>
-      heading === "지역" ? [column] : [],
-    );
+    // The three share one heading. The widest region is the one with the fewest names.
+    const namesIn = (column: number) =>
+      new Set(rows.map((row) => row[column])).size;
+    const places = header
+      .flatMap((heading, column) => (heading === "지역" ? [column] : []))
+      .sort((a, b) => namesIn(a) - namesIn(b));
     const edition =
       quarters
         .map(({ endsOn }) => endsOn)

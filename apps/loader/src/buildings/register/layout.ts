@@ -67,10 +67,14 @@ function openBulk(
   head: string[][],
   downloadedOn: IsoDate | null,
 ): TableReader | null {
-  const { width, lotAt, positions } = layout.bulk;
+  const { lotAt, positions } = layout.bulk;
+  const endsInSeparator = head.every(
+    (cells) => cells.length === layout.bulk.width + 1 && cells.at(-1) === "",
+  );
+  const width = layout.bulk.width + (endsInSeparator ? 1 : 0);
   const fits = (cells: string[]) =>
     cells.length === width &&
-    /^\d{5},\d{5}$/.test(cells.slice(lotAt, lotAt + 2).join());
+    /^ ?\d{5}, ?\d{5}$/.test(cells.slice(lotAt, lotAt + 2).join());
   if (!head.some(fits)) return null;
   const columns = [
     ...LOT_FIELDS.map((field, index) => [field, lotAt + index] as const),
