@@ -1,21 +1,40 @@
 import type { Queryable } from "@piljido/database";
 import type { LoadContext, Step } from "../pipeline/step.js";
 import { syncRows } from "../regions/sync-rows.js";
-import { readAliases, readLotPlaces, readOverlaps, readPlaces, readStoredRows } from "./join-inputs.js";
+import { writeStageTimes } from "./figures/stage-times.js";
+import {
+  readAliases,
+  readLotPlaces,
+  readOverlaps,
+  readPlaces,
+  readStoredRows,
+} from "./join-inputs.js";
 import { joinZones, type Joined } from "./join/join.js";
 import { prepare } from "./join/prepare.js";
+import { syncTable } from "./sync-table.js";
 
-const MERGED_COLUMNS = `name sido district place_name project_type method rebuilds stage status stage_date stage_dates area_m2
-  total_households general_sale_units member_sale_units contractors other_names facts outline_rule`.split(/\s+/);
+const MERGED_COLUMNS =
+  `name sido district place_name project_type method rebuilds stage status stage_date stage_dates area_m2
+  total_households general_sale_units member_sale_units contractors other_names facts outline_rule`.split(
+    /\s+/,
+  );
 
 /** The join reads zone rows, region names and the parcels of project lots, but no deals. */
 async function isJoinDue(context: LoadContext): Promise<boolean> {
-  const hasNewPlaces = context.changedDongs("regions", "parcels").some((code) => /^(11|41)/.test(code));
-  const { rowCount } = await context.db.query("SELECT FROM zone_edition WHERE $1 OR NOT is_joined LIMIT 1", [hasNewPlaces]);
+  const hasNewPlaces = context
+    .changedDongs("regions", "parcels")
+    .some((code) => /^(11|41)/.test(code));
+  const { rowCount } = await context.db.query(
+    "SELECT FROM zone_edition WHERE $1 OR NOT is_joined LIMIT 1",
+    [hasNewPlaces],
+  );
   return rowCount === 1;
 }
 
-async function writeZones(db: Queryable, { zones, aliases }: Joined): Promise<string[]> {
+async function writeZones(
+  db: Queryable,
+  { zones, aliases }: Joined,
+): Promise<string[]> {
   const changed = await syncRows(
     db,
     {
@@ -31,19 +50,11 @@ async function writeZones(db: Queryable, { zones, aliases }: Joined): Promise<st
     },
     [JSON.stringify(zones)],
   );
-  await syncRows(db, { table: "zone_alias", keys: ["alias"], values: ["zone_id"], wanted: "SELECT * FROM unnest($1::code[], $2::code[])" }, [
-    [...aliases.keys()],
-    [...aliases.values()],
-  ]);
-  const owners = new Map([
-    ...zones.map(({ id, outline_key }) => [outline_key, id] as const),
-    ...zones.flatMap(({ id, row_keys }) => row_keys.map((key) => [key, id] as const)),
-  ]);
-  await db.query(
-    `UPDATE zone_row SET zone_id = owner.zone_id
-     FROM zone_row known LEFT JOIN unnest($1::code[], $2::code[]) AS owner (key, zone_id) USING (key)
-     WHERE zone_row.key = known.key AND known.zone_id IS DISTINCT FROM owner.zone_id`,
-    [[...owners.keys()], [...owners.values()]],
+  await syncTable(
+    db,
+    "zone_alias",
+    ["alias"],
+    [...aliases].map(([alias, zone_id]) => ({ alias, zone_id })),
   );
   return changed;
 }
@@ -53,15 +64,29 @@ export const deriveZones: Step = {
   title: "Joining zones",
   async run(context) {
     const { db } = context;
-    await db.query("CREATE TEMPORARY TABLE changed_zone (id code PRIMARY KEY) ON COMMIT DROP");
+    await db.query(
+      "CREATE TEMPORARY TABLE changed_zone (id code PRIMARY KEY) ON COMMIT DROP",
+    );
     if (!(await isJoinDue(context))) return;
 
     const places = await readPlaces(db);
     const { overlaps, shapeIds } = await readOverlaps(db);
     const prepared = prepare(await readStoredRows(db), places, shapeIds);
     const lotPlaces = await readLotPlaces(db, prepared.projects, places);
-    const changed = await writeZones(db, joinZones(prepared, { places, lotPlaces, overlaps }, await readAliases(db)));
-    await db.query("INSERT INTO changed_zone SELECT unnest($1::text[])", [changed]);
-    await db.query("UPDATE zone_edition SET is_joined = true WHERE NOT is_joined");
+    const changed = await writeZones(
+      db,
+      joinZones(
+        prepared,
+        { places, lotPlaces, overlaps },
+        await readAliases(db),
+      ),
+    );
+    await writeStageTimes(db);
+    await db.query("INSERT INTO changed_zone SELECT unnest($1::text[])", [
+      changed,
+    ]);
+    await db.query(
+      "UPDATE zone_edition SET is_joined = true WHERE NOT is_joined",
+    );
   },
 };

@@ -13,13 +13,39 @@ import { uq120 } from "./datasets/uq120.js";
 import { uq181 } from "./datasets/uq181.js";
 import { zoneFacts } from "./datasets/zone-facts.js";
 import { deriveZones } from "./derive-zones.js";
+import { deriveEstimates } from "./entitlement/derive-estimates.js";
+import { deriveAnalysis } from "./figures/analysis.js";
+import { deriveMarket } from "./figures/market.js";
+import { derivePermits } from "./figures/permits.js";
 import { linkLandPermits, linkZoneRows } from "./link.js";
 import { deriveMembership } from "./membership.js";
 import { LAND_PERMITS, ZONE_ROWS } from "./stages.js";
 
 export const zones: Subject = {
-  datasets: [uq120, uq181, ud602, seoulProgress, gyeonggiProgress, nationalProjects, seoulSites, seoulSiteDetails, seoulPlans, moaTowns, seoulNotices, upisRecords, zoneFacts, landPermits],
+  datasets: [
+    uq120,
+    uq181,
+    ud602,
+    seoulProgress,
+    gyeonggiProgress,
+    nationalProjects,
+    seoulSites,
+    seoulSiteDetails,
+    seoulPlans,
+    moaTowns,
+    seoulNotices,
+    upisRecords,
+    zoneFacts,
+    landPermits,
+  ],
   stages: [ZONE_ROWS, LAND_PERMITS],
   link: [linkZoneRows, linkLandPermits],
-  derive: [deriveZones, deriveMembership],
+  derive: [
+    deriveZones,
+    deriveMembership,
+    deriveAnalysis,
+    derivePermits,
+    deriveMarket,
+    deriveEstimates,
+  ],
 };

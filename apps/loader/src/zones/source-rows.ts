@@ -1,4 +1,10 @@
-import type { IsoDate, ProjectMethod, Stage, ZoneDto, ZoneStatus } from "@piljido/domain";
+import type {
+  IsoDate,
+  ProjectMethod,
+  Stage,
+  ZoneDto,
+  ZoneStatus,
+} from "@piljido/domain";
 
 type Unknowable<Fields> = { [Name in keyof Fields]?: Fields[Name] | null };
 
@@ -52,7 +58,7 @@ export interface OutlineFields extends ProjectKind {
   /** The layer's own id, by which an operator names the outline. */
   ref: string | null;
   names: string[];
-  sido?: string;
+  sido: string;
   districtCode: string | null;
   areaM2?: number | null;
   noticeId?: string | null;

@@ -19,6 +19,7 @@ export const ZONE_THRESHOLDS = {
   minMoaTownDeteriorationPct: 50,
   smallParcelUnderM2: 90,
   minSmallParcelPct: 40,
+  /** Open data tells only whether a road is open to cars, so a zone's `roadAccessPct` is an upper bound. */
   roadWidthM: 6,
   maxRoadAccessPct: 40,
 } as const;

@@ -1,6 +1,11 @@
 import { groupBy } from "../../buildings/collections.js";
 import { absorb, canMerge, type Group } from "./group-rows.js";
-import { matchOutline, OUTLINE_RULES, type Geography, type OutlineMatch } from "./match-outline.js";
+import {
+  matchOutline,
+  OUTLINE_RULES,
+  type Geography,
+  type OutlineMatch,
+} from "./match-outline.js";
 import { shareAny, type Outline } from "./model.js";
 
 export interface Project {
@@ -13,15 +18,35 @@ function claimOf({ rows, match }: Project): number {
   if (!match) return Infinity;
   const { outline, rule } = match;
   if (rule === "override" || rule === "own row") return 0;
-  const isNamed = shareAny([...outline.nameKeys, ...outline.records.map(({ nameKey }) => nameKey)], rows.map(({ nameKey }) => nameKey));
+  const isNamed = shareAny(
+    [...outline.nameKeys, ...outline.records.map(({ nameKey }) => nameKey)],
+    rows.map(({ nameKey }) => nameKey),
+  );
   const isListed = rows.some(({ replacedOn, stage }) => stage && !replacedOn);
   return OUTLINE_RULES.indexOf(rule) + (isNamed ? 0 : 10) + (isListed ? 0 : 20);
 }
 
 /** Projects that claim one shape are one project if they can be. Otherwise only a strongest claim keeps it. */
-export function assignOutlines(groups: Group[], outlines: Outline[], geography: Geography): Project[] {
-  const projects = new Set(groups.map((rows): Project => ({ rows, match: matchOutline(rows, outlines, geography) })));
-  for (const claimants of groupBy(projects, ({ match }) => match?.outline.shapeId ?? null).values()) {
+export function assignOutlines(
+  groups: Group[],
+  outlines: Outline[],
+  geography: Geography,
+): Project[] {
+  const projects = new Set<Project>();
+  for (const [district, districtGroups] of groupBy(
+    groups,
+    ([row]) => row.district,
+  )) {
+    const nearby = outlines.filter(
+      ({ districts }) => districts.length === 0 || districts.includes(district),
+    );
+    for (const rows of districtGroups)
+      projects.add({ rows, match: matchOutline(rows, nearby, geography) });
+  }
+  for (const claimants of groupBy(
+    projects,
+    ({ match }) => match?.outline.shapeId ?? null,
+  ).values()) {
     const rivals: Project[] = [];
     for (const project of claimants.sort((a, b) => claimOf(a) - claimOf(b))) {
       const same = rivals.find(({ rows }) => canMerge(rows, project.rows));
@@ -30,7 +55,13 @@ export function assignOutlines(groups: Group[], outlines: Outline[], geography: 
         projects.delete(project);
       } else rivals.push(project);
     }
-    const beaten = rivals.filter((project) => claimOf(project) > 0 && rivals.some((other) => other !== project && claimOf(other) <= claimOf(project)));
+    const beaten = rivals.filter(
+      (project) =>
+        claimOf(project) > 0 &&
+        rivals.some(
+          (other) => other !== project && claimOf(other) <= claimOf(project),
+        ),
+    );
     for (const project of beaten) project.match = null;
   }
   return [...projects];

@@ -1,9 +1,22 @@
-import type { IsoDate, ProjectMethod, ProjectType, Stage, StageDate, ZoneFacts, ZoneStatus } from "@piljido/domain";
-import { byTrust, creditOf, listsProjects } from "../sources.js";
+import type {
+  IsoDate,
+  ProjectMethod,
+  ProjectType,
+  Stage,
+  StageDate,
+  ZoneFacts,
+  ZoneStatus,
+} from "@piljido/domain";
+import { creditOf } from "../sources.js";
 import type { Project } from "./assign-outlines.js";
 import { foldContractors } from "./contractors.js";
-import type { Group } from "./group-rows.js";
-import { isWithin, type DesignationRecord, type Outline, type ProjectRow } from "./model.js";
+import { leadRow, type Group } from "./group-rows.js";
+import {
+  isWithin,
+  type DesignationRecord,
+  type Outline,
+  type ProjectRow,
+} from "./model.js";
 import { displayName } from "./names.js";
 import { cityOf, type Places } from "./places.js";
 import { progressOf, sourceNameOf, stageDatesOf } from "./progress.js";
@@ -40,34 +53,55 @@ export interface MergeContext {
   recordsByName: Map<string, DesignationRecord[]>;
 }
 
-/** The row that names a project: a current one of the most trusted table. */
-export function leadRow(rows: Group): ProjectRow {
-  const rank = (row: ProjectRow) => 2 * Number(!!row.replacedOn) + Number(!row.nameKey);
-  return rows.filter(({ source }) => listsProjects(source)).sort((a, b) => rank(a) - rank(b) || byTrust(a, b))[0] ?? rows[0];
-}
-
-function newest<Name extends keyof ProjectRow>(rows: ProjectRow[], name: Name): NonNullable<ProjectRow[Name]> | null {
+function newest<Name extends keyof ProjectRow>(
+  rows: ProjectRow[],
+  name: Name,
+): NonNullable<ProjectRow[Name]> | null {
   return rows.find((row) => (row[name] ?? null) !== null)?.[name] ?? null;
 }
 
 /** A breakdown belongs to its own plan: one that does not fit today's total is left out. */
 function supplyOf(rows: Group) {
   const total = newest(rows, "totalHouseholds");
-  const samePlan = rows.filter((row) => (row.totalHouseholds ?? total) === total);
+  const samePlan = rows.filter(
+    (row) => (row.totalHouseholds ?? total) === total,
+  );
   const bySize = rows
     .map((row) => row.supplyBySize ?? [])
-    .find((bands) => bands.length > 0 && (total === null || isWithin(bands.reduce((sum, { units }) => sum + units, 0), total, 0.01)));
+    .find(
+      (bands) =>
+        bands.length > 0 &&
+        (total === null ||
+          isWithin(
+            bands.reduce((sum, { units }) => sum + units, 0),
+            total,
+            0.01,
+          )),
+    );
   return { total, samePlan, bySize: bySize ?? [] };
 }
 
 function sourcesOf({ rows, match }: Project): ZoneFacts["sources"] {
-  const cited = rows.map((row) => ({ name: sourceNameOf(row), asOf: row.citation?.date ?? row.edition.dated }));
-  if (match) cited.push({ name: creditOf(match.outline.edition.source).name.ko, asOf: match.outline.edition.dated });
-  return cited.filter(({ name }, index) => cited.findIndex((other) => other.name === name) === index);
+  const cited = rows.map((row) => ({
+    name: sourceNameOf(row),
+    asOf: row.citation?.date ?? row.edition.dated,
+  }));
+  if (match)
+    cited.push({
+      name: creditOf(match.outline.edition.source).name.ko,
+      asOf: match.outline.edition.dated,
+    });
+  return cited.filter(
+    ({ name }, index) =>
+      cited.findIndex((other) => other.name === name) === index,
+  );
 }
 
 /** One zone from a project's rows, field by field, newest first. */
-export function mergeZone(project: Project, { places, copiesByShape, recordsByName }: MergeContext): MergedZone {
+export function mergeZone(
+  project: Project,
+  { places, copiesByShape, recordsByName }: MergeContext,
+): MergedZone {
   const { rows, match } = project;
   const lead = leadRow(rows);
   const name = displayName(lead.name);
@@ -76,8 +110,15 @@ export function mergeZone(project: Project, { places, copiesByShape, recordsByNa
     ...lots.map((lot) => places.dongOf(lead.district, lot)),
     ...(match?.outline.dongCodes ?? []).map((code) => places.region(code)),
   ].find((found) => found && cityOf(found.district) === lead.district);
-  const stageDates = stageDatesOf(rows, copiesByShape.get(match?.outline.shapeId ?? "") ?? []);
-  const { stage, status, unlistedSince } = progressOf(project, stageDates, recordsByName);
+  const stageDates = stageDatesOf(
+    rows,
+    copiesByShape.get(match?.outline.shapeId ?? "") ?? [],
+  );
+  const { stage, status, unlistedSince } = progressOf(
+    project,
+    stageDates,
+    recordsByName,
+  );
   const method = newest(rows, "method") ?? match?.outline.method ?? null;
   const supply = supplyOf(rows);
 
@@ -93,12 +134,15 @@ export function mergeZone(project: Project, { places, copiesByShape, recordsByNa
     status,
     stage_date: stageDates.find((dated) => dated.stage === stage)?.date ?? null,
     stage_dates: stageDates,
-    area_m2: newest(rows, "areaM2") ?? (match && Math.round(match.outline.areaM2)),
+    area_m2:
+      newest(rows, "areaM2") ?? (match && Math.round(match.outline.areaM2)),
     total_households: supply.total,
     general_sale_units: newest(supply.samePlan, "generalSaleUnits"),
     member_sale_units: newest(supply.samePlan, "memberSaleUnits"),
     contractors: foldContractors(newest(rows, "contractor") ?? ""),
-    other_names: [...new Set(rows.map((row) => displayName(row.name)))].filter((other) => other !== name).sort(),
+    other_names: [...new Set(rows.map((row) => displayName(row.name)))]
+      .filter((other) => other !== name)
+      .sort(),
     facts: {
       address: lead.address ?? newest(rows, "address"),
       unlistedSince,

@@ -1,0 +1,90 @@
+import type { Queryable } from "@piljido/database";
+import { pricePeriod, ZONE_FIGURES, type IsoDate } from "@piljido/domain";
+import { IS_PRICED_SALE } from "../figures/history.js";
+import type { Home, Sale } from "./features.js";
+
+const MAX_SALES_OF_A_TYPE = 30_000;
+/** A building of unknown use passes for a house up to this floor and lot area. */
+const MAX_PRESUMED_HOUSE_M2 = 330;
+
+/** 재개발 with a disclosed plan, from designation until its homes are gone, and with its parcels loaded. */
+const ESTIMATED_PARCELS = `
+  SELECT zone_id, pnu FROM zone JOIN zone_analysis ON zone_id = id JOIN parcel_zone USING (zone_id)
+  WHERE is_live AND method = 'redevelopment' AND total_households IS NOT NULL AND stage NOT IN ('candidate', 'construction')
+    AND coverage_pct >= ${ZONE_FIGURES.minParcelCoveragePct}`;
+
+const SOLD_HOMES = `
+  SELECT d.id, d.pnu, d.dong_code, contract_date AS date, price_won AS "priceWon", build_year AS "buildYear", floor, is_direct AS "isDirect",
+    CASE WHEN property_type = 'villa' THEN 'villa' ELSE 'detached' END AS type,
+    CASE WHEN property_type = 'villa' THEN area_m2 ELSE land_area_m2 END AS "areaM2",
+    CASE WHEN property_type = 'villa' THEN land_share_m2 ELSE area_m2 END AS "otherAreaM2"
+  FROM deal d WHERE ${IS_PRICED_SALE} AND on_map AND price_won > 0 AND property_type IN ('villa', 'detached', 'multiFamily')`;
+
+const middle = (value: string) =>
+  `percentile_disc(0.5) WITHIN GROUP (ORDER BY ${value})`;
+
+/** Adds what is known of each home's lot. */
+const withLots = (homes: string) => `
+  SELECT home.*, round(ST_X(flat)) AS x, round(ST_Y(flat)) AS y, p.area_m2 AS "lotM2", slope_deg AS "slopeDeg", won_per_m2 AS "landWonPerM2",
+    (SELECT sum(floor_area_m2 ORDER BY id) FROM building WHERE pnu = p.pnu AND retired_on IS NULL) AS "lotFloorAreaM2",
+    (SELECT ST_Distance(point::geography, p.point::geography, false) FROM station ORDER BY point <-> p.point LIMIT 1) AS "stationMeters",
+    (SELECT ${middle("(official_prices -> -1 ->> 'won')::float8 / area_m2")} FROM unit
+     WHERE home.type = 'villa' AND pnu = p.pnu AND area_m2 BETWEEN "areaM2" * 0.9 AND "areaM2" * 1.1) AS "officialWonPerM2"
+  FROM (${homes}) home JOIN parcel p USING (pnu), ST_Transform(p.point, 5179) flat
+  WHERE "areaM2" > 0`;
+
+/** Two years of sales outside live zones, in the districts that have zones. A hash of the id draws the sample. */
+export async function readTrainingSales(
+  db: Queryable,
+  end: IsoDate,
+): Promise<Sale[]> {
+  const { rows } = await db.query<Sale>(
+    `${withLots(`
+       SELECT * FROM (
+         SELECT sold.*, row_number() OVER (PARTITION BY type ORDER BY md5(id)) AS drawn
+         FROM (SELECT DISTINCT left(unnest(dong_codes), 5) AS code FROM zone_analysis) district
+         JOIN (${SOLD_HOMES}) sold ON in_dong(sold.dong_code, district.code) AND date > $1::date - 730
+         WHERE NOT EXISTS (SELECT FROM parcel_zone WHERE pnu = sold.pnu AND is_label)) outside
+       WHERE drawn <= ${MAX_SALES_OF_A_TYPE}`)} ORDER BY id`,
+    [end],
+  );
+  return rows;
+}
+
+export async function readZoneSales(db: Queryable, end: IsoDate) {
+  const { rows } = await db.query<Sale & { id: string; zone_id: string }>(
+    withLots(
+      `SELECT * FROM (${ESTIMATED_PARCELS}) member JOIN (${SOLD_HOMES}) sold USING (pnu) WHERE date >= $1`,
+    ),
+    [pricePeriod(end).from],
+  );
+  return rows;
+}
+
+/** For each parcel of the estimated zones, its house or its villa's middle unit. */
+export async function readZoneHomes(db: Queryable, day: IsoDate) {
+  const { rows } = await db.query<Home & { zone_id: string }>(
+    withLots(`
+      SELECT zone_id, p.pnu, $1::date AS date, NULL::smallint AS floor, false AS "isDirect", coalesce(dealt.build_year, b.approval_year) AS "buildYear", kind.*
+      FROM (${ESTIMATED_PARCELS}) member JOIN parcel p USING (pnu) LEFT JOIN building b ON b.id = p.building_id,
+      LATERAL (
+        SELECT mode() WITHIN GROUP (ORDER BY property_type) AS type, ${middle("area_m2")} AS area_m2,
+          ${middle("land_share_m2 / nullif(area_m2, 0)")} AS land_per_m2, ${middle("build_year")} AS build_year
+        FROM deal WHERE pnu = p.pnu AND property_type <> 'land'
+          AND extract(year FROM contract_date) >= coalesce(b.approval_year, 0)) dealt,
+      LATERAL (
+        SELECT ${middle("area_m2")} AS area_m2, ${middle("land_share_m2 / nullif(area_m2, 0)")} AS land_per_m2 FROM unit WHERE pnu = p.pnu) units,
+      LATERAL (
+        SELECT 'villa' AS type, area AS "areaM2", area * coalesce(units.land_per_m2, dealt.land_per_m2) AS "otherAreaM2"
+        FROM coalesce(units.area_m2, dealt.area_m2) area
+        WHERE coalesce(dealt.type = 'villa', b.use_class = 'multiUnit' AND b.floors_above <= 5)
+        UNION ALL
+        SELECT 'detached', p.area_m2, b.floor_area_m2
+        WHERE coalesce(dealt.type IN ('detached', 'multiFamily'), b.use_class = 'house',
+          units.area_m2 IS NULL AND b.is_strata IS NOT TRUE AND p.land_category = '대'
+            AND b.floor_area_m2 <= ${MAX_PRESUMED_HOUSE_M2} AND p.area_m2 <= ${MAX_PRESUMED_HOUSE_M2})) kind
+      WHERE p.retired_on IS NULL`),
+    [day],
+  );
+  return rows;
+}

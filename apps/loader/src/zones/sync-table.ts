@@ -1,0 +1,20 @@
+import type { Queryable } from "@piljido/database";
+import { syncRows } from "../regions/sync-rows.js";
+
+/** Makes a table hold these rows, which are keyed by column name. */
+export async function syncTable(
+  db: Queryable,
+  table: string,
+  keys: string[],
+  rows: object[],
+): Promise<void> {
+  if (!rows[0]) {
+    await db.query(`DELETE FROM ${table}`);
+    return;
+  }
+  const values = Object.keys(rows[0]).filter(
+    (column) => !keys.includes(column),
+  );
+  const wanted = `SELECT ${[...keys, ...values].join()} FROM json_populate_recordset(NULL::${table}, $1)`;
+  await syncRows(db, { table, keys, values, wanted }, [JSON.stringify(rows)]);
+}
