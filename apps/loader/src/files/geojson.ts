@@ -1,10 +1,29 @@
 import { pipeline } from "node:stream";
-import type { Feature } from "geojson";
+import type { Feature, Geometry } from "geojson";
 import { pick } from "stream-json/filters/pick.js";
 import { streamArray } from "stream-json/streamers/stream-array.js";
 import { knownSrid, WGS84 } from "./projection.js";
-import { shapeOf, type Shape } from "./shapes.js";
+import type { Shape, ShapeFields } from "./shapes.js";
 import { openBytes, readHead, type SourceFile } from "./source-file.js";
+
+function textOf(value: unknown): string {
+  if (typeof value === "string") return value.trim();
+  if (typeof value !== "number") return "";
+  // Digits past 2^53 are lost, and must not pass for a PNU.
+  return Math.abs(value) > Number.MAX_SAFE_INTEGER
+    ? value.toExponential()
+    : String(value);
+}
+
+function shapeOf(
+  { properties, geometry }: Feature<Geometry | null>,
+  srid: number,
+): Shape {
+  const fields: ShapeFields = {};
+  for (const name in properties)
+    fields[name.toUpperCase()] = textOf(properties[name]);
+  return { fields, geometry, srid };
+}
 
 /** Reads a feature collection, bare or inside a VWorld reply. */
 export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {

@@ -1,25 +1,15 @@
 import { PassThrough, type Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { FileError } from "../errors.js";
-import { encodingOf } from "./encoding.js";
+import { readDbf } from "./dbf.js";
 import { sridOfPrj } from "./projection.js";
-import { shapeOf, type Shape } from "./shapes.js";
+import type { Shape } from "./shapes.js";
 import {
   openBytes,
   readHead,
   readWhole,
   type SourceFile,
 } from "./source-file.js";
-
-const DBF_SAMPLE_BYTES = 1024 * 1024;
-
-/** A DBF is mostly padding and digits; only its runs of other bytes say anything about its encoding. */
-function wordsIn(dbfHead: Buffer): Buffer {
-  return Buffer.from(
-    (dbfHead.toString("latin1", 32).match(/[\x80-\xff]{2,}/g) ?? []).join(" "),
-    "latin1",
-  );
-}
 
 /** The library waits for ever on a stream that failed between two reads, so it gets one that ends instead. */
 function endingOnError(bytes: Readable): Readable {
@@ -39,41 +29,26 @@ export async function* readShapefile(shp: SourceFile): AsyncGenerator<Shape> {
     );
   const srid = sridOfPrj((await readWhole(prj, "projection file")).toString());
 
-  const dbfHead = await readHead(dbf, DBF_SAMPLE_BYTES);
-  const records = dbfHead.readUInt32LE(4);
-  if (dbf.size < dbfHead.readUInt16LE(8) + records * dbfHead.readUInt16LE(10))
-    throw new FileError("its .dbf is cut off");
   if (shp.size < (await readHead(shp, 28)).readUInt32BE(24) * 2)
     throw new FileError("the file is cut off");
 
-  const { open } = await import("shapefile");
-  const [shapes, attributes] = [openBytes(shp), openBytes(dbf)];
+  const { openShp } = await import("shapefile");
+  const bytes = openBytes(shp);
   try {
-    const source = await open(
-      endingOnError(shapes),
-      endingOnError(attributes),
-      { encoding: encodingOf(wordsIn(dbfHead)) },
-    );
-    let count = 0;
-    for (
-      let next = await source.read();
-      !next.done;
-      next = await source.read()
-    ) {
-      count++;
-      yield shapeOf(next.value, srid);
+    const shapes = await openShp(endingOnError(bytes));
+    for await (const rows of readDbf(dbf)) {
+      for (const fields of rows) {
+        const { done, value } = await shapes.read();
+        if (done)
+          throw new FileError("it has fewer shapes than its .dbf has rows");
+        if (fields) yield { fields, geometry: value, srid };
+      }
     }
+    if (!(await shapes.read()).done)
+      throw new FileError("it has more shapes than its .dbf has rows");
     // A zip member's checksum is only known at its end.
-    await Promise.all([
-      finished(shapes.resume()),
-      finished(attributes.resume()),
-    ]);
-    if (count !== records)
-      throw new FileError(
-        `it has ${count} shapes but its .dbf has ${records} rows`,
-      );
+    await finished(bytes.resume());
   } finally {
-    shapes.destroy();
-    attributes.destroy();
+    bytes.destroy();
   }
 }
