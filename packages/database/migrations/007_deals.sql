@@ -67,6 +67,15 @@ CREATE TABLE deal_coverage (
   PRIMARY KEY (kind, scope, month, first_day, last_day)
 );
 
+-- The deals on each page of the replies that came only in part, so that later pages add to them.
+CREATE TABLE deal_page (
+  reply code,
+  page integer,
+  fetched_on date NOT NULL,
+  deal_ids code[] NOT NULL,
+  PRIMARY KEY (reply, page)
+);
+
 -- Calls made to each of the ministry's services on the last day that it was called.
 CREATE TABLE sync_quota (
   kind code PRIMARY KEY,

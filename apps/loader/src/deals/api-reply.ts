@@ -46,6 +46,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   htmlEntities: true,
   ignoreDeclaration: true,
+  jPath: false,
 });
 
 function childOf(node: unknown, name: string): ReplyItem {

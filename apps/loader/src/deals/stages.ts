@@ -56,6 +56,8 @@ export const RANGES = defineStage("deal_range", {
   is_unfiltered: "boolean",
   /** Its bounds are certain enough to withdraw by. */
   is_exact: "boolean",
+  /** A wider range of the same file stands for it, except in withdrawing. */
+  is_inner: "boolean",
 });
 
 /** Files that hold only a part of an API reply. */

@@ -61,6 +61,7 @@ interface PlanOptions {
 /**
  * What to ask today, most urgent first: the recent months, today's share of the older ones (longest
  * unseen first), then those never pulled. Published coverage is the only state, so any run resumes the last.
+ * It lists one month past the quota, so that the run reports where it stopped.
  */
 export async function planMonths(
   db: Queryable,

@@ -88,7 +88,7 @@ export async function sync(options: SyncOptions): Promise<SyncReport> {
       const saved = await downloader.save(batch, folder);
       if (saved.length === 0 && report.problems.length === problemsBefore)
         return;
-      const { files } = await load({
+      const { files, warnings } = await load({
         databaseUrl,
         threads,
         paths: [folder],
@@ -97,6 +97,7 @@ export async function sync(options: SyncOptions): Promise<SyncReport> {
         onRejection: ({ file, line, cause }) =>
           report.unloaded.push(`${basename(file)}, item ${line}: ${cause}`),
       });
+      report.warnings.push(...warnings);
       for (const { purpose } of saved) report.months[purpose]++;
       for (const { name, cause, kept } of files) {
         report.rows += kept;

@@ -1,4 +1,4 @@
-import type { IsoDate, Period } from "@piljido/domain";
+import { daysBetween, type IsoDate, type Period } from "@piljido/domain";
 import type { Output } from "../../reading/output.js";
 import { tidyName } from "../../regions/codes.js";
 import { parseDate } from "../../values/dates.js";
@@ -10,6 +10,7 @@ import { RANGES } from "../stages.js";
 export type Conditions = Map<string, string>;
 
 const PLACE_CONDITIONS = ["시도", "시군구", "읍면동"];
+const LONGEST_SEARCH_DAYS = 50 * 365;
 const NO_FILTER = ["전체", "", "지번주소"];
 
 export function readConditions(preamble: string[][]): Conditions {
@@ -28,7 +29,12 @@ function statedRange(
   const [from, to] = (conditions.get("계약일자") ?? "")
     .split("~")
     .map(parseDate);
-  if (!from || !to || !PLACE_CONDITIONS.every((key) => conditions.has(key)))
+  if (
+    !from ||
+    !to ||
+    daysBetween(from, to) > LONGEST_SEARCH_DAYS ||
+    !PLACE_CONDITIONS.every((key) => conditions.has(key))
+  )
     return null;
   const names = PLACE_CONDITIONS.map((key) => conditions.get(key) ?? "");
   return {
@@ -50,7 +56,7 @@ function isUnfiltered(conditions: Conditions): boolean {
 
 /** Follows a download's rows, and then stages what it covers. */
 export class DownloadRange {
-  private readonly districtsByPlace = new Map<string, string>();
+  private readonly placesByDistrict = new Map<string, Set<string>>();
   private days: Period | null = null;
 
   constructor(
@@ -59,15 +65,23 @@ export class DownloadRange {
   ) {}
 
   include(place: string, district: string, day: IsoDate): void {
-    this.districtsByPlace.set(place, district);
+    this.placesByDistrict.set(
+      district,
+      (this.placesByDistrict.get(district) ?? new Set<string>()).add(place),
+    );
     this.days ??= { from: day, to: day };
     if (day < this.days.from) this.days.from = day;
     if (day > this.days.to) this.days.to = day;
   }
 
   stage(out: Output): void {
-    const { kind, conditions, days, districtsByPlace } = this;
-    const put = (scope: string, { from, to }: Period, isExact: boolean) =>
+    const { kind, conditions, days, placesByDistrict } = this;
+    const put = (
+      scope: string,
+      { from, to }: Period,
+      isExact: boolean,
+      isInner = false,
+    ) =>
       out.put(RANGES, {
         kind,
         scope,
@@ -75,20 +89,22 @@ export class DownloadRange {
         last_day: to,
         is_unfiltered: isUnfiltered(conditions),
         is_exact: isExact,
+        is_inner: isInner,
       });
 
     const stated = statedRange(conditions);
     if (stated && this.liesWithin(stated))
       return put(stated.scope, stated, days !== null);
     if (!days) return;
-    // The rows vouch only for their own dongs and days.
-    for (const place of districtsByPlace.keys()) put(place, days, true);
-    const months = { from: days.from, to: lastDayOf(days.to.slice(0, 7)) };
-    for (const district of new Set(districtsByPlace.values())) {
-      const hasOneDong =
-        [...districtsByPlace.values()].filter((name) => name === district)
-          .length === 1;
-      if (!hasOneDong) put(district, months, false);
+    // The rows can withdraw only within their own dongs and days.
+    const months = {
+      from: `${days.from.slice(0, 7)}-01`,
+      to: lastDayOf(days.to.slice(0, 7)),
+    };
+    for (const [district, places] of placesByDistrict) {
+      for (const place of places) put(place, days, true, true);
+      for (const scope of places.size > 1 ? [district] : places)
+        put(scope, months, false);
     }
   }
 
@@ -97,9 +113,9 @@ export class DownloadRange {
     const bare = (name: string) => name.replace(/시? |시$/g, "");
     return (
       (!this.days || (this.days.from >= from && this.days.to <= to)) &&
-      [...this.districtsByPlace.keys()].every((place) =>
-        bare(place).startsWith(bare(scope)),
-      )
+      [...this.placesByDistrict.values()]
+        .flatMap((places) => [...places])
+        .every((place) => bare(place).startsWith(bare(scope)))
     );
   }
 }

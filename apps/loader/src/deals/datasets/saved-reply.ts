@@ -1,6 +1,6 @@
+import { isUtf8 } from "node:buffer";
 import { basename } from "node:path";
 import { FileError, quoted, RowError } from "../../errors.js";
-import { decodeText } from "../../files/encoding.js";
 import { readWhole } from "../../files/source-file.js";
 import type { DocumentDataset } from "../../reading/dataset.js";
 import type { Output } from "../../reading/output.js";
@@ -105,7 +105,12 @@ export const savedReply: DocumentDataset = {
     if (!KNOWN_CONTENT.test(opening) && !hasNoItems) return null;
 
     return async (out) => {
-      const reply = parseReply(decodeText(await readWhole(file, "XML reply")));
+      const bytes = await readWhole(file, "XML reply");
+      const reply = parseReply(bytes.toString().normalize("NFC"));
+      if (!isUtf8(bytes))
+        throw new FileError(
+          "it is not in UTF-8, as the API sends it; save it again as UTF-8",
+        );
       if (reply.items.length > 0) stageItems(reply, basename(file.name), out);
       else if (reply.total === 0) stageEmptyReply(basename(file.name), out);
     };

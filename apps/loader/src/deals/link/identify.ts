@@ -1,5 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import { analyseRoughly, tempTable } from "../temp-table.js";
+import { analyseRoughly, byHashing, tempTable } from "../temp-table.js";
 
 const SHARED_DETAILS = `lot_key, area_m2, land_area_m2, land_share_m2, block, build_year, building_use, land_category,
   lease_start, lease_end, is_renewal, used_renewal_right, previous_deposit_won, previous_rent_won, is_share, is_direct`;
@@ -58,11 +58,16 @@ async function pair(
   return rowCount ?? 0;
 }
 
-async function pairWithKnownDeals(db: Queryable, round: number): Promise<void> {
+async function pairWithKnownDeals(
+  db: Queryable,
+  round: number,
+  taken: string,
+): Promise<void> {
   const deals = await tempTable(
     db,
     "open_deal",
-    `SELECT * FROM known_deal WHERE (${TWINS}) IN (SELECT ${TWINS} FROM sighting WHERE round = $1)`,
+    `SELECT known_deal.* FROM known_deal JOIN (SELECT DISTINCT ${TWINS}, pull FROM sighting WHERE round = $1) sighted USING (${TWINS})
+     WHERE NOT EXISTS (SELECT FROM (${taken}) taken WHERE taken.pull = sighted.pull AND taken.id = known_deal.id)`,
     [round],
   );
   if (deals === 0) return;
@@ -105,8 +110,13 @@ async function nameNewDeals(db: Queryable, round: number): Promise<void> {
  * with the known deals as a multiset. Pulls that overlap take turns, in rounds.
  *
  * `sighted` is a query for file_id, line, pull, place_key, kind, id_stem, own_id and the TRAITS.
+ * `taken` is one for the deals (id) that a pull has already accounted for.
  */
-export async function identify(db: Queryable, sighted: string): Promise<void> {
+export async function identify(
+  db: Queryable,
+  sighted: string,
+  taken = "SELECT 0 AS pull, '' AS id",
+): Promise<void> {
   await tempTable(
     db,
     "sighting",
@@ -130,9 +140,11 @@ export async function identify(db: Queryable, sighted: string): Promise<void> {
   const { rows } = await db.query<{ round: number }>(
     "SELECT generate_series(1, max(round)) AS round FROM sighting",
   );
-  for (const { round } of rows) {
-    await pairWithKnownDeals(db, round);
-    await nameNewDeals(db, round);
-  }
+  await byHashing(db, async () => {
+    for (const { round } of rows) {
+      await pairWithKnownDeals(db, round, taken);
+      await nameNewDeals(db, round);
+    }
+  });
   await analyseRoughly(db, "identified");
 }

@@ -1,9 +1,14 @@
 import type { Step } from "../../pipeline/step.js";
-import { DEALS, RANGES } from "../stages.js";
+import { DEALS, PAGES, RANGES } from "../stages.js";
 import { analyseRoughly } from "../temp-table.js";
 import { identify, TRAITS } from "./identify.js";
 import { moveDeals } from "./move-deals.js";
-import { listScopes, resolvePlaces } from "./places.js";
+import {
+  forgetOtherDaysPages,
+  ON_OTHER_PAGES,
+  rememberLonePages,
+} from "./pages.js";
+import { listScopes, resolvePlaces, warnOfUnknownPlaces } from "./places.js";
 import { listPulls, recallHistory, recordCoverage } from "./pulls.js";
 import { withdrawMissingDeals } from "./withdraw.js";
 import { addNewDeals, reviseKnownDeals } from "./write-deals.js";
@@ -23,10 +28,12 @@ export const linkDeals: Step = {
 
     if (hasFiles) {
       await listPulls(context);
+      await forgetOtherDaysPages(context);
       await identify(
         db,
         `SELECT file_id, line, pull, place_key, kind, id_stem, NULL::code AS own_id, ${TRAITS}
          FROM ${DEALS.table} JOIN pull USING (file_id) JOIN resolved_place ON written = place`,
+        ON_OTHER_PAGES,
       );
       await listScopes(db);
       await recallHistory(context);
@@ -34,6 +41,8 @@ export const linkDeals: Step = {
       await reviseKnownDeals(context);
       await addNewDeals(context);
       await recordCoverage(context);
+      if (context.hasRows(PAGES)) await rememberLonePages(context);
+      await warnOfUnknownPlaces(context);
     }
     await analyseRoughly(db, "changed_deal");
   },

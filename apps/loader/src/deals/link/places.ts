@@ -1,4 +1,6 @@
 import type { Queryable } from "@piljido/database";
+import { quoted } from "../../errors.js";
+import type { LoadContext } from "../../pipeline/step.js";
 import { DEALS } from "../stages.js";
 import { tempTable } from "../temp-table.js";
 
@@ -74,4 +76,17 @@ export async function listScopes(db: Queryable): Promise<void> {
      SELECT DISTINCT place_key, array_to_string(words[:length], ' ')::code AS scope
      FROM spelled, generate_series(0, 5) AS length`,
   );
+}
+
+export async function warnOfUnknownPlaces({
+  db,
+  warn,
+}: LoadContext): Promise<void> {
+  const { rows } = await db.query<{ places: number; example: string }>(
+    `SELECT count(*) AS places, min(place_key) AS example FROM resolved_place WHERE NOT ${isCode("place_key")} HAVING count(*) > 0`,
+  );
+  for (const { places, example } of rows)
+    warn(
+      `Deals in ${places} place(s), such as ${quoted(example)}, wait for a dong code list that has them. Until then they have no parcel, and one deal from both CSV and API counts twice.`,
+    );
 }

@@ -30,7 +30,7 @@ export async function listPulls({ db, complete }: LoadContext): Promise<void> {
        bool_or(is_unfiltered AND has_every_page) AS is_whole,
        bool_or(is_unfiltered AND has_every_page AND has_every_row AND is_exact AND $1) AS is_complete
      FROM (SELECT file_id, kind, place_spelling(scope)::code AS scope, first_day, last_day, is_unfiltered, is_exact
-           FROM ${RANGES.table} OFFSET 0) range
+           FROM ${RANGES.table} WHERE $1 OR is_inner IS NOT TRUE OFFSET 0) range
      JOIN pull USING (file_id),
        generate_series(date_trunc('month', first_day::timestamp), last_day::timestamp, '1 month') AS month
      GROUP BY 1, 2, 3, 4, 5`,
@@ -69,19 +69,24 @@ export async function recallHistory({ db, asOf }: LoadContext): Promise<void> {
     db,
     "history",
     `WITH day AS (
-       SELECT DISTINCT place_key, kind, contract_date FROM sighting WHERE EXISTS (SELECT FROM deal_coverage)),
-     asked AS (
-       SELECT *, date_trunc('month', contract_date::timestamp)::date AS month FROM day
-       UNION ALL
-       SELECT *, (date_trunc('month', contract_date::timestamp) - interval '1 month')::date FROM day
-       WHERE contract_date >= date_trunc('month', $1::date - ${2 * UP_TO_DATE_DAYS}))
+       SELECT *, date_trunc('month', contract_date::timestamp)::date AS month
+       FROM (SELECT DISTINCT place_key, kind, contract_date FROM sighting WHERE EXISTS (SELECT FROM deal_coverage)) sighted),
+     covering AS MATERIALIZED (
+       SELECT place_key, kind, month, coverage.*
+       FROM (SELECT DISTINCT place_key, kind, month FROM day) asked
+       JOIN (SELECT place_key, array_agg(scope::text) AS scopes FROM place_scope GROUP BY 1) place USING (place_key),
+       LATERAL (
+         SELECT first_day, last_day, seen_on, whole_on, complete_on FROM deal_coverage
+         WHERE kind = asked.kind AND scope = ANY(scopes) AND month <= asked.month
+           AND month >= asked.month - CASE WHEN asked.month > $1::date - ${2 * UP_TO_DATE_DAYS} THEN 31 ELSE 0 END
+         OFFSET 0) coverage)
      SELECT place_key, kind, contract_date,
        max(seen_on) FILTER (WHERE ${covers}) AS seen_on,
        max(complete_on) FILTER (WHERE ${covers}) AS complete_on,
        contract_date BETWEEN $1::date - ${NEW_CONTRACT_DAYS} AND $1 AND bool_or(
          whole_on BETWEEN $1::date - ${UP_TO_DATE_DAYS} AND $1 AND contract_date >= first_day
          AND (contract_date <= last_day OR (whole_on < $1 AND last_day >= whole_on - ${UP_TO_DATE_DAYS}))) AS is_watched
-     FROM asked JOIN place_scope USING (place_key) JOIN deal_coverage USING (kind, scope, month)
+     FROM day JOIN covering USING (place_key, kind, month)
      GROUP BY 1, 2, 3`,
     [asOf],
   );

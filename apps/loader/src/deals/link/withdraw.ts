@@ -27,12 +27,22 @@ export async function withdrawMissingDeals(
     [asOf],
   );
   const range = "kind, scope, month, first_day, last_day";
-  await db.query(
-    `UPDATE pulled_month SET is_complete = false WHERE (${range}) IN (
-       SELECT ${range} FROM covered_deal GROUP BY ${range}
-       HAVING count(*) FILTER (WHERE is_missing) > greatest($1, count(*) / 2))`,
+  const doubted = await db.query<{
+    name: string;
+    missing: number;
+    known: number;
+  }>(
+    `WITH doubted AS (
+       SELECT ${range}, count(*) FILTER (WHERE is_missing) AS missing, count(*) AS known FROM covered_deal GROUP BY ${range}
+       HAVING count(*) FILTER (WHERE is_missing) > greatest($1, count(*) / 2)),
+     demoted AS (UPDATE pulled_month SET is_complete = false WHERE (${range}) IN (SELECT ${range} FROM doubted))
+     SELECT concat_ws(' ', kind, nullif(scope, ''), to_char(month, 'YYYY-MM')) AS name, missing, known FROM doubted ORDER BY 1`,
     [MOST_MISSING_UNQUESTIONED],
   );
+  for (const { name, missing, known } of doubted.rows)
+    context.warn(
+      `${name} lacks ${missing} of its ${known} known deals. It looks stale or cut short, so none was withdrawn.`,
+    );
   await writeDeals(
     context,
     `UPDATE deal_source known SET withdrawn_on = $1 WHERE id = ANY(ARRAY(
