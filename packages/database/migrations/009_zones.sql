@@ -4,7 +4,8 @@
 CREATE TABLE zone_edition (
   id code PRIMARY KEY,
   source code NOT NULL,
-  dated date,
+  dated date, -- the earliest day on which it can have been made, by which editions are ordered
+  stated_date date, -- the newest day that is written in it or in its name
   fetched_on date NOT NULL,
   load_number integer NOT NULL,
   is_joined boolean NOT NULL DEFAULT false
@@ -89,6 +90,7 @@ CREATE TABLE zone_analysis (
   computed_for date NOT NULL, -- the month, since buildings age
   parcel_count integer NOT NULL,
   coverage_pct double precision NOT NULL,
+  is_mapped boolean NOT NULL, -- the loaded parcels reach across it
   dong_codes text[] NOT NULL, -- those with a tenth or more of its parcels
   deterioration jsonb,
   avg_age_years double precision,

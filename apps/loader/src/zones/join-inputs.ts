@@ -23,7 +23,7 @@ export async function readPlaces(db: Queryable): Promise<Places> {
 
 export async function readStoredRows(db: Queryable): Promise<StoredRow[]> {
   const editions = await db.query<Edition>(
-    `SELECT id, source, dated, fetched_on AS "fetchedOn", load_number AS "loadNumber" FROM zone_edition ORDER BY id`,
+    `SELECT id, source, dated, stated_date AS "statedDate", fetched_on AS "fetchedOn", load_number AS "loadNumber" FROM zone_edition ORDER BY id`,
   );
   const { rows } = await db.query<
     Omit<StoredRow, "edition"> & { editionId: string }

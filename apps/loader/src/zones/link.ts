@@ -2,7 +2,8 @@ import type { Step } from "../pipeline/step.js";
 import { REJECTIONS } from "../reading/stage.js";
 import { LAND_PERMITS, ZONE_ROWS } from "./stages.js";
 
-const OUTLINE = "ST_CollectionExtract(ST_MakeValid(ST_Transform(geom, 4326)), 3)";
+const OUTLINE =
+  "ST_CollectionExtract(ST_MakeValid(ST_Transform(geom, 4326)), 3)";
 
 /**
  * An edition is known by its rows, so loading it again writes nothing. Its date is the newest past
@@ -19,16 +20,17 @@ export const linkZoneRows: Step = {
     await context.db.query(
       `WITH staged AS (SELECT *, md5(fields::text || coalesce(geom::text, '')) AS hash FROM ${ZONE_ROWS.table}),
        file AS (
-         SELECT file_id, source, md5(source || string_agg(hash, '' ORDER BY hash)) AS id,
-           greatest(
-             max(newest_date) FILTER (WHERE newest_date <= $1 AND (named_date IS NULL OR newest_date::text <= named_date || '~')),
-             min(left(named_date || '-01', 7) || '-01')::date + coalesce(nullif(substr(min(named_date), 9), '')::integer - 1, 0)) AS dated
+         SELECT file_id, source, md5(source || string_agg(hash, '' ORDER BY hash)) AS id, min(named_date) AS named,
+           max(newest_date) FILTER (WHERE newest_date <= $1 AND (named_date IS NULL OR newest_date::text <= named_date || '~')) AS newest
          FROM staged GROUP BY file_id, source),
-       edition AS (SELECT DISTINCT ON (id) * FROM file ORDER BY id, dated DESC NULLS LAST),
+       edition AS (
+         SELECT DISTINCT ON (id) *, greatest(newest, left(named || '-01-01', 10)::date) AS dated,
+           greatest(newest, CASE WHEN length(named) = 10 THEN named::date END) AS stated_date
+         FROM file ORDER BY id, dated DESC NULLS LAST),
        written AS (
-         INSERT INTO zone_edition AS known (id, source, dated, fetched_on, load_number)
-         SELECT id, source, dated, $1, (SELECT coalesce(max(load_number), 0) + 1 FROM zone_edition) FROM edition
-         ON CONFLICT (id) DO UPDATE SET dated = excluded.dated, is_joined = false
+         INSERT INTO zone_edition AS known (id, source, dated, stated_date, fetched_on, load_number)
+         SELECT id, source, dated, stated_date, $1, (SELECT coalesce(max(load_number), 0) + 1 FROM zone_edition) FROM edition
+         ON CONFLICT (id) DO UPDATE SET dated = excluded.dated, stated_date = excluded.stated_date, is_joined = false
          WHERE excluded.dated > coalesce(known.dated, '-infinity')
          RETURNING id)
        INSERT INTO zone_row (key, edition_id, fields, geom)

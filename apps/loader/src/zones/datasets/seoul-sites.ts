@@ -1,17 +1,26 @@
 import type { ProjectFields } from "../source-rows.js";
 import { SEOUL } from "../sources.js";
 import { parseRatio, readIdentity, readSizeBands, readUnits } from "./cells.js";
-import { readKindAndStage } from "./words.js";
+import { kindInName, readKindAndStage } from "./words.js";
 import { zoneTable } from "./zone-dataset.js";
 
-const SITE_HEADINGS = { district: "자치구", kind: "사업구분", address: "대표지번", stage: "진행단계" };
+const SITE_HEADINGS = {
+  district: "자치구",
+  kind: "사업구분",
+  address: "대표지번",
+  stage: "진행단계",
+};
 
-function readSite(row: Record<keyof typeof SITE_HEADINGS | "name" | "state", string>): ProjectFields {
+function readSite(
+  row: Record<keyof typeof SITE_HEADINGS | "name" | "state", string>,
+): ProjectFields {
   return {
     sido: SEOUL,
-    status: row.state.replace(/\s/g, "") === "일시중단" ? "suspended" : "active",
+    status:
+      row.state.replace(/\s/g, "") === "일시중단" ? "suspended" : "active",
     ...readIdentity(row),
     ...readKindAndStage(row),
+    ...kindInName(row.name),
     // The city's export includes its staff's trial entries.
     ...(row.name.includes("테스트") && { isOutOfScope: true }),
   };
@@ -49,8 +58,16 @@ export const seoulSiteDetails = zoneTable("seoul-site-details", {
         rentalUnits,
         floorAreaRatioPct: parseRatio(row.ratio),
         supplyBySize: [
-          ...readSizeBands("sale", [60, 85], [row.sale60, row.sale85, row.saleLarger]),
-          ...readSizeBands("rental", [40, 50], [row.rental40, row.rental50, row.rentalLarger]),
+          ...readSizeBands(
+            "sale",
+            [60, 85],
+            [row.sale60, row.sale85, row.saleLarger],
+          ),
+          ...readSizeBands(
+            "rental",
+            [40, 50],
+            [row.rental40, row.rental50, row.rentalLarger],
+          ),
         ],
       },
     };

@@ -4,6 +4,7 @@ import { readNumber } from "../../values/numbers.js";
 import { required, textOrNull } from "../../values/text.js";
 import type { ProjectFields } from "../source-rows.js";
 import { readCount, readIdentity, readUnits } from "./cells.js";
+import { kindInName } from "./words.js";
 import { zoneTable } from "./zone-dataset.js";
 
 const STAGE_HEADINGS = {
@@ -20,7 +21,14 @@ const STAGE_HEADINGS = {
   completed: "준공일",
   completedNotice: "준공고시",
 };
-const DATED_STAGES = ["designated", "association", "implementationApproved", "dispositionApproved", "construction", "completed"] as const;
+const DATED_STAGES = [
+  "designated",
+  "association",
+  "implementationApproved",
+  "dispositionApproved",
+  "construction",
+  "completed",
+] as const;
 
 function readTimeline(row: Record<keyof typeof STAGE_HEADINGS, string>) {
   const dates: ProjectFields["dates"] = {};
@@ -35,15 +43,27 @@ function readTimeline(row: Record<keyof typeof STAGE_HEADINGS, string>) {
 }
 
 /** The bounds catch a value in another unit, such as 1.05 for 105% or a cost in 억. */
-function readWithin(cell: string, field: string, [least, most]: [number, number], unit: string): number | null {
+function readWithin(
+  cell: string,
+  field: string,
+  [least, most]: [number, number],
+  unit: string,
+): number | null {
   const value = readNumber(cell.replace(/[%원]$/, ""), field);
   if (value === null || (value >= least && value <= most)) return value;
-  throw new RowError(`${field} ${quoted(cell)} is out of range; write it in ${unit}`);
+  throw new RowError(
+    `${field} ${quoted(cell)} is out of range; write it in ${unit}`,
+  );
 }
 
 /** Our own layout, for facts that no open dataset has. */
 export const zoneFacts = zoneTable("zone-facts", {
-  required: { district: "시군구", name: "구역명", source: "출처", dated: "기준일" },
+  required: {
+    district: "시군구",
+    name: "구역명",
+    source: "출처",
+    dated: "기준일",
+  },
   optional: {
     address: "대표지번",
     contractor: "시공사",
@@ -65,6 +85,7 @@ export const zoneFacts = zoneTable("zone-facts", {
       dated: date,
       project: {
         ...readIdentity(row),
+        ...kindInName(row.name),
         ...readTimeline(row),
         citation: { name: required(textOrNull(row.source), "출처"), date },
         contractor: textOrNull(row.contractor),
@@ -75,7 +96,12 @@ export const zoneFacts = zoneTable("zone-facts", {
         memberSaleUnits: readCount(row.member, "조합원분양세대수"),
         generalSaleUnits: readCount(row.general, "일반분양세대수"),
         rentalUnits: readCount(row.rental, "임대세대수"),
-        proportionalRatePct: readWithin(row.rate, "비례율", [10, 1000], "percent"),
+        proportionalRatePct: readWithin(
+          row.rate,
+          "비례율",
+          [10, 1000],
+          "percent",
+        ),
         rightsCutoffDate: readDate(row.cutoff, "권리산정기준일"),
         outlineOverride: textOrNull(row.outline),
       },

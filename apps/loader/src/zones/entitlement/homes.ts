@@ -1,5 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import { pricePeriod, ZONE_FIGURES, type IsoDate } from "@piljido/domain";
+import { pricePeriod, type IsoDate } from "@piljido/domain";
 import { IS_PRICED_SALE } from "../figures/history.js";
 import type { Home, Sale } from "./features.js";
 
@@ -11,7 +11,7 @@ const MAX_PRESUMED_HOUSE_M2 = 330;
 const ESTIMATED_PARCELS = `
   SELECT zone_id, pnu FROM zone JOIN zone_analysis ON zone_id = id JOIN parcel_zone USING (zone_id)
   WHERE is_live AND method = 'redevelopment' AND total_households IS NOT NULL AND stage NOT IN ('candidate', 'construction')
-    AND coverage_pct >= ${ZONE_FIGURES.minParcelCoveragePct}`;
+    AND is_mapped`;
 
 const SOLD_HOMES = `
   SELECT d.id, d.pnu, d.dong_code, contract_date AS date, price_won AS "priceWon", build_year AS "buildYear", floor, is_direct AS "isDirect",

@@ -8,18 +8,23 @@ const LAST_DRIVABLE_FRONTAGE = 9;
 /** With fewer buildings than this for each building lot, the register is only partly loaded. */
 const MIN_BUILDINGS_PER_LOT = 0.33;
 
+/** Where parcels span this much of an outline, what is missing is gaps between them, not a part of the zone. */
+const MIN_SPAN = 0.95;
+
 const share = (count: string, total: string) =>
   `'pct', 100.0::float8 * ${count} / nullif(${total}, 0), 'total', ${total}`;
 
 const ANALYSIS = `
-  SELECT z.id, date_trunc('month', $2::date)::date, lots.total, floor(least(1, cover.part + 1e-4) * 1000) / 10, dongs.codes,
+  SELECT z.id, date_trunc('month', $2::date)::date, lots.total, floor(least(1, cover.part + 1e-4) * 1000) / 10,
+    cover.part >= ${ENOUGH} OR cover.span >= ${MIN_SPAN}, dongs.codes,
     CASE WHEN has_buildings THEN jsonb_build_object(${share("old", "dated")}, 'old', old, 'assumed', assumed) END,
     CASE WHEN has_buildings THEN mean_age END,
     CASE WHEN has_lots THEN jsonb_build_object(${share("small", "lots.total")}, 'count', small) END,
     CASE WHEN has_buildings AND surveyed >= ${ENOUGH} * dated THEN jsonb_build_object(${share("on_road", "surveyed")}, 'count', on_road) END
   FROM zone z,
   LATERAL (
-    SELECT coalesce(sum(ST_Area(CASE WHEN ST_Covers(z.geom, geom) THEN geom ELSE ST_Intersection(z.geom, geom) END)), 0) / ST_Area(z.geom) AS part
+    SELECT coalesce(sum(ST_Area(CASE WHEN ST_Covers(z.geom, geom) THEN geom ELSE ST_Intersection(z.geom, geom) END)), 0) / ST_Area(z.geom) AS part,
+      coalesce(ST_Area(ST_Intersection(z.geom, ST_ConvexHull(ST_Collect(geom)))), 0) / ST_Area(z.geom) AS span
     FROM parcel WHERE retired_on IS NULL AND ST_Intersects(z.geom, geom)) cover,
   LATERAL (
     SELECT count(*) AS total, count(*) FILTER (WHERE area_m2 < ${ZONE_THRESHOLDS.smallParcelUnderM2}) AS small,
@@ -63,6 +68,7 @@ export const deriveAnalysis: Step = {
           "computed_for",
           "parcel_count",
           "coverage_pct",
+          "is_mapped",
           "dong_codes",
           "deterioration",
           "avg_age_years",

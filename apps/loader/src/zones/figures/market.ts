@@ -1,10 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import {
-  popularityPeriod,
-  pricePeriod,
-  ZONE_FIGURES,
-  type IsoDate,
-} from "@piljido/domain";
+import { popularityPeriod, pricePeriod, type IsoDate } from "@piljido/domain";
 import { sum } from "simple-statistics";
 import { byIndex } from "../../deals/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
@@ -27,9 +22,7 @@ interface ZoneSales extends PricedZone {
   groups: SaleGroup[];
 }
 
-const inEveryDong = (
-  since: string,
-) => `coverage_pct >= ${ZONE_FIGURES.minParcelCoveragePct} AND (
+const inEveryDong = (since: string) => `is_mapped AND (
   SELECT bool_and(EXISTS (SELECT FROM deal WHERE dong_code = dong.code AND contract_date >= ${since} OFFSET 0)) FROM unnest(dong_codes) AS dong (code))`;
 
 const SALES = `

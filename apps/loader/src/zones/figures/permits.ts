@@ -1,9 +1,4 @@
-import {
-  lotLabelOf,
-  ZONE_FIGURES,
-  type IsoDate,
-  type Period,
-} from "@piljido/domain";
+import { lotLabelOf, type IsoDate, type Period } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
 import { syncTable } from "../sync-table.js";
 import { LAND_PERMITS } from "../stages.js";
@@ -28,7 +23,7 @@ const PERMITS = `
     JOIN parcel_zone ON pnu = region.code || lot_key GROUP BY zone_id)
   SELECT zone_id AS id, coalesce(count, 0) AS count, json_build_object('from', "from", 'to', "to") AS period, latest
   FROM zone_analysis JOIN period ON district_code = left(dong_codes[1], 5) LEFT JOIN granted USING (zone_id)
-  WHERE coverage_pct >= ${ZONE_FIGURES.minParcelCoveragePct}`;
+  WHERE is_mapped`;
 
 /** A zone has a count only where its parcels and its district's permits are both loaded. */
 export const derivePermits: Step = {

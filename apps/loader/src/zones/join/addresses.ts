@@ -6,7 +6,8 @@ export interface Address {
   lotKey: string;
 }
 
-const DONG_AND_LOT = /([가-힣]+[\d·.,]*(?:동\s?\d가|가\d동|동|가|리))\s*(산?\s*\d{1,4}(?:\s?[-의]\s?\d{1,4})?)(?!\d|가(?!로)|동|차|단지|구역|지구|지역|[-의]\d)/;
+const DONG_AND_LOT =
+  /([가-힣]+[\d·.,]*(?:동\s?\d가|가\d동|동|가|리))\s*(산?\s*\d{1,4}(?:\s?[-의]\s?\d{1,4})?)(?!\d|가(?!로)|동|차|단지|구역|지구|지역|[-의]\d)/;
 
 /** The first dong and lot in free text such as `양천구목2동523-45번지일대`. */
 export function parseAddress(text: string, district = ""): Address | null {
@@ -26,6 +27,10 @@ export function dongKey(dong: string): string {
 /** Equal for two spellings of one lot. */
 export function lotId({ dong, lotKey }: Address): string {
   return `${dongKey(dong)} ${lotKey}`;
+}
+
+export function lotKeyOf(lot: string): string {
+  return lot.slice(-9);
 }
 
 export function dongOfLot(lot: string): string {

@@ -13,7 +13,7 @@ export interface Project {
   match: OutlineMatch | null;
 }
 
-/** Lower is stronger: being still listed counts most, then a name in common, then the rule. */
+/** Lower is stronger: being still listed counts most, then a name and a lot in common, then the rule. */
 function claimOf({ rows, match }: Project): number {
   if (!match) return Infinity;
   const { outline, rule } = match;
@@ -22,8 +22,17 @@ function claimOf({ rows, match }: Project): number {
     [...outline.nameKeys, ...outline.records.map(({ nameKey }) => nameKey)],
     rows.map(({ nameKey }) => nameKey),
   );
+  const isLocated = shareAny(
+    outline.records.flatMap(({ lots }) => lots),
+    rows.flatMap(({ lots }) => lots),
+  );
   const isListed = rows.some(({ replacedOn, stage }) => stage && !replacedOn);
-  return OUTLINE_RULES.indexOf(rule) + (isNamed ? 0 : 10) + (isListed ? 0 : 20);
+  return (
+    OUTLINE_RULES.indexOf(rule) +
+    (isLocated ? 0 : 10) +
+    (isNamed ? 0 : 20) +
+    (isListed ? 0 : 40)
+  );
 }
 
 /** Projects that claim one shape are one project if they can be. Otherwise only a strongest claim keeps it. */

@@ -10,7 +10,7 @@ import {
   type LotPlaces,
   type Outline,
 } from "./model.js";
-import { areSiblings } from "./names.js";
+import { areSiblings, isUmbrellaOf } from "./names.js";
 import type { Places } from "./places.js";
 import { AREA_TOLERANCE } from "./prepare.js";
 
@@ -90,7 +90,9 @@ function evidenceOf(group: Group, { places, lotPlaces }: Geography) {
     !group.some((row) => row.method && isSameMethod(row, outline));
   const isSibling = (keys: string[]) =>
     !shareAny(keys, names) &&
-    keys.some((key) => names.some((name) => areSiblings(key, name)));
+    keys.some((key) =>
+      names.some((name) => areSiblings(key, name) || isUmbrellaOf(key, name)),
+    );
   const isPlausible = (outline: Outline) =>
     !isElsewhere(outline) &&
     !isStale(outline) &&

@@ -84,12 +84,12 @@ function supplyOf(rows: Group) {
 function sourcesOf({ rows, match }: Project): ZoneFacts["sources"] {
   const cited = rows.map((row) => ({
     name: sourceNameOf(row),
-    asOf: row.citation?.date ?? row.edition.dated,
+    asOf: row.citation?.date ?? row.edition.statedDate,
   }));
   if (match)
     cited.push({
       name: creditOf(match.outline.edition.source).name.ko,
-      asOf: match.outline.edition.dated,
+      asOf: match.outline.edition.statedDate,
     });
   return cited.filter(
     ({ name }, index) =>
@@ -134,8 +134,8 @@ export function mergeZone(
     status,
     stage_date: stageDates.find((dated) => dated.stage === stage)?.date ?? null,
     stage_dates: stageDates,
-    area_m2:
-      newest(rows, "areaM2") ?? (match && Math.round(match.outline.areaM2)),
+    // Tables often give the building site alone, without its roads and parks.
+    area_m2: match ? Math.round(match.outline.areaM2) : newest(rows, "areaM2"),
     total_households: supply.total,
     general_sale_units: newest(supply.samePlan, "generalSaleUnits"),
     member_sale_units: newest(supply.samePlan, "memberSaleUnits"),

@@ -1,11 +1,18 @@
 import type { IsoDate } from "@piljido/domain";
-import type { OutlineFields, ProjectFields, ProjectKind, RecordFields, RowFields } from "../source-rows.js";
+import type {
+  OutlineFields,
+  ProjectFields,
+  ProjectKind,
+  RecordFields,
+  RowFields,
+} from "../source-rows.js";
 import type { SourceId } from "../sources.js";
 
 export interface Edition {
   id: string;
   source: SourceId;
   dated: IsoDate | null;
+  statedDate: IsoDate | null;
   fetchedOn: IsoDate;
   loadNumber: number;
 }
@@ -71,14 +78,20 @@ export function shareAny<Item>(a: Item[], b: Item[]): boolean {
   return a.some((item) => b.includes(item));
 }
 
-export function isWithin(a: number | null | undefined, b: number | null | undefined, share: number): boolean {
+export function isWithin(
+  a: number | null | undefined,
+  b: number | null | undefined,
+  share: number,
+): boolean {
   return !!a && !!b && Math.abs(a - b) <= share * b;
 }
 
 /** 재개발 and 재건축, with or without 신속통합기획, go by one Act; the other kinds by their own. */
 function actOf({ method, programme }: ProjectKind): string {
   if (programme === "moaTown") return programme;
-  return method === "streetHousing" || method === "urbanPublic" ? method : "renewal";
+  return method === "streetHousing" || method === "urbanPublic"
+    ? method
+    : "renewal";
 }
 
 export function isSameAct(a: ProjectKind, b: ProjectKind): boolean {

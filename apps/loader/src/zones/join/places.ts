@@ -1,10 +1,12 @@
 import { groupBy } from "../../buildings/collections.js";
-import { dongKey, dongOfLot } from "./addresses.js";
+import { dongKey, dongOfLot, lotKeyOf } from "./addresses.js";
 import type { Region } from "./model.js";
 
 /** Project tables name a city without its wards. */
 export function cityOf(district: string): string {
-  return district.replace(/^(서울(특별시|시)?|경기도?)\s+/, "").replace(/\s.*|(?<=..시).+구$/, "");
+  return district
+    .replace(/^(서울(특별시|시)?|경기도?)\s+/, "")
+    .replace(/\s.*|(?<=..시).+구$/, "");
 }
 
 function placeKey({ placeName }: Region): string {
@@ -17,8 +19,17 @@ export class Places {
   private readonly byName: Map<string, Region[]>;
 
   constructor(regions: Region[]) {
-    this.byCode = new Map(regions.flatMap((region) => [[region.code, region] as const, [region.code.slice(0, 5), region] as const]));
-    this.byName = groupBy(regions, (region) => region.placeName && `${cityOf(region.district)} ${placeKey(region)}`);
+    this.byCode = new Map(
+      regions.flatMap((region) => [
+        [region.code, region] as const,
+        [region.code.slice(0, 5), region] as const,
+      ]),
+    );
+    this.byName = groupBy(
+      regions,
+      (region) =>
+        region.placeName && `${cityOf(region.district)} ${placeKey(region)}`,
+    );
   }
 
   /** Takes a district's five digits or a dong's ten. */
@@ -42,6 +53,6 @@ export class Places {
 
   pnuOf(city: string, lot: string): string | undefined {
     const dong = this.dongOf(city, lot);
-    return dong && dong.code + lot.slice(-9);
+    return dong && dong.code + lotKeyOf(lot);
   }
 }

@@ -1,9 +1,20 @@
 import { groupBy } from "../../buildings/collections.js";
 import { byTrust } from "../sources.js";
 import { lotId, parseAddress } from "./addresses.js";
-import { byNewestDate, byNewestEdition, editionDate, replacedRows } from "./editions.js";
-import { isWithin, type DesignationRecord, type Outline, type ProjectRow, type StoredRow } from "./model.js";
-import { nameKey } from "./names.js";
+import {
+  byNewestDate,
+  byNewestEdition,
+  editionDate,
+  replacedRows,
+} from "./editions.js";
+import {
+  isWithin,
+  type DesignationRecord,
+  type Outline,
+  type ProjectRow,
+  type StoredRow,
+} from "./model.js";
+import { nameKey, namesALot } from "./names.js";
 import { cityOf, type Places } from "./places.js";
 
 export const AREA_TOLERANCE = 0.05;
@@ -15,40 +26,82 @@ export interface Prepared {
   records: DesignationRecord[];
 }
 
-function lotsIn(texts: (string | null | undefined)[], district?: string): string[] {
-  return [...new Set(texts.flatMap((text) => parseAddress(text ?? "", district) ?? []).map(lotId))];
-}
-
-/** 목동3 is a zone's number, and 목동 3 or 목동3번지 a lot. */
-function lotNames(names: string[]): string[] {
-  return names.filter((name) => /\d\s?(번지|일대|일원)|[동가] \d+(-\d+)?$/.test(name));
+function lotsIn(
+  texts: (string | null | undefined)[],
+  district?: string,
+): string[] {
+  return [
+    ...new Set(
+      texts
+        .flatMap((text) => parseAddress(text ?? "", district) ?? [])
+        .map(lotId),
+    ),
+  ];
 }
 
 export function byNewestRow(a: ProjectRow, b: ProjectRow): number {
-  return byNewestDate(a.asOf, b.asOf) || byTrust(a, b) || byNewestEdition(a.edition, b.edition) || (a.key < b.key ? -1 : 1);
+  return (
+    byNewestDate(a.asOf, b.asOf) ||
+    byTrust(a, b) ||
+    byNewestEdition(a.edition, b.edition) ||
+    (a.key < b.key ? -1 : 1)
+  );
 }
 
 /** One notice can hold many zones of about one size. The outline's own name picks among them, or else the nearest area. */
-function recordsOf(notice: DesignationRecord[], areaM2: number, nameKeys: string[]): DesignationRecord[] {
-  const gap = (record: DesignationRecord) => Math.abs((record.areaM2 ?? 0) - areaM2);
-  const sized = notice.filter((record) => !record.isAbolition && isWithin(record.areaM2, areaM2, AREA_TOLERANCE));
+function recordsOf(
+  notice: DesignationRecord[],
+  areaM2: number,
+  nameKeys: string[],
+): DesignationRecord[] {
+  const gap = (record: DesignationRecord) =>
+    Math.abs((record.areaM2 ?? 0) - areaM2);
+  const sized = notice.filter(
+    (record) =>
+      !record.isAbolition && isWithin(record.areaM2, areaM2, AREA_TOLERANCE),
+  );
   const named = sized.filter((record) => nameKeys.includes(record.nameKey));
-  return named.length > 0 ? named : sized.sort((a, b) => gap(a) - gap(b)).slice(0, 1);
+  return named.length > 0
+    ? named
+    : sized.sort((a, b) => gap(a) - gap(b)).slice(0, 1);
 }
 
 /** Gives stored rows the keys that they are compared by. `shapeIds` names each outline's first copy. */
-export function prepare(rows: StoredRow[], places: Places, shapeIds: Map<string, string>): Prepared {
+export function prepare(
+  rows: StoredRow[],
+  places: Places,
+  shapeIds: Map<string, string>,
+): Prepared {
   const replaced = replacedRows(rows);
   const records = rows.flatMap(({ key, fields: { record } }) =>
-    record && !replaced.has(key) ? [{ ...record, nameKey: nameKey(record.name), lots: lotsIn([record.address.replace(/^\S+구(?=\S\S+동)/, "")]) }] : [],
+    record && !replaced.has(key)
+      ? [
+          {
+            ...record,
+            nameKey: nameKey(record.name),
+            lots: lotsIn([record.address.replace(/^\S+구(?=\S\S+동)/, "")]),
+          },
+        ]
+      : [],
   );
   const notices = groupBy(records, ({ noticeId }) => noticeId);
   const projects: ProjectRow[] = [];
   const outlines: Outline[] = [];
 
-  for (const { key, edition, zoneId, shape, fields: { project, outline } } of rows) {
-    const districts = [outline?.districtCode, ...(shape?.dongCodes ?? [])].flatMap((code) => places.city(code) ?? []);
-    const district = project?.district ? cityOf(project.district) : districts[0];
+  for (const {
+    key,
+    edition,
+    zoneId,
+    shape,
+    fields: { project, outline },
+  } of rows) {
+    const districts = [
+      outline?.districtCode,
+      ...(shape?.dongCodes ?? []),
+    ].flatMap((code) => places.city(code) ?? []);
+    const district = project?.district
+      ? cityOf(project.district)
+      : districts[0];
     if (project && district && !project.isOutOfScope) {
       projects.push({
         ...project,
@@ -60,11 +113,16 @@ export function prepare(rows: StoredRow[], places: Places, shapeIds: Map<string,
         asOf: project.citation?.date ?? editionDate(edition),
         replacedOn: replaced.get(key) ?? null,
         nameKey: nameKey(project.name, district),
-        lots: lotsIn([project.address, ...lotNames([project.name])], district),
+        lots: lotsIn(
+          [project.address, ...[project.name].filter(namesALot)],
+          district,
+        ),
       });
     }
     if (outline && shape && !outline.isOutOfScope && !replaced.has(key)) {
-      const nameKeys = outline.names.map((name) => nameKey(name, district)).filter(Boolean);
+      const nameKeys = outline.names
+        .map((name) => nameKey(name, district))
+        .filter(Boolean);
       const areaM2 = outline.areaM2 ?? shape.areaM2;
       outlines.push({
         ...outline,
@@ -75,8 +133,12 @@ export function prepare(rows: StoredRow[], places: Places, shapeIds: Map<string,
         nameKeys,
         dongCodes: shape.dongCodes,
         dongKeys: shape.dongCodes.flatMap((code) => places.dongKey(code) ?? []),
-        lots: lotsIn(lotNames(outline.names), district),
-        records: recordsOf(notices.get(outline.noticeId ?? "") ?? [], areaM2, nameKeys),
+        lots: lotsIn(outline.names.filter(namesALot), district),
+        records: recordsOf(
+          notices.get(outline.noticeId ?? "") ?? [],
+          areaM2,
+          nameKeys,
+        ),
         shapeId: shapeIds.get(key) ?? key,
       });
     }

@@ -1,44 +1,93 @@
 import { hasReached, STAGES } from "@piljido/domain";
-import { dongOfLot } from "./addresses.js";
-import { isSameAct, isSameMethod, isWithin, shareAny, type ProjectRow } from "./model.js";
-import { areAlike, areSiblings } from "./names.js";
+import { dongOfLot, lotKeyOf } from "./addresses.js";
+import {
+  isSameAct,
+  isSameMethod,
+  isWithin,
+  shareAny,
+  type ProjectRow,
+} from "./model.js";
+import { areAlike, areSiblings, isUmbrellaOf, namesALot } from "./names.js";
 
 export type RowTest = (a: ProjectRow, b: ProjectRow) => boolean;
 
 const sameName: RowTest = (a, b) => a.nameKey !== "" && a.nameKey === b.nameKey;
 const sameLot: RowTest = (a, b) => shareAny(a.lots, b.lots);
-const sameDong: RowTest = (a, b) => shareAny(a.lots.map(dongOfLot), b.lots.map(dongOfLot));
+const sameDong: RowTest = (a, b) =>
+  shareAny(a.lots.map(dongOfLot), b.lots.map(dongOfLot));
+const likeName: RowTest = (a, b) =>
+  areAlike(a.nameKey, b.nameKey) && namesALot(a.name) === namesALot(b.name);
+/** For a dong that is misspelt, or given by its administrative name. */
+const sameLotNumber: RowTest = (a, b) =>
+  a.lots.some((lot) => b.lots.some((other) => other.endsWith(lotKeyOf(lot))));
+const samePlan: RowTest = (a, b) =>
+  !!a.totalHouseholds &&
+  a.totalHouseholds === b.totalHouseholds &&
+  a.stage === b.stage;
 const lacksLot: RowTest = (a, b) => a.lots.length === 0 || b.lots.length === 0;
 const sameArea: RowTest = (a, b) => isWithin(a.areaM2, b.areaM2, 0.002);
 
 /** Designation days are shared by a whole new town, but an approval belongs to one project. */
 const sameApproval: RowTest = (a, b) =>
-  STAGES.some((stage) => !!a.dates?.[stage] && a.dates[stage] === b.dates?.[stage] && hasReached(stage, "association"));
+  STAGES.some(
+    (stage) =>
+      !!a.dates?.[stage] &&
+      a.dates[stage] === b.dates?.[stage] &&
+      hasReached(stage, "association"),
+  );
 
 const isFinished = ({ stage }: ProjectRow) => stage === "completed";
-const isEarly = ({ stage }: ProjectRow) => !!stage && (stage === "committee" || !hasReached(stage, "implementationApproved"));
+const isEarly = ({ stage }: ProjectRow) =>
+  !!stage &&
+  (stage === "committee" || !hasReached(stage, "implementationApproved"));
 
 /** Names and lots are used again once a project is over. */
 const couldBeOne: RowTest = (a, b) =>
-  isSameMethod(a, b) && !areSiblings(a.nameKey, b.nameKey) && !(isFinished(a) && isEarly(b)) && !(isFinished(b) && isEarly(a));
+  isSameMethod(a, b) &&
+  !areSiblings(a.nameKey, b.nameKey) &&
+  !(isFinished(a) && isEarly(b)) &&
+  !(isFinished(b) && isEarly(a));
 
 /** Signs that two rows of one district are one project, strongest first. */
 export const SIGNS: RowTest[] = [
   (a, b) => sameName(a, b) && sameLot(a, b),
   (a, b) => sameLot(a, b) && couldBeOne(a, b),
-  (a, b) => sameName(a, b) && (sameDong(a, b) || lacksLot(a, b) || /\d$/.test(a.nameKey)) && couldBeOne(a, b),
-  (a, b) => sameApproval(a, b) && (sameLot(a, b) || (sameDong(a, b) && couldBeOne(a, b))),
-  (a, b) => sameArea(a, b) && (sameDong(a, b) || areAlike(a.nameKey, b.nameKey)) && couldBeOne(a, b),
-  (a, b) => sameDong(a, b) && areAlike(a.nameKey, b.nameKey) && couldBeOne(a, b),
+  (a, b) =>
+    sameName(a, b) &&
+    (sameDong(a, b) ||
+      lacksLot(a, b) ||
+      sameApproval(a, b) ||
+      /\d$/.test(a.nameKey)) &&
+    couldBeOne(a, b),
+  (a, b) => sameLotNumber(a, b) && likeName(a, b) && couldBeOne(a, b),
+  (a, b) =>
+    sameLot(a, b) &&
+    a.stage === b.stage &&
+    (isUmbrellaOf(a.nameKey, b.nameKey) || isUmbrellaOf(b.nameKey, a.nameKey)),
+  (a, b) =>
+    sameApproval(a, b) &&
+    (sameLot(a, b) || (sameDong(a, b) && couldBeOne(a, b))),
+  (a, b) =>
+    sameArea(a, b) && (sameDong(a, b) || likeName(a, b)) && couldBeOne(a, b),
+  (a, b) =>
+    sameDong(a, b) && (likeName(a, b) || samePlan(a, b)) && couldBeOne(a, b),
   // A table's next edition renamed it.
-  (a, b) => a.source === b.source && !a.replacedOn !== !b.replacedOn && (sameLot(a, b) || (lacksLot(a, b) && sameArea(a, b))),
+  (a, b) =>
+    a.source === b.source &&
+    !a.replacedOn !== !b.replacedOn &&
+    (sameLot(a, b) || (lacksLot(a, b) && sameArea(a, b))),
 ];
+
+const fitsAnyAct = ({ citation, method, programme }: ProjectRow) =>
+  !!citation && !method && !programme;
 
 /** Two rows that cannot be one project: they go by different Acts, or one edition lists both. */
 export const areDistinct: RowTest = (a, b) => {
-  if (a.source === "zone-facts" || b.source === "zone-facts") return false;
+  if (fitsAnyAct(a) || fitsAnyAct(b)) return false;
   if (!isSameAct(a, b)) return true;
   if (a.edition !== b.edition || a.programme !== b.programme) return false;
-  const isRepeat = sameName(a, b) && (sameLot(a, b) || (lacksLot(a, b) && sameArea(a, b)));
+  const isRepeat = sameLot(a, b)
+    ? sameName(a, b) || likeName(a, b)
+    : sameName(a, b) && lacksLot(a, b) && sameArea(a, b);
   return !isRepeat;
 };
