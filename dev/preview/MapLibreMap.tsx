@@ -36,6 +36,8 @@ export function MapLibreMap(props: MapViewProps) {
       dragRotate: false,
       renderWorldCopies: false,
       attributionControl: false,
+      // Fading labels in takes many frames, which is seconds where there is no GPU.
+      fadeDuration: 0,
       // The scene's own tests validate it, and doing so on every change is slow.
       validateStyle: false,
     });

@@ -19,6 +19,7 @@ const FONT = ["Pretendard-Bold"];
 export function emptyStyle({ background }: Scene): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {},
     layers: [
       {

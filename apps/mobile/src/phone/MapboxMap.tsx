@@ -71,13 +71,17 @@ function PreparedMap({
 
   useEffect(() => onTilesChange(hasTiles), [hasTiles, onTilesChange]);
 
-  function reportView({ properties: { center, zoom, bounds } }: MapState) {
-    onViewChange({
-      center: lngLat(center),
-      zoom,
-      bbox: [...lngLat(bounds.sw), ...lngLat(bounds.ne)],
-    });
-  }
+  // A new callback would subscribe to the native events again.
+  const reportView = useCallback(
+    ({ properties: { center, zoom, bounds } }: MapState) => {
+      onViewChange({
+        center: lngLat(center),
+        zoom,
+        bbox: [...lngLat(bounds.sw), ...lngLat(bounds.ne)],
+      });
+    },
+    [onViewChange],
+  );
 
   async function reportTap({
     geometry,

@@ -68,6 +68,8 @@ export function useBaseMap(
         ? { styleURL: STYLE_URLS[baseStyle] }
         : { styleJSON: blankStyle(background) }),
       onDidFinishLoadingStyle: settle("loaded"),
+      // A cached style can load before the native side has been told to report it.
+      onDidFinishLoadingMap: settle("loaded"),
       // iOS reports single tiles and glyphs too, which are no reason to drop a loaded style.
       onMapLoadingError: settle("failed"),
     };

@@ -25,7 +25,7 @@ export const layers = defineStrings({
     drawArea: "Draw an area",
     latestDeal: "Latest deal",
     newToday: "Added today",
-    canceledOrShare: "Void or share",
+    canceledOrShare: "Canceled, share",
     otherDeals: "More deals",
     badges: "Badges: stage, median price, deterioration",
   },

@@ -31,7 +31,7 @@ export function shardParcels(
   const isFirst = firstSighting();
   const shares = cells.map(({ cell, data }) => ({
     // Neighbours in a row or a column never share a source.
-    shard: (cell.x + 3 * cell.y) % PARCEL_SOURCES.length,
+    shard: (cell.x + 2 * cell.y) % PARCEL_SOURCES.length,
     parcels: data.features.filter(isFirst),
   }));
   return Object.fromEntries(

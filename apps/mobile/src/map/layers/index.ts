@@ -9,10 +9,8 @@ import {
 } from "./base";
 import {
   lotNumberLayer,
-  noDataLayers,
   PARCEL_SOURCES,
-  parcelFillLayers,
-  parcelLineLayers,
+  parcelLayers,
   selectionLayers,
 } from "./parcels";
 import {
@@ -33,9 +31,7 @@ import { zoneBadgeLayer, zoneEdgeNameLayer, zoneShapeLayers } from "./zones";
 export function sceneLayers(options: LayerOptions): SceneLayer[] {
   return [
     landLayer(options),
-    ...parcelFillLayers(options),
-    ...noDataLayers(options),
-    ...parcelLineLayers(options),
+    ...parcelLayers(options),
     ...boundaryLayers(options),
     ...RENT_DISTRICT_LAYERS,
     ...zoneShapeLayers(options),

@@ -19,7 +19,7 @@ import {
 
 /** Parcels are spread over several sources, so that a new cell re-sends a fraction of them. */
 export const PARCEL_SOURCES = Array.from(
-  { length: 8 },
+  { length: 5 },
   (_, shard) => `parcels-${shard}`,
 );
 
@@ -73,23 +73,17 @@ function groundColor(palette: Palette): StyleValue {
   return ["match", get("landCategory"), ...colors.flat(), palette.lot];
 }
 
-function onEverySource(layer: Omit<SceneLayer, "source">): SceneLayer[] {
-  return PARCEL_SOURCES.map((source) => ({
-    ...layer,
-    id: `${source}-${layer.id}`,
-    source,
-  }));
-}
+type ParcelLayer = Omit<SceneLayer, "source">;
 
 /** Always drawn, if only clear, because taps find parcels through it. */
-export function parcelFillLayers({
+function fillLayer({
   palette,
   hasTiles,
   colorLayer,
-}: LayerOptions): SceneLayer[] {
+}: LayerOptions): ParcelLayer {
   const ground = hasTiles ? CLEAR : groundColor(palette);
   const coloring = colorLayer && COLORINGS[colorLayer];
-  return onEverySource({
+  return {
     id: "fill",
     type: "fill",
     paint: {
@@ -104,11 +98,11 @@ export function parcelFillLayers({
       "fill-opacity": hasTiles ? 0.75 : 1,
       "fill-antialias": false,
     },
-  });
+  };
 }
 
-export function noDataLayers({ colorLayer }: LayerOptions): SceneLayer[] {
-  return onEverySource({
+function noDataLayer({ colorLayer }: LayerOptions): ParcelLayer {
+  return {
     id: "no-data",
     type: "fill",
     layout: shownIf(colorLayer !== null),
@@ -128,19 +122,19 @@ export function noDataLayers({ colorLayer }: LayerOptions): SceneLayer[] {
           ]
         : 0,
     },
-  });
+  };
 }
 
-export function parcelLineLayers({
+function lineLayer({
   palette,
   colorLayer,
   cadastral,
-}: LayerOptions): SceneLayer[] {
+}: LayerOptions): ParcelLayer {
   const plainColor = colorLayer ? palette.halo : palette.lotLine;
   // A street is many lots, whose seams only the cadastral map needs.
   const opacity = (lots: number): StyleValue =>
     cadastral ? lots * 0.7 : ["case", IS_STREET_OR_STREAM, 0, lots];
-  return onEverySource({
+  return {
     id: "line",
     type: "line",
     paint: {
@@ -151,7 +145,15 @@ export function parcelLineLayers({
         [MIN_ZOOM.outlines, opacity(0.85)],
       ),
     },
-  });
+  };
+}
+
+/** Grouped by source, because each change of source costs the renderer a pass over the screen. */
+export function parcelLayers(options: LayerOptions): SceneLayer[] {
+  const layers = [fillLayer(options), noDataLayer(options), lineLayer(options)];
+  return PARCEL_SOURCES.flatMap((source) =>
+    layers.map((layer) => ({ ...layer, id: `${source}-${layer.id}`, source })),
+  );
 }
 
 export function lotNumberLayer({

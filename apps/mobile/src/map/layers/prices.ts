@@ -13,6 +13,7 @@ import {
 } from "./style";
 
 const PROPERTY_TYPE_ZOOM = 17;
+const DETAIL_TEXT_SIZE = 10;
 
 function priceText(
   detail: "detail" | "fullDetail",
@@ -20,10 +21,10 @@ function priceText(
 ): StyleValue {
   return [
     "format",
-    ...textRun("tags", 0.77, palette.onBubble),
-    ...textRun("price", 1, palette.onBubble),
-    ...textRun(detail, 0.77, palette.onBubbleSubtle),
-    ...textRun("warning", 0.77, palette.onBubbleWarning),
+    ...textRun("tags", 1, palette.onBubble),
+    ...textRun("price", 1.3, palette.onBubble),
+    ...textRun(detail, 1, palette.onBubbleSubtle),
+    ...textRun("warning", 1, palette.onBubbleWarning),
   ];
 }
 
@@ -64,7 +65,7 @@ export function priceLayer({
     minzoom: MIN_ZOOM.markers,
     layout: {
       ...shownIf(!drawing),
-      ...bubbleLayout(get("tone"), palette),
+      ...bubbleLayout(get("tone"), palette, DETAIL_TEXT_SIZE),
       "text-field": [
         "step",
         ["zoom"],
@@ -72,7 +73,7 @@ export function priceLayer({
         PROPERTY_TYPE_ZOOM,
         priceText("fullDetail", palette),
       ],
-      "icon-padding": byZoom([15, 13 + gap], [16, 9 + gap], [18, 0]),
+      "icon-padding": byZoom([15, 11 + gap], [16, 7 + gap], [18, 0]),
       "symbol-sort-key": get("order"),
     },
   };
@@ -88,6 +89,7 @@ export function selectedPriceLayer({ palette }: LayerOptions): SceneLayer {
       ...bubbleLayout(
         byProperty("tone", { price: "selection" }, get("tone")),
         palette,
+        DETAIL_TEXT_SIZE,
       ),
       ...NEVER_HIDDEN,
       "text-field": priceText("fullDetail", palette),

@@ -48,7 +48,7 @@ export function haloedText(color: StyleValue, palette: Palette): Properties {
   };
 }
 
-/** One run of a `format` expression. */
+/** One run of a `format` expression. Scale up, never down: lines under 1 are set too high in their box. */
 export function textRun(
   property: string,
   scale: number,
@@ -57,19 +57,21 @@ export function textRun(
   return [get(property), { "font-scale": scale, "text-color": color }];
 }
 
-const BUBBLE_TEXT_SIZE = 13;
-
 /** Text in a bubble whose tail points at the feature. */
-export function bubbleLayout(tone: StyleValue, palette: Palette): Properties {
+export function bubbleLayout(
+  tone: StyleValue,
+  palette: Palette,
+  textSize = 12.5,
+): Properties {
   return {
     "icon-image": ["concat", `bubble-${palette.scheme}-`, tone],
     "icon-text-fit": "both",
-    "icon-text-fit-padding": [4, 6, 3, 6],
-    "text-size": BUBBLE_TEXT_SIZE,
+    "icon-text-fit-padding": [3, 6, 4, 6],
+    "text-size": textSize,
     "text-line-height": 1.15,
     "text-max-width": 30,
     "text-anchor": "bottom",
-    "text-offset": [0, -(BUBBLE.tailHeight + 5) / BUBBLE_TEXT_SIZE],
+    "text-offset": [0, -(BUBBLE.tailHeight + 6) / textSize],
   };
 }
 

@@ -6,6 +6,7 @@ import {
   byZoom,
   get,
   haloedText,
+  is,
   shownIf,
   textRun,
   type LayerOptions,
@@ -23,6 +24,12 @@ export function zoneShapeLayers({
   colorLayer,
 }: LayerOptions): SceneLayer[] {
   const color = zoneColor(palette);
+  const width = (points: number): StyleValue => [
+    "case",
+    is("chosen", true),
+    points + 2,
+    points,
+  ];
   return [
     {
       id: "zone-fills",
@@ -54,7 +61,11 @@ export function zoneShapeLayers({
       layout: { "line-join": "round" },
       paint: {
         "line-color": color,
-        "line-width": byZoom([10, 0.5], [14, 1.3], [17, 2.4]),
+        "line-width": byZoom(
+          [10, width(0.5)],
+          [14, width(1.3)],
+          [17, width(2.4)],
+        ),
       },
     },
     {
@@ -93,9 +104,9 @@ export function zoneEdgeNameLayer({ palette }: LayerOptions): SceneLayer {
 export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
   const text = (stage: "stage" | "typeAndStage"): StyleValue => [
     "format",
-    ...textRun("name", 1, palette.text),
-    ...textRun(stage, 0.85, zoneColor(palette)),
-    ...textRun("figures", 0.85, palette.subtleText),
+    ...textRun("name", 1.2, palette.text),
+    ...textRun(stage, 1, zoneColor(palette)),
+    ...textRun("figures", 1, palette.subtleText),
   ];
   return {
     id: "zone-badges",
@@ -106,7 +117,7 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
       ...shownIf(!drawing),
       "icon-image": ["concat", `badge-${palette.scheme}-`, get("projectType")],
       "icon-text-fit": "both",
-      "icon-text-fit-padding": [6, 9, 5, 9],
+      "icon-text-fit-padding": [5, 9, 6, 9],
       "icon-padding": byZoom([10, 16], [13, 10], [15, 0]),
       "text-field": [
         "step",
@@ -115,7 +126,7 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
         PROJECT_TYPE_ZOOM,
         text("typeAndStage"),
       ],
-      "text-size": 12.5,
+      "text-size": 10.5,
       "text-line-height": 1.25,
       "text-max-width": 30,
       "symbol-sort-key": get("order"),

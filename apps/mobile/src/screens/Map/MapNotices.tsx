@@ -70,11 +70,9 @@ function NoticePill({ message, action, onPress }: Notice) {
   const styles = useStyles();
   const pill = (
     <View aria-live="polite" style={styles.pill}>
-      <Text variant="captionStrong" color="onNavy">
-        {message}
-      </Text>
+      <Text variant="captionStrong">{message}</Text>
       {action && (
-        <Text variant="captionStrong" color="onNavyMuted" style={styles.action}>
+        <Text variant="captionStrong" color="accent">
           {action}
         </Text>
       )}
@@ -134,9 +132,9 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.surface,
   },
-  action: { textDecorationLine: "underline" },
+
   spinner: {
     ...FLOATING,
     padding: 6,

@@ -6,6 +6,7 @@ import { ParcelPanel } from "../Parcel/ParcelPanel";
 import { MapCanvas } from "./MapCanvas";
 import { MapControls } from "./MapControls";
 import { closeTool, resetMapState, showLayers, useMapState } from "./mapState";
+import { TopFade } from "./TopFade";
 import { useBackButton } from "./useBackButton";
 import { useMapFrames } from "./useMapFrames";
 
@@ -29,6 +30,7 @@ export function MapScreen() {
   return (
     <View testID="map-screen" style={styles.screen} onLayout={onLayout}>
       <MapCanvas frames={frames} />
+      <TopFade height={frames.now.top} />
       <MapControls frame={frames.now} hasPanel={pnu !== null} />
       {pnu && <ParcelPanel pnu={pnu} onClose={closePanel} />}
       {layersOpen && <LayersSheet onClose={closeLayers} />}

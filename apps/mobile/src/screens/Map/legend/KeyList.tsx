@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 5,
-    minWidth: "46%",
+    minWidth: "43%",
     maxWidth: "100%",
   },
   label: { flexShrink: 1 },

@@ -88,7 +88,7 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
   },
-  body: { width: 204, maxWidth: "100%", marginTop: -SPACE.xs },
+  body: { width: 220, maxWidth: "100%", marginTop: -SPACE.xs },
   keys: { gap: 6, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   draw: { borderTopWidth: 1, borderRadius: 0, borderColor: colors.hairline },
 }));
