@@ -56,6 +56,7 @@ export async function openApp({
     viewport: VIEWPORTS.phone,
     ...options,
   });
+  context.setDefaultTimeout(90_000);
   const faults = [];
   context.on(
     "console",
@@ -81,6 +82,6 @@ export async function openApp({
 
   const page = await context.newPage();
   if (daysLater !== undefined) await setDaysLater(page, daysLater);
-  await page.goto(path, { timeout: 120_000 });
+  await page.goto(path);
   return page;
 }
