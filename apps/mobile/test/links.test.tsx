@@ -79,7 +79,10 @@ test("a link with an earlier PNU opens today's parcel", async () => {
 describe("Share", () => {
   test.each([
     [null, PARCEL_LINK],
-    ["https://piljido.test/", `https://piljido.test/s/parcel/${parcel.pnu}`],
+    [
+      "https://piljido.test/",
+      `https://piljido.test/s/parcel/${parcel.pnu}?lang=en`,
+    ],
   ])("with the public address %s sends %s", async (publicUrl, url) => {
     const { share } = await renderApp({
       url: PARCEL_LINK,

@@ -1,6 +1,6 @@
 import Share2 from "lucide-react-native/icons/share-2";
 import { useRead } from "../api";
-import { useT } from "../i18n";
+import { useLanguage, useT } from "../i18n";
 import { linkTo } from "../navigation/links";
 import { useParts } from "../parts";
 import { labelOf, refOf, type Target } from "../stores/target";
@@ -9,13 +9,14 @@ import { IconButton } from "./IconButton";
 
 export function ShareButton({ target }: { target: Target }) {
   const t = useT();
+  const language = useLanguage();
   const { share } = useParts();
   const publicUrl = useRead("meta", {}).data?.publicUrl ?? null;
 
   function send() {
     share({
       title: labelOf(target),
-      url: linkTo(refOf(target), publicUrl),
+      url: linkTo(refOf(target), publicUrl, language),
     }).catch(() => showToast(t("common.shareFailed")));
   }
 

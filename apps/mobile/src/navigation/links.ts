@@ -1,4 +1,5 @@
 import { isPnu } from "@piljido/domain";
+import type { Language } from "../i18n";
 import type { TargetRef } from "../stores/target";
 
 export const APP_PREFIX = "app://";
@@ -7,9 +8,11 @@ export const APP_PREFIX = "app://";
 export function linkTo(
   { targetType, targetId }: TargetRef,
   publicUrl: string | null,
+  language: Language,
 ): string {
-  const prefix = publicUrl ? `${publicUrl.replace(/\/$/, "")}/s/` : APP_PREFIX;
-  return `${prefix}${targetType}/${encodeURIComponent(targetId)}`;
+  const path = `${targetType}/${encodeURIComponent(targetId)}`;
+  if (!publicUrl) return APP_PREFIX + path;
+  return `${publicUrl.replace(/\/$/, "")}/s/${path}${language === "en" ? "?lang=en" : ""}`;
 }
 
 /** Reads `parcel/{pnu}` or `zone/{id}`, past whatever query a messenger has added. */
