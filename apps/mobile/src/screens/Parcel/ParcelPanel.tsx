@@ -1,40 +1,54 @@
-import X from "lucide-react-native/icons/x";
-import { useRead } from "../../api";
-import {
-  BookmarkButton,
-  Card,
-  IconButton,
-  ListRow,
-  ReadState,
-  ShareButton,
-} from "../../components";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../../i18n";
+import { FLOATING, SPACE, themedStyles, useLayout } from "../../theme";
+import { PanelContent } from "./PanelContent";
+import { PanelSheet } from "./PanelSheet";
 
-export function ParcelPanel({
-  pnu,
-  onClose,
-}: {
+interface Props {
   pnu: string;
   onClose: () => void;
-}) {
+}
+
+/** A sheet over the map, or a panel beside it when the window is wide. */
+export function ParcelPanel({ pnu, onClose }: Props) {
   const t = useT();
-  const read = useRead("parcel", { pnu });
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { isWide, sidePanelWidth } = useLayout();
+
+  if (!isWide) {
+    return (
+      <PanelSheet pnu={pnu} onClose={onClose}>
+        {(close) => <PanelContent key={pnu} pnu={pnu} onClose={close} />}
+      </PanelSheet>
+    );
+  }
   return (
-    <Card style={{ position: "absolute", left: 0, right: 0, bottom: 0 }}>
-      <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-      <ReadState read={read}>
-        {(parcel) => (
-          <ListRow
-            title={parcel.lotLabel}
-            actions={
-              <>
-                <BookmarkButton target={parcel} />
-                <ShareButton target={parcel} />
-              </>
-            }
-          />
-        )}
-      </ReadState>
-    </Card>
+    <View
+      role="region"
+      aria-label={t("parcel.title")}
+      style={[
+        styles.side,
+        {
+          width: sidePanelWidth,
+          paddingTop: top + SPACE.sm,
+          paddingBottom: bottom,
+        },
+      ]}
+    >
+      <PanelContent key={pnu} pnu={pnu} onClose={onClose} />
+    </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  side: {
+    ...FLOATING,
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,3 @@
+export { DealList } from "./DealList";
+export { DealRow } from "./DealRow";
+export { ExportDealsButton } from "./ExportDealsButton";

@@ -1,0 +1,30 @@
+import { unparse } from "papaparse";
+
+/** Numbers stay numbers, and null is an empty cell. */
+export type Cell = string | number | null;
+export type Table = Cell[][];
+
+/** Without it, Korean Excel reads the file as CP949. */
+const BYTE_ORDER_MARK = "\uFEFF";
+const FORMULA_START = /^[\t\r\n]|^\s*[=+\-@＝＋－＠]/;
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+const NUMBER_OR_DATE =
+  /^(?=.*\d)(?:[\d\s.,:/()%₩$+e년월일시분초-]|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|[ap]m)+$/i;
+
+/** Excel would turn lot 3-16 into a date and round a PNU. A tab after them keeps them text, with no formula. */
+function keptAsText(cell: Cell): Cell {
+  const wouldConvert =
+    typeof cell === "string" &&
+    NUMBER_OR_DATE.test(cell) &&
+    !ISO_DATE.test(cell);
+  return wouldConvert ? `${cell}\t` : cell;
+}
+
+export function toCsv(table: Table): string {
+  const rows = table.map((row) => row.map(keptAsText));
+  const text = unparse(rows, {
+    quotes: (cell) => typeof cell === "string",
+    escapeFormulae: FORMULA_START,
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}

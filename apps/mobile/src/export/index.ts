@@ -1,0 +1,2 @@
+export type { Cell, Table } from "./csv";
+export { ExportButton, ExportRefusal } from "./ExportButton";

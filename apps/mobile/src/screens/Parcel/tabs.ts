@@ -1,0 +1,9 @@
+import type { ParcelDto } from "@piljido/domain";
+
+export const TABS = ["history"] as const;
+export type Tab = (typeof TABS)[number];
+
+export interface TabProps {
+  parcel: ParcelDto;
+  openTab: (tab: Tab) => void;
+}
