@@ -59,6 +59,22 @@ async function writeZones(
   return changed;
 }
 
+/** The next join reads this back to keep each zone's id. */
+async function noteOwners(db: Queryable, { zones }: Joined): Promise<void> {
+  const owners = new Map([
+    ...zones.map(({ id, outline_key }) => [outline_key, id] as const),
+    ...zones.flatMap(({ id, row_keys }) =>
+      row_keys.map((key) => [key, id] as const),
+    ),
+  ]);
+  await db.query(
+    `UPDATE zone_row SET zone_id = owner.zone_id
+     FROM zone_row known LEFT JOIN unnest($1::code[], $2::code[]) AS owner (key, zone_id) USING (key)
+     WHERE zone_row.key = known.key AND known.zone_id IS DISTINCT FROM owner.zone_id`,
+    [[...owners.keys()], [...owners.values()]],
+  );
+}
+
 /** Leaves the zones that it added, changed or removed in `changed_zone`, for the steps after it. */
 export const deriveZones: Step = {
   title: "Joining zones",
@@ -73,14 +89,13 @@ export const deriveZones: Step = {
     const { overlaps, shapeIds } = await readOverlaps(db);
     const prepared = prepare(await readStoredRows(db), places, shapeIds);
     const lotPlaces = await readLotPlaces(db, prepared.projects, places);
-    const changed = await writeZones(
-      db,
-      joinZones(
-        prepared,
-        { places, lotPlaces, overlaps },
-        await readAliases(db),
-      ),
+    const joined = joinZones(
+      prepared,
+      { places, lotPlaces, overlaps },
+      await readAliases(db),
     );
+    const changed = await writeZones(db, joined);
+    await noteOwners(db, joined);
     await writeStageTimes(db);
     await db.query("INSERT INTO changed_zone SELECT unnest($1::text[])", [
       changed,

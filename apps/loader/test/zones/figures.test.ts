@@ -1,3 +1,4 @@
+import { withConnection } from "@piljido/database";
 import { addDays, pricePerPyeong } from "@piljido/domain";
 import { landPermitTable } from "@piljido/file-writers";
 import { describe, expect, it } from "vitest";
@@ -179,9 +180,7 @@ it("appraises a zone's homes from the sales outside it, and keeps the model over
   await load({ "sales.csv": villaSales([{ main: 1, date: "2025-10-30" }]) });
   expect(await only("appraisal_model")).toEqual(model);
   expect(await db.query("SELECT FROM zone_sale_appraisal")).toHaveLength(2);
-  const audit = await auditZones({
-    query: async (sql) => ({ rows: await db.query(sql) }),
-  });
+  const audit = await withConnection(db.url(), auditZones);
   expect(audit.at(-1).rows).toMatchObject([
     { homes: "villas", premiums: "shown" },
   ]);

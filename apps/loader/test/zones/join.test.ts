@@ -23,7 +23,7 @@ async function zonesOf(files) {
   const report = await db.loadFiles({ ...CODES, ...files });
   expect(report.rejections).toEqual([]);
   return db.query(
-    "SELECT *, geom IS NOT NULL AS drawn, point IS NOT NULL AS badged FROM zone ORDER BY name, stage",
+    "SELECT *, geom IS NOT NULL AS drawn, point IS NOT NULL AS badged FROM zone ORDER BY name::code",
   );
 }
 
@@ -85,8 +85,8 @@ describe("one zone for each project", () => {
       ),
     });
     expect(zones.map((zone) => [zone.project_type, zone.is_live])).toEqual([
-      ["redevelopment", true],
       ["redevelopment", false],
+      ["redevelopment", true],
       ["streetHousing", true],
     ]);
   });

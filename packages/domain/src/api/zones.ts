@@ -103,7 +103,10 @@ export interface InvestmentScale {
 }
 
 /** `GET /zones` gives `Page<ZoneSummaryDto>`. */
-export type ZonesQuery = ZoneFilter & PageQuery;
+export interface ZonesQuery extends ZoneFilter, PageQuery {
+  /** Words that must each occur in the zone's place or one of its names. */
+  q?: string;
+}
 
 export interface ZoneSummaryDto extends ZoneBadge {
   sido: string;
@@ -252,7 +255,21 @@ export interface ZoneDto extends ZoneSummaryDto {
 }
 
 /** The part of a zone that comes straight from the project tables. */
-export type ZoneFacts = Pick<ZoneDto, "address" | "unlistedSince" | "constructionCostWon" | "plannedName" | "rentalUnits" | "existingHouseholds" | "memberCount" | "supplyBySize" | "floorAreaRatioPct" | "proportionalRatePct" | "rightsCutoffDate" | "sources">;
+export type ZoneFacts = Pick<
+  ZoneDto,
+  | "address"
+  | "unlistedSince"
+  | "constructionCostWon"
+  | "plannedName"
+  | "rentalUnits"
+  | "existingHouseholds"
+  | "memberCount"
+  | "supplyBySize"
+  | "floorAreaRatioPct"
+  | "proportionalRatePct"
+  | "rightsCutoffDate"
+  | "sources"
+>;
 
 /** `GET /zones/contractors` gives `Page<ContractorDto>`, most zones first. */
 export interface ContractorDto {

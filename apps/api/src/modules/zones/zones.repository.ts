@@ -48,8 +48,12 @@ export class ZonesRepository {
 
   list(query: ZonesQuery): Promise<Page<ZoneSummaryDto>> {
     const sql = new SqlValues();
+    const words = sql.add(query.q?.normalize().split(/\s+/) ?? []);
+    const hasWords = `NOT EXISTS (
+      SELECT FROM unnest(${words}::text[]) word
+      WHERE strpos(upper(concat_ws(' ', z.sido, z.district, z.place_name, z.name, array_to_string(z.other_names, ' '))), upper(word)) = 0)`;
     return readZonePage(this.database, query, sql, {
-      where: zoneCondition(query, sql),
+      where: `${zoneCondition(query, sql)} AND ${hasWords}`,
     });
   }
 

@@ -11,6 +11,9 @@ const SITE_HEADINGS = {
   stage: "진행단계",
 };
 
+/** The largest project yet has about 12,000 homes. More is a typing slip. */
+const MAX_BELIEVABLE_UNITS = 15_000;
+
 function readSite(
   row: Record<keyof typeof SITE_HEADINGS | "name" | "state", string>,
 ): ProjectFields {
@@ -51,18 +54,21 @@ export const seoulSiteDetails = zoneTable("seoul-site-details", {
   read(row) {
     const saleUnits = readUnits(row.sale, "sale units");
     const rentalUnits = readUnits(row.rental, "rental units");
+    const saleBands = readSizeBands(
+      "sale",
+      [60, 85],
+      [row.sale60, row.sale85, row.saleLarger],
+    );
+    const total = saleUnits && saleUnits + (rentalUnits ?? 0);
+    if ((total ?? 0) > MAX_BELIEVABLE_UNITS) return { project: readSite(row) };
     return {
       project: {
         ...readSite(row),
-        totalHouseholds: saleUnits && saleUnits + (rentalUnits ?? 0),
+        totalHouseholds: total,
         rentalUnits,
         floorAreaRatioPct: parseRatio(row.ratio),
         supplyBySize: [
-          ...readSizeBands(
-            "sale",
-            [60, 85],
-            [row.sale60, row.sale85, row.saleLarger],
-          ),
+          ...saleBands,
           ...readSizeBands(
             "rental",
             [40, 50],

@@ -1,5 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import { pricePeriod, type IsoDate } from "@piljido/domain";
+import { pricePeriod, ZONE_THRESHOLDS, type IsoDate } from "@piljido/domain";
 import { IS_PRICED_SALE } from "../figures/history.js";
 import type { Home, Sale } from "./features.js";
 
@@ -12,6 +12,11 @@ const ESTIMATED_PARCELS = `
   SELECT zone_id, pnu FROM zone JOIN zone_analysis ON zone_id = id JOIN parcel_zone USING (zone_id)
   WHERE is_live AND method = 'redevelopment' AND total_households IS NOT NULL AND stage NOT IN ('candidate', 'construction')
     AND is_mapped`;
+
+/** Sales around a live project without an outline may lie inside it, and carry its premium. A degree is taken as 100 km. */
+const NEAR_UNDRAWN_ZONES = `
+  SELECT pnu FROM zone JOIN parcel ON ST_DWithin(parcel.geom, zone.point, sqrt(coalesce(zone.area_m2, ${ZONE_THRESHOLDS.minAreaM2})) / 1e5)
+  WHERE is_live AND zone.geom IS NULL`;
 
 const SOLD_HOMES = `
   SELECT d.id, d.pnu, d.dong_code, contract_date AS date, price_won AS "priceWon", build_year AS "buildYear", floor, is_direct AS "isDirect",
@@ -44,7 +49,8 @@ export async function readTrainingSales(
          SELECT sold.*, row_number() OVER (PARTITION BY type ORDER BY md5(id)) AS drawn
          FROM (SELECT DISTINCT left(unnest(dong_codes), 5) AS code FROM zone_analysis) district
          JOIN (${SOLD_HOMES}) sold ON in_dong(sold.dong_code, district.code) AND date > $1::date - 730
-         WHERE NOT EXISTS (SELECT FROM parcel_zone WHERE pnu = sold.pnu AND is_label)) outside
+         WHERE NOT EXISTS (SELECT FROM parcel_zone WHERE pnu = sold.pnu AND is_label)
+           AND sold.pnu NOT IN (${NEAR_UNDRAWN_ZONES})) outside
        WHERE drawn <= ${MAX_SALES_OF_A_TYPE}`)} ORDER BY id`,
     [end],
   );

@@ -14,7 +14,12 @@ export function leadRow(rows: Group): ProjectRow {
   return (
     rows
       .filter(({ source }) => listsProjects(source))
-      .sort((a, b) => rank(a) - rank(b) || byTrust(a, b))[0] ?? rows[0]
+      .sort(
+        (a, b) =>
+          rank(a) - rank(b) ||
+          byTrust(a, b) ||
+          Number(!a.method) - Number(!b.method),
+      )[0] ?? rows[0]
   );
 }
 

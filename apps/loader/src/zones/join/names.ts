@@ -39,7 +39,7 @@ function wordsIn(key: string): string {
 export function areSiblings(a: string, b: string): boolean {
   return (
     wordsIn(a) === wordsIn(b) &&
-    numbersIn(a) !== numbersIn(b) &&
+    numbersIn(a.replaceAll(",", "")) !== numbersIn(b.replaceAll(",", "")) &&
     /\d/.test(a) &&
     /\d/.test(b)
   );

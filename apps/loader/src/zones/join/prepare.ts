@@ -1,3 +1,4 @@
+import { STAGES } from "@piljido/domain";
 import { groupBy } from "../../buildings/collections.js";
 import { byTrust } from "../sources.js";
 import { lotId, parseAddress } from "./addresses.js";
@@ -39,11 +40,18 @@ function lotsIn(
   ];
 }
 
+/** Of two rows in one edition, the one that is running and further on is the newer. */
+function advanceOf({ stage, status }: ProjectRow): number {
+  if (status === "suspended" || !stage) return -1;
+  return stage === "committee" ? 1.5 : STAGES.indexOf(stage);
+}
+
 export function byNewestRow(a: ProjectRow, b: ProjectRow): number {
   return (
     byNewestDate(a.asOf, b.asOf) ||
     byTrust(a, b) ||
     byNewestEdition(a.edition, b.edition) ||
+    advanceOf(b) - advanceOf(a) ||
     (a.key < b.key ? -1 : 1)
   );
 }

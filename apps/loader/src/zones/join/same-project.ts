@@ -1,4 +1,5 @@
 import { hasReached, STAGES } from "@piljido/domain";
+import { seriesOf } from "../sources.js";
 import { dongOfLot, lotKeyOf } from "./addresses.js";
 import {
   isSameAct,
@@ -78,6 +79,12 @@ export const SIGNS: RowTest[] = [
     (sameLot(a, b) || (lacksLot(a, b) && sameArea(a, b))),
 ];
 
+/** The site list keeps a candidate's page beside the one that its committee opens. */
+const isEarlierPage: RowTest = (a, b) =>
+  seriesOf(a.source) === "seoul-sites" &&
+  [a.stage, b.stage].includes("candidate") &&
+  couldBeOne(a, b);
+
 const fitsAnyAct = ({ citation, method, programme }: ProjectRow) =>
   !!citation && !method && !programme;
 
@@ -87,7 +94,7 @@ export const areDistinct: RowTest = (a, b) => {
   if (!isSameAct(a, b)) return true;
   if (a.edition !== b.edition || a.programme !== b.programme) return false;
   const isRepeat = sameLot(a, b)
-    ? sameName(a, b) || likeName(a, b)
+    ? sameName(a, b) || likeName(a, b) || isEarlierPage(a, b)
     : sameName(a, b) && lacksLot(a, b) && sameArea(a, b);
   return !isRepeat;
 };

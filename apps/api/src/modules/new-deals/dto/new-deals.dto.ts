@@ -2,7 +2,7 @@ import { IntersectionType } from "@nestjs/swagger";
 import { NEW_DEAL_KINDS } from "@piljido/domain";
 import type { IsoDate, NewDealKind, NewDealsQuery } from "@piljido/domain";
 import { DateParam, DealFilterDto, EnumParam } from "../../../common/index.js";
-import { ZonesQueryDto } from "../../zones/dto/zone-queries.dto.js";
+import { ZonePageQueryDto } from "../../zones/dto/zone-queries.dto.js";
 
 export class NewDealsPathDto {
   @EnumParam(NEW_DEAL_KINDS, { required: true })
@@ -10,7 +10,7 @@ export class NewDealsPathDto {
 }
 
 export class NewDealsQueryDto
-  extends IntersectionType(ZonesQueryDto, DealFilterDto)
+  extends IntersectionType(ZonePageQueryDto, DealFilterDto)
   implements NewDealsQuery
 {
   @DateParam({ description: "Today in Korea by default." })

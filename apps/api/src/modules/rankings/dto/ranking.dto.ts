@@ -6,14 +6,14 @@ import type {
   RankingTab,
 } from "@piljido/domain";
 import { EnumParam, ListParam } from "../../../common/index.js";
-import { ZonesQueryDto } from "../../zones/dto/zone-queries.dto.js";
+import { ZonePageQueryDto } from "../../zones/dto/zone-queries.dto.js";
 
 export class RankingPathDto {
   @EnumParam(RANKING_TABS, { required: true })
   readonly tab: RankingTab;
 }
 
-export class RankingQueryDto extends ZonesQueryDto implements RankingQuery {
+export class RankingQueryDto extends ZonePageQueryDto implements RankingQuery {
   @ListParam(PROPERTY_TYPES, {
     description:
       "Popularity counts only these; price and investment keep the zones whose figure is for one.",
