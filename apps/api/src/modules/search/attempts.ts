@@ -54,16 +54,18 @@ function lotAttempts(place: string, lot: Lot, finder: RegionFinder): Attempt[] {
           isSpelledOut,
         }))
     : [{ prefix: "", isSpelledOut: true }];
-  return scopes.flatMap(({ prefix, isSpelledOut }) =>
-    subNumbers(lot.sub).map(({ sub, distance }) => ({
-      lookup: {
-        by: "lot",
-        key: composePnu("", { ...lot, sub }),
-        prefix,
-        among: sub === lot.sub ? DONGS_COMPARED : GROUP_SIZE,
-      },
-      distance: distance + (isSpelledOut ? 0 : DISTANCE.reworded),
-    })),
+  return scopes.flatMap(({ prefix, isSpelledOut }, at) =>
+    subNumbers(lot.sub)
+      .slice(0, at < NAMESAKES ? undefined : 1)
+      .map(({ sub, distance }) => ({
+        lookup: {
+          by: "lot",
+          key: composePnu("", { ...lot, sub }),
+          prefix,
+          among: sub === lot.sub ? DONGS_COMPARED : GROUP_SIZE,
+        },
+        distance: distance + (isSpelledOut ? 0 : DISTANCE.reworded),
+      })),
   );
 }
 

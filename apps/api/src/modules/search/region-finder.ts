@@ -8,14 +8,15 @@ import {
 import { DISTANCE } from "./hits.js";
 import { regionsByName, type Region, type RegionRow } from "./regions.js";
 
-/** One word of a name in each way that people write it, the official one first. */
-type Word = { letters: string; key: string }[];
-
-interface Name {
-  last: Word;
-  above: Word[];
-  region: Region;
-  isFormer: boolean;
+/** One way to write a word, with the names that end in that word. */
+interface Spelling {
+  key: string;
+  names: {
+    above: string[][];
+    region: Region;
+    isFormer: boolean;
+    isOfficial: boolean;
+  }[];
 }
 
 export interface RegionMatch {
@@ -36,28 +37,41 @@ const SHORTENINGS: [RegExp, string][] = [
 /** 논현1동 is an office's area; its lots are numbered under 논현동. */
 const OFFICE_NUMBER = /(?<=[가-힣]{2})제\d+(?=동$)|(?<=[가-힣])\d+(?=동$)/;
 
-function spellingsOf(word: string): Word {
+/** Each way that people write a word of a region's name, the official one first. */
+function spellingsOf(word: string): string[] {
   const official = searchLetters(word.replace(/\(.*/, ""));
-  const spellings = new Set([
-    official,
-    ...SHORTENINGS.map(([pattern, short]) => official.replace(pattern, short)),
-  ]);
-  return [...spellings].map((letters) => ({
-    letters,
-    key: searchKeyOf(letters),
-  }));
+  return [
+    ...new Set([
+      official,
+      ...SHORTENINGS.map(([pattern, short]) =>
+        official.replace(pattern, short),
+      ),
+    ]),
+  ];
 }
 
-/** Where in the text a name's last word can start: any of the words above it may come first, in their order. */
-function startsAfter(above: Word[], text: string): number[] {
-  const starts = [0];
-  for (const word of above) {
-    for (const start of [...starts])
-      for (const { letters } of word)
-        if (text.startsWith(letters, start))
-          starts.push(start + letters.length);
-  }
-  return starts;
+/** Whether the text is made of some of these words, in their order. */
+function isMadeOf(text: string, words: string[][]): boolean {
+  return (
+    text === "" ||
+    words.some((word, at) =>
+      word.some(
+        (letters) =>
+          text.startsWith(letters) &&
+          isMadeOf(text.slice(letters.length), words.slice(at + 1)),
+      ),
+    )
+  );
+}
+
+function getOrAdd<Value>(
+  map: Map<string, Value>,
+  key: string,
+  create: () => Value,
+): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
 }
 
 const openingOf = (keys: string) => keys.slice(0, keys.startsWith(" ") ? 3 : 2);
@@ -68,89 +82,101 @@ const busiestFirst = (a: Region, b: Region) =>
 
 /** Finds regions by text without spaces. The whole country has under 30,000 names, so they stay in memory. */
 export class RegionFinder {
-  /** Each name is filed under the first two keys, and the first two initials, of each of its words. */
-  private readonly byOpening = new Map<string, Set<Name>>();
+  private readonly spellings = new Map<string, Spelling>();
+  /** By their first two keys, and by their first two initials. */
+  private readonly byOpening = new Map<string, Spelling[]>();
 
   constructor(rows: RegionRow[]) {
-    const known = new Map<string, Word>();
-    const spelled = (word: string) => {
-      const spellings = known.get(word) ?? spellingsOf(word);
-      known.set(word, spellings);
-      return spellings;
-    };
+    const words = new Map<string, string[]>();
     for (const [fullName, regions] of regionsByName(rows)) {
-      const words = fullName.split(" ").map(spelled);
-      const openings = words
-        .flat()
-        .flatMap(({ key }) =>
-          [key, key.slice(key.indexOf(" "))].map(openingOf),
-        );
-      for (const region of regions) {
-        const name = {
-          last: words.at(-1) ?? [],
-          above: words.slice(0, -1),
-          region,
-          isFormer: region.name !== fullName,
-        };
-        for (const opening of openings)
-          this.byOpening.set(
-            opening,
-            (this.byOpening.get(opening) ?? new Set<Name>()).add(name),
-          );
+      const above = fullName
+        .split(" ")
+        .map((word) => getOrAdd(words, word, () => spellingsOf(word)));
+      for (const [at, letters] of (above.pop() ?? []).entries()) {
+        const { names } = getOrAdd(this.spellings, letters, () => ({
+          key: searchKeyOf(letters),
+          names: [],
+        }));
+        for (const region of regions)
+          names.push({
+            above,
+            region,
+            isFormer: region.name !== fullName,
+            isOfficial: at === 0,
+          });
       }
+    }
+    for (const spelling of this.spellings.values()) {
+      for (const keys of spelling.key.split(/(?= )/))
+        getOrAdd(this.byOpening, openingOf(keys), () => []).push(spelling);
     }
   }
 
   /** The regions that the whole text names, or begins to. The best come first. */
   named(text: string): RegionMatch[] {
-    const patterns: SearchPattern[] = [];
     const matches: RegionMatch[] = [];
-    for (const { last, above, region, isFormer } of this.candidates(text)) {
-      for (const start of startsAfter(above, text)) {
-        if (start === text.length) continue;
-        const pattern = (patterns[start] ??= searchPatternOf(
-          text.slice(start),
-        ));
-        const fits = last.map(({ key }) => searchFit(pattern, key));
-        const fit = fits.includes("whole")
-          ? "whole"
-          : fits.find((found) => found === "start");
-        if (fit)
+    for (const start of new Set([
+      0,
+      ...this.leadingWords(text).map(({ end }) => end),
+    ])) {
+      const [before, pattern] = [
+        text.slice(0, start),
+        searchPatternOf(text.slice(start)),
+      ];
+      for (const { key, names } of this.byOpening.get(
+        openingOf(pattern.needle),
+      ) ?? []) {
+        const fit = searchFit(pattern, key);
+        if (fit !== "whole" && fit !== "start") continue;
+        for (const { above, region, isFormer, isOfficial } of names) {
+          if (!isMadeOf(before, above)) continue;
           matches.push({
             region,
             distance: DISTANCE[fit] + (isFormer ? DISTANCE.reworded : 0),
-            isSpelledOut: fits[0] === "whole",
+            isSpelledOut: isOfficial && fit === "whole",
           });
+        }
       }
     }
     if (matches.length === 0 && OFFICE_NUMBER.test(text))
       return this.named(text.replace(OFFICE_NUMBER, ""));
-    return matches.sort(
-      (a, b) => a.distance - b.distance || busiestFirst(a.region, b.region),
-    );
+    const seen = new Set<Region>();
+    return matches
+      .sort(
+        (a, b) => a.distance - b.distance || busiestFirst(a.region, b.region),
+      )
+      .filter(({ region }) => !seen.has(region) && seen.add(region));
   }
 
   /** Each way to split the text into a region and what follows it, as in 강남구래미안. The longest region comes first. */
   leading(text: string): { regions: Region[]; rest: string }[] {
-    const byEnd = new Map<number, Set<Region>>();
-    for (const { last, above, region } of this.candidates(text)) {
-      for (const start of startsAfter(above, text)) {
-        for (const { letters } of last) {
-          const end = start + letters.length;
-          if (end < text.length && text.startsWith(letters, start))
-            byEnd.set(end, (byEnd.get(end) ?? new Set<Region>()).add(region));
-        }
+    const byRest = new Map<string, Set<Region>>();
+    for (const { start, end, names } of this.leadingWords(text)) {
+      for (const { above, region } of names) {
+        if (isMadeOf(text.slice(0, start), above))
+          getOrAdd(byRest, text.slice(end), () => new Set()).add(region);
       }
     }
-    return [...byEnd]
-      .sort(([a], [b]) => b - a)
-      .map(([end, regions]) => ({
+    return [...byRest]
+      .sort(([a], [b]) => a.length - b.length)
+      .map(([rest, regions]) => ({
         regions: [...regions].sort(busiestFirst),
-        rest: text.slice(end),
+        rest,
       }));
   }
 
-  private candidates(text: string): Iterable<Name> {
-    return this.byOpening.get(openingOf(searchPatternOf(text).needle)) ?? [];
+  /** The known words that can follow one another from the start of the text, short of its end. */
+  private leadingWords(text: string) {
+    const found = [];
+    const starts = new Set([0]);
+    for (const start of starts) {
+      for (let end = start + 1; end < text.length; end++) {
+        const names = this.spellings.get(text.slice(start, end))?.names;
+        if (!names) continue;
+        found.push({ start, end, names });
+        starts.add(end);
+      }
+    }
+    return found;
   }
 }

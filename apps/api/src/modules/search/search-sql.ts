@@ -6,8 +6,8 @@ const CANDIDATES = 3 * GROUP_SIZE;
 /** Counting a gram's entries this far is enough to choose a rare one. */
 const COMMON_GRAM = 300;
 
-/** A prefix this long is a city or less, whose names are few enough to read through. */
-const SMALL_REGION_DIGITS = 4;
+/** A prefix this long is a dong or less, whose names are few enough to read through. */
+const SMALL_REGION_DIGITS = 8;
 
 const levelsOf = (region: string) =>
   `ARRAY[${region}.sido, ${region}.district, ${region}.place_name]`;
