@@ -7,8 +7,8 @@ export type Scheme = (typeof SCHEMES)[number];
 const LIGHT = {
   beyond: "#e3e9f0",
   land: "#f3f5f8",
-  lot: "#eceff4",
-  lotLine: "#cdd5e0",
+  lot: "#e9edf3",
+  lotLine: "#c5cedb",
   road: "#ffffff",
   water: "#b9dbf5",
   green: "#d3e9d0",

@@ -20,19 +20,19 @@ export const LAND_PRICE_RAMP: [wonPerM2: number, color: string][] = [
 ];
 
 export const AGE_COLORS: Record<AgeBand, string> = {
-  under10: "#fdf0b0",
-  "10to19": "#fdc563",
-  "20to29": "#ea8330",
-  "30plus": "#a8420f",
-  underConstruction: "#2b9fd8",
+  under10: "#fdf3c0",
+  "10to19": "#fbd58a",
+  "20to29": "#f0a262",
+  "30plus": "#c8654a",
+  underConstruction: "#3b9fdb",
 };
 
-/** The Okabe–Ito set, with indigo in place of black. */
+/** The Okabe–Ito hues, paler for the commonest uses and with indigo in place of black. */
 export const USE_COLORS: Record<UseClass, string> = {
-  house: "#f0e442",
-  multiUnit: "#e69f00",
-  retail: "#56b4e9",
-  office: "#0072b2",
+  house: "#f6eb96",
+  multiUnit: "#efb455",
+  retail: "#85c8ef",
+  office: "#1f7fba",
   lodging: "#cc79a7",
   industrial: "#4b3a9c",
   civic: "#009e73",

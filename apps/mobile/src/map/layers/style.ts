@@ -66,7 +66,7 @@ export function bubbleLayout(
   return {
     "icon-image": ["concat", `bubble-${palette.scheme}-`, tone],
     "icon-text-fit": "both",
-    "icon-text-fit-padding": [3, 6, 4, 6],
+    "icon-text-fit-padding": [2.5, 7, 4.5, 7],
     "text-size": textSize,
     "text-line-height": 1.15,
     "text-max-width": 30,

@@ -117,7 +117,7 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
       ...shownIf(!drawing),
       "icon-image": ["concat", `badge-${palette.scheme}-`, get("projectType")],
       "icon-text-fit": "both",
-      "icon-text-fit-padding": [5, 9, 6, 9],
+      "icon-text-fit-padding": [4.5, 9, 6, 9],
       "icon-padding": byZoom([10, 16], [13, 10], [15, 0]),
       "text-field": [
         "step",
