@@ -14,20 +14,20 @@ export const market = defineStrings({
     ratio: {
       title: "Jeonse-to-sale ratio",
       tooFew: "Too few deals",
+      highTag: "High",
       needs:
-        "It takes {{minimum}} sales and {{minimum}} jeonse leases of this size within {{months}} months.",
+        "It takes {{minimum}} sales and {{minimum}} new jeonse leases of this size within {{months}} months.",
       jeonse: "Median jeonse",
       sale: "Median sale",
       period: "Period",
       high: "Deposits are close to sale prices. If prices fall, a sale may not repay the deposit.",
       caveat:
-        "Mortgages and other claims on a home are not counted. Check its property register (등기부등본).",
+        "From the newest deals of this size, without renewed leases. Mortgages and other claims on a home are not counted. Check its property register (등기부등본).",
       salesBehind: "Sales behind it",
       leasesBehind: "Leases behind it",
     },
     comparables: {
       title: "Comparable sales",
-      of: "Sales comparable to {{place}}",
       unit: "Unit to compare",
       latestUnit: "As in the latest deal",
       median: "Median of comparable sales",
@@ -62,20 +62,20 @@ export const market = defineStrings({
     ratio: {
       title: "전세가율",
       tooFew: "거래 부족",
+      highTag: "높음",
       needs:
-        "최근 {{months}}개월 동안 같은 면적의 매매와 전세가 각각 {{minimum}}건 이상이어야 계산해요.",
+        "최근 {{months}}개월 동안 같은 면적의 매매와 신규 전세가 각각 {{minimum}}건 이상이어야 계산해요.",
       jeonse: "전세 중위가",
       sale: "매매 중위가",
       period: "기간",
       high: "보증금이 매매가에 가까워요. 집값이 내리면 보증금을 돌려받기 어려울 수 있어요.",
       caveat:
-        "근저당 등 선순위 권리는 반영하지 않았어요. 등기부등본을 꼭 확인하세요.",
+        "같은 면적의 최근 거래로 계산했고, 갱신 계약은 제외했어요. 근저당 등 선순위 권리는 반영하지 않았어요. 등기부등본을 꼭 확인하세요.",
       salesBehind: "계산에 쓴 매매",
       leasesBehind: "계산에 쓴 전세",
     },
     comparables: {
       title: "유사 거래",
-      of: "{{place}} 유사 거래",
       unit: "비교할 면적",
       latestUnit: "최근 거래와 같은 면적",
       median: "유사 거래 중위 평당가",

@@ -1,0 +1,117 @@
+import type { ComparableSale, ParcelDto } from "@piljido/domain";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useEffect } from "react";
+import { Button, Section, Tag, TagRow } from "../../../components";
+import { DealRow } from "../../../components/deals";
+import { dealTable } from "../../../components/deals/dealTable";
+import { ExportButton } from "../../../export";
+import { useFormat, useT, type Formatter } from "../../../i18n";
+import { dotted } from "../../../i18n/dotted";
+import { useRegisterWord } from "../../../i18n/registerWords";
+import { highlightPlaces } from "../../../stores/mapSelection";
+import { useFrameOnMap } from "../useFrameOnMap";
+import type { Comparison } from "./comparison";
+
+/** A lot's first sale stands for it on the map. */
+function firstOnEachLot(sales: ComparableSale[]): ComparableSale[] {
+  return sales.filter(
+    (sale) => sale === sales.find(({ deal }) => deal.pnu === sale.deal.pnu),
+  );
+}
+
+/** Lots are lettered alike in the list and on the map. */
+function letterOf({ deal }: ComparableSale, sales: ComparableSale[]): string {
+  const index = firstOnEachLot(sales).findIndex(
+    (first) => first.deal.pnu === deal.pnu,
+  );
+  return String.fromCharCode("A".charCodeAt(0) + index);
+}
+
+function pinsOf(sales: ComparableSale[], format: Formatter) {
+  return firstOnEachLot(sales).map((sale) => ({
+    id: sale.deal.id,
+    lng: sale.lng,
+    lat: sale.lat,
+    label: dotted(letterOf(sale, sales), format.shortDealPrice(sale.deal)),
+  }));
+}
+
+export function ComparableSales({
+  parcel,
+  subject,
+  rule,
+  sales,
+}: Comparison & { parcel: ParcelDto }) {
+  const t = useT();
+  const format = useFormat();
+  const word = useRegisterWord();
+  const frameOnMap = useFrameOnMap();
+  useEffect(() => {
+    highlightPlaces(pinsOf(sales, format));
+    return () => highlightPlaces([]);
+  }, [sales, format]);
+
+  const criteria = [
+    t(`terms.propertyType.${subject.propertyType}`),
+    word(subject.zoning),
+    `${t(`terms.basis.${subject.basis}`)} ${format.shortArea(subject.areaM2)} ±${format.percent(rule.sizeTolerancePct)}`,
+    t("parcel.comparables.within", { distance: format.distance(rule.radiusM) }),
+    rule.period && format.period(rule.period),
+  ].filter((criterion) => criterion !== null);
+
+  function whyChosen({ deal, meters, sizeDifferencePct: pct }: ComparableSale) {
+    return dotted(
+      deal.pnu === parcel.pnu
+        ? t("parcel.comparables.sameLot")
+        : t("parcel.comparables.away", { distance: format.distance(meters) }),
+      pct === 0
+        ? t("parcel.comparables.sameSize")
+        : t(`parcel.comparables.${pct > 0 ? "larger" : "smaller"}`, {
+            pct: format.percent(Math.abs(pct)),
+          }),
+      t(
+        `parcel.comparables.${subject.zoning ? "sameTypeAndZoning" : "sameType"}`,
+      ),
+    );
+  }
+
+  function table() {
+    const { header, rowOf } = dealTable(t);
+    return [header, ...sales.map(({ deal }) => rowOf(deal))];
+  }
+
+  const title = t("parcel.comparables.title");
+  return (
+    <Section
+      title={title}
+      trailing={
+        sales.length > 0 && (
+          <>
+            <Button
+              variant="plain"
+              icon={MapPin}
+              label={t("common.tabs.MapTab")}
+              aria-label={t("common.showOnMap")}
+              onPress={() => frameOnMap([parcel, ...sales])}
+            />
+            <ExportButton name={`${parcel.lotLabel} ${title}`} table={table} />
+          </>
+        )
+      }
+    >
+      <TagRow>
+        {criteria.map((criterion) => (
+          <Tag key={criterion} label={criterion} />
+        ))}
+      </TagRow>
+      {sales.map((sale) => (
+        <DealRow
+          key={sale.deal.id}
+          deal={sale.deal}
+          place={letterOf(sale, sales)}
+          note={whyChosen(sale)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import type { DealsQuery, ParcelDto, UnitSize } from "@piljido/domain";
+import { useState } from "react";
+import { usePagedRead } from "../../../api";
+import { Section } from "../../../components";
+import { DealList, ExportDealsButton } from "../../../components/deals";
+import { useT } from "../../../i18n";
+import { Footnote } from "../Footnote";
+import { PANEL_INSET, useSheet } from "../panelContext";
+import { SizeFacts } from "./SizeFacts";
+import { keyOf } from "./sizes";
+import { UnitFilters, type UnitChoice } from "./UnitFilters";
+
+interface Props {
+  parcel: ParcelDto;
+  sizes: UnitSize[];
+  /** The size to start on. */
+  first: UnitSize;
+}
+
+export function UnitDeals({
+  parcel: { pnu, name, lotLabel },
+  sizes,
+  first,
+}: Props) {
+  const t = useT();
+  const sheet = useSheet();
+  const SheetScroller = useBottomSheetScrollableCreator();
+  const [choice, choose] = useState<UnitChoice>({
+    type: first.propertyType,
+    sizeKey: keyOf(first),
+    dealType: "all",
+  });
+
+  const size = sizes.find((each) => keyOf(each) === choice.sizeKey);
+  const query: DealsQuery = {
+    pnu,
+    types: [choice.type],
+    ...(choice.dealType !== "all" && { dealTypes: [choice.dealType] }),
+    ...(size && { areaMin: size.areaMin, areaMax: size.areaMax }),
+  };
+  const read = usePagedRead("deals", query);
+
+  return (
+    <DealList
+      read={read}
+      inset={PANEL_INSET}
+      renderScrollComponent={sheet ? SheetScroller : undefined}
+      header={
+        <>
+          <UnitFilters sizes={sizes} choice={choice} onChange={choose} />
+          {size ? (
+            <SizeFacts pnu={pnu} size={size} />
+          ) : (
+            <Footnote>{t("parcel.units.chooseSize")}</Footnote>
+          )}
+          {!!read.data?.total && (
+            <Section
+              title={t("parcel.history.deals")}
+              note={t("common.deals", { count: read.data.total })}
+              trailing={
+                <ExportDealsButton
+                  query={query}
+                  title={t("parcel.history.dealsOf", {
+                    place: name ?? lotLabel,
+                  })}
+                />
+              }
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useRead } from "../../../api";
+import { EmptyState, ReadState } from "../../../components";
+import { useT } from "../../../i18n";
+import type { TabProps } from "../tabs";
+import { mostTraded } from "./sizes";
+import { UnitDeals } from "./UnitDeals";
+
+export function UnitsTab({ parcel }: TabProps) {
+  const t = useT();
+  const read = useRead("parcelUnits", { pnu: parcel.pnu });
+  return (
+    <ReadState read={read} banner={false}>
+      {({ sizes }) => {
+        const first = mostTraded(sizes);
+        return first ? (
+          <UnitDeals parcel={parcel} sizes={sizes} first={first} />
+        ) : (
+          <EmptyState title={t("parcel.units.none")} />
+        );
+      }}
+    </ReadState>
+  );
+}
