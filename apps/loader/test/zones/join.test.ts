@@ -91,6 +91,16 @@ describe("one zone for each project", () => {
     ]);
   });
 
+  it("calls a site suspended after ten years of construction", async () => {
+    const files = {
+      "progress_202503.csv": progress({
+        BIZ_STAGE: "착공",
+        CONSTRUCTION_START_YMD: "2014-01-02",
+      }),
+    };
+    expect(await zonesOf(files)).toMatchObject([{ status: "suspended" }]);
+  });
+
   it("does not take a committee for a designation", async () => {
     expect(
       await zonesOf({ "sites.csv": sites({ 진행단계: "추진위원회승인" }) }),
@@ -175,6 +185,13 @@ describe("a project's outline", () => {
       "the lot lies elsewhere",
       { ...parcels(1), ...outlines({ rings: block(11, 20) }) },
     ],
+    [
+      "it is the district around the project",
+      {
+        ...outlines({ DGM_NM: "가람구역" }),
+        "records.csv": records({ 지역명: "가람구역" }),
+      },
+    ],
     ["two sites have the name", outlines({}, { rings: block(41, 50) })],
     ["it merely holds the lot", { ...parcels(1), ...outlines(UNNAMED) }],
     [
@@ -183,6 +200,28 @@ describe("a project's outline", () => {
     ],
   ])("is refused when %s", async (_, files) => {
     expect(await ruleOf(files)).toEqual([null]);
+  });
+
+  it("goes to the project at the record's lot, not to a finished namesake, and gives it the legal area", async () => {
+    const zones = await zonesOf({
+      ...outlines({}),
+      "records.csv": records({}),
+      "sites.csv": sites({ 대표지번: "가람동 77", 진행단계: "이전고시" }),
+      "plans.csv": zonePlanTable([
+        {
+          사업명: "가람1",
+          위치: "가람동 1",
+          사업세부분류: "재개발",
+          자치구: "새빛구",
+          추진단계: "구역지정",
+          면적: "700 ㎡",
+        },
+      ]),
+    });
+    expect(zones).toMatchObject([
+      { stage: "completed", drawn: false },
+      { drawn: true, area_m2: 980 },
+    ]);
   });
 
   it("gives way to a badge at the lot, once that is loaded", async () => {

@@ -6,7 +6,7 @@ import {
   type Geography,
   type OutlineMatch,
 } from "./match-outline.js";
-import { shareAny, type Outline } from "./model.js";
+import { namesOf, shareAny, type Outline } from "./model.js";
 
 export interface Project {
   rows: Group;
@@ -19,7 +19,7 @@ function claimOf({ rows, match }: Project): number {
   const { outline, rule } = match;
   if (rule === "override" || rule === "own row") return 0;
   const isNamed = shareAny(
-    [...outline.nameKeys, ...outline.records.map(({ nameKey }) => nameKey)],
+    namesOf(outline),
     rows.map(({ nameKey }) => nameKey),
   );
   const isLocated = shareAny(

@@ -6,6 +6,7 @@ import {
   isSameAct,
   isSameMethod,
   isWithin,
+  namesOf,
   shareAny,
   type LotPlaces,
   type Outline,
@@ -82,9 +83,19 @@ function evidenceOf(group: Group, { places, lotPlaces }: Geography) {
         !shareAny(dongs, outline.dongKeys);
   const isStale = ({ noticedOn }: Outline) =>
     !!noticedOn && noticedOn < earliest;
-  const isOtherSize = ({ areaM2 }: Outline) =>
-    areas.length > 0 &&
-    areas.every((area) => area > 2 * areaM2 || area < areaM2 / 2);
+  const hasArea = (outline: Outline) =>
+    areas.some((area) => isWithin(outline.areaM2, area, AREA_TOLERANCE));
+  const isUmbrella = (outline: Outline) =>
+    namesOf(outline).some((key) =>
+      names.some((name) => /\d$/.test(key) && isUmbrellaOf(key, name)),
+    );
+  const isOtherSize = (outline: Outline) =>
+    isUmbrella(outline)
+      ? !hasArea(outline)
+      : areas.length > 0 &&
+        areas.every(
+          (area) => area > 2 * outline.areaM2 || area < outline.areaM2 / 2,
+        );
   const isOtherMethod = (outline: Outline) =>
     group.some((row) => row.method) &&
     !group.some((row) => row.method && isSameMethod(row, outline));
@@ -98,8 +109,6 @@ function evidenceOf(group: Group, { places, lotPlaces }: Geography) {
     !isStale(outline) &&
     !isOtherSize(outline) &&
     !isOtherMethod(outline);
-  const hasArea = (outline: Outline) =>
-    areas.some((area) => isWithin(outline.areaM2, area, AREA_TOLERANCE));
 
   return {
     "own row": (outline) => group.some(({ key }) => key === outline.key),

@@ -74,6 +74,10 @@ export interface Outline extends OutlineFields {
 /** For each lot whose parcel is loaded, by `district lot`: the keys of the outlines that it lies in. */
 export type LotPlaces = Map<string, string[]>;
 
+export function namesOf({ nameKeys, records }: Outline): string[] {
+  return [...nameKeys, ...records.map(({ nameKey }) => nameKey)];
+}
+
 export function shareAny<Item>(a: Item[], b: Item[]): boolean {
   return a.some((item) => b.includes(item));
 }

@@ -18,6 +18,9 @@ export function nameKey(name: string, district = ""): string {
     .replace(/^\d+\.\s|^가칭\)|\(.*?(\)|$)|^서울(특별시|시)?\s|舊/g, "")
     .replace(/\s/g, "")
     .replace(district, "")
+    .replace(/(?<=[가-힣])[\d·.,]+(?=동\d)/, (part) =>
+      namesALot(name) ? "" : part,
+    )
     .replace(CUT_OFF_WORD, "")
     .replace(GENERIC_WORDS, "")
     .replace(/(?<!홍)제(?=\d)/g, "")
