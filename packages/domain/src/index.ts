@@ -20,3 +20,4 @@ export * from "./rules/zone-law.js";
 export * from "./rules/terms.js";
 export * from "./rules/search-query.js";
 export * from "./rules/search-text.js";
+export * from "./rules/renewal-cost.js";

@@ -1,11 +1,108 @@
-import { Loading, Screen } from "../../components";
-import { useT } from "../../i18n";
+import { renewalCost } from "@piljido/domain";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useRead } from "../../api";
+import {
+  Button,
+  ReadState,
+  Screen,
+  Section,
+  TextField,
+} from "../../components";
+import { useToday } from "../../hooks/useToday";
+import { useLanguage } from "../../i18n";
+import { dotted } from "../../i18n/dotted";
+import type { RootScreenProps } from "../../navigation";
+import { SPACE } from "../../theme";
+import { Notice } from "../Zones/parts/Notice";
+import { useWording } from "../Zones/parts/useWording";
+import { FIELDS, readFields, type Edits } from "./fields";
+import { prefillOf } from "./prefill";
+import { Results, Totals } from "./Results";
+import { Warnings } from "./Warnings";
 
-export function CalculatorScreen() {
-  const t = useT();
+export function CalculatorScreen({
+  route,
+  navigation,
+}: RootScreenProps<"Calculator">) {
+  const { zoneId: id, pnu } = route.params;
+  const wording = useWording();
+  const { t } = wording;
+  const language = useLanguage();
+  const today = useToday();
+  const [edits, setEdits] = useState<Edits>({});
+
+  const zoneRead = useRead("zone", { id });
+  const parcelRead = useRead("parcel", pnu ? { pnu } : null);
+  const zone = zoneRead.data;
+  const parcel = parcelRead.data;
+  const estimate = useRead(
+    "zoneEstimates",
+    pnu && zone?.entitlement ? { id, pnu } : null,
+  ).data?.items[0];
+
+  const prefill = zone
+    ? prefillOf({ zone, pnu, parcel, estimate }, today, wording)
+    : {};
+  const { fields, inputs } = readFields(edits, prefill, language, wording);
+  const cost = renewalCost(inputs);
+
   return (
-    <Screen back title={t("common.appName")}>
-      <Loading />
+    <Screen
+      back
+      scroll
+      title={t("calculator.title")}
+      subtitle={dotted(zone?.name, parcel?.lotLabel)}
+      actions={
+        Object.keys(edits).length > 0 && (
+          <Button
+            variant="plain"
+            label={t("common.reset")}
+            onPress={() => setEdits({})}
+          />
+        )
+      }
+      footer={zone && <Totals cost={cost} />}
+    >
+      <ReadState read={zoneRead}>
+        {(loaded) => (
+          <>
+            {parcelRead.failure && (
+              <Notice warning message={t("calculator.parcelFailed")} />
+            )}
+            <Section title={t("calculator.inputs")}>
+              {FIELDS.map((name) => (
+                <TextField
+                  key={name}
+                  label={t(`calculator.field.${name}`)}
+                  inputMode="decimal"
+                  returnKeyType="done"
+                  selectTextOnFocus
+                  value={fields[name].text}
+                  suffix={fields[name].suffix}
+                  hint={fields[name].hint}
+                  error={fields[name].error}
+                  onChangeText={(text) =>
+                    setEdits((earlier) => ({ ...earlier, [name]: text }))
+                  }
+                  style={styles.field}
+                />
+              ))}
+              {loaded.entitlement && !pnu && (
+                <Button
+                  variant="secondary"
+                  label={t("calculator.pickParcel")}
+                  onPress={() => navigation.navigate("ZoneEstimates", { id })}
+                />
+              )}
+            </Section>
+            <Results cost={cost} />
+            <Warnings zone={loaded} parcel={parcel} />
+          </>
+        )}
+      </ReadState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginBottom: SPACE.md } });

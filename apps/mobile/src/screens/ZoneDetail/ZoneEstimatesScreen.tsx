@@ -1,11 +1,49 @@
-import { Loading, Screen } from "../../components";
+import { View } from "react-native";
+import { usePagedRead, useRead } from "../../api";
+import { EmptyState, Screen } from "../../components";
 import { useT } from "../../i18n";
+import type { RootScreenProps } from "../../navigation";
+import { useLayout } from "../../theme";
+import { PagedList } from "../Zones/PagedList";
+import { Footnote } from "../Parcel/Footnote";
+import { EstimateRow, ReferenceLabel } from "./EstimateRows";
+import { RateRow } from "./sections/Entitlement";
 
-export function ZoneEstimatesScreen() {
+export function ZoneEstimatesScreen({
+  route,
+}: RootScreenProps<"ZoneEstimates">) {
   const t = useT();
+  const { gutter } = useLayout();
+  const { id } = route.params;
+  const zone = useRead("zone", { id }).data;
+  const read = usePagedRead("zoneEstimates", { id });
+  const total = read.data?.total;
   return (
-    <Screen back title={t("common.appName")}>
-      <Loading />
+    <Screen back title={t("zones.entitlement.ranking")} subtitle={zone?.name}>
+      <View style={{ paddingHorizontal: gutter }}>
+        <ReferenceLabel />
+      </View>
+      <PagedList
+        read={read}
+        keyOf={(estimate) => estimate.pnu}
+        renderRow={(estimate) => <EstimateRow estimate={estimate} />}
+        header={
+          <>
+            {zone?.entitlement && <RateRow entitlement={zone.entitlement} />}
+            {total ? (
+              <Footnote>
+                {t("zones.entitlement.rankingNote", { total })}
+              </Footnote>
+            ) : null}
+          </>
+        }
+        empty={
+          <EmptyState
+            title={t("zones.entitlement.none")}
+            message={t("zones.entitlement.noneAdvice")}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,3 +1,0 @@
-import { defineStrings } from "../defineStrings";
-
-export const zones = defineStrings({ en: {}, ko: {} });

@@ -1,0 +1,98 @@
+import type { EntitlementEstimateDto, SalePremium } from "@piljido/domain";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { IconButton, ListRow, Text } from "../../components";
+import type { Formatter } from "../../i18n";
+import { dotted } from "../../i18n/dotted";
+import { useOpen, useRootNavigation } from "../../navigation";
+import { Notice } from "../Zones/parts/Notice";
+import { Rank } from "../Zones/parts/Rank";
+import { useWording } from "../Zones/parts/useWording";
+
+/** Three digits at most, since more would claim a precision that an estimate lacks. */
+function roughGain(won: number, format: Formatter): string {
+  return (won > 0 ? "+" : "") + format.shortMoney(won);
+}
+
+export function ReferenceLabel() {
+  const { t } = useWording();
+  return (
+    <Notice
+      warning
+      title={t("zones.entitlement.label")}
+      message={t("zones.entitlement.caveat")}
+    />
+  );
+}
+
+export function EstimateRow({
+  estimate,
+}: {
+  estimate: EntitlementEstimateDto;
+}) {
+  const { t, format } = useWording();
+  const navigation = useRootNavigation();
+  const { openParcel } = useOpen();
+  const { zoneId, pnu, lotLabel, premiumWon } = estimate;
+  return (
+    <ListRow
+      leading={<Rank rank={estimate.rank} />}
+      title={t("zones.range", {
+        min: format.shortMoney(estimate.lowWon),
+        max: format.shortMoney(estimate.highWon),
+      })}
+      subtitle={dotted(
+        lotLabel,
+        t(`zones.entitlement.${estimate.perUnit ? "perUnit" : "wholeHouse"}`),
+        premiumWon !== null &&
+          t("zones.entitlement.lastPremium", {
+            amount: roughGain(premiumWon, format),
+          }),
+      )}
+      onPress={() =>
+        navigation.navigate("Calculator", { zoneId, pnu }, { pop: true })
+      }
+      actions={
+        <IconButton
+          icon={MapPin}
+          size={18}
+          color="muted"
+          label={t("zones.entitlement.showLot", { lot: lotLabel })}
+          onPress={() => openParcel(pnu)}
+        />
+      }
+    />
+  );
+}
+
+export function PremiumRows({ premiums }: { premiums: SalePremium[] }) {
+  const { t, format } = useWording();
+  const { openParcel } = useOpen();
+  if (premiums.length === 0)
+    return <Notice message={t("zones.entitlement.noPremiums")} />;
+  return premiums.map((sale) => (
+    <ListRow
+      key={sale.dealId}
+      title={sale.lotLabel}
+      subtitle={dotted(
+        format.date(sale.contractDate),
+        t(`terms.propertyType.${sale.propertyType}`),
+      )}
+      trailing={
+        <Text
+          variant="bodyStrong"
+          color={sale.premiumWon < 0 ? "fall" : "rise"}
+        >
+          {roughGain(sale.premiumWon, format)}
+        </Text>
+      }
+      onPress={() => openParcel(sale.pnu)}
+    >
+      <Text variant="caption" color="secondary">
+        {t("zones.entitlement.premiumSum", {
+          price: format.shortMoney(sale.priceWon),
+          estimate: format.shortMoney(sale.estimatedWon),
+        })}
+      </Text>
+    </ListRow>
+  ));
+}

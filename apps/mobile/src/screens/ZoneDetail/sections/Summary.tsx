@@ -1,0 +1,117 @@
+import Calculator from "lucide-react-native/icons/calculator";
+import { StyleSheet, View } from "react-native";
+import { Card, ListRow, Tag, Text } from "../../../components";
+import { dotted } from "../../../i18n/dotted";
+import { useRootNavigation } from "../../../navigation";
+import { SPACE } from "../../../theme";
+import { Notice } from "../../Zones/parts/Notice";
+import { StageMeter } from "../../Zones/parts/StageMeter";
+import { useWording } from "../../Zones/parts/useWording";
+import {
+  factLabel,
+  readFact,
+  type FactName,
+} from "../../Zones/parts/zoneFacts";
+import { ZoneTags } from "../../Zones/parts/ZoneTags";
+import type { SectionProps } from "./pieces";
+
+const KEY_FACTS: FactName[][] = [
+  ["price", "investment"],
+  ["households", "deterioration"],
+];
+
+export function Summary({ zone }: SectionProps) {
+  const { t, format } = useWording();
+  const navigation = useRootNavigation();
+  return (
+    <View style={styles.summary}>
+      <ZoneTags zone={zone}>
+        {zone.transferMayBeRestricted && (
+          <Tag tone="warning" label={t("zones.summary.transferTag")} />
+        )}
+      </ZoneTags>
+      <View style={styles.stage}>
+        <Text variant="title">{t(`terms.stage.${zone.stage}`)}</Text>
+        {zone.stageDate && (
+          <Text variant="caption" color="muted">
+            {t("zones.since", { date: format.fullDate(zone.stageDate) })}
+          </Text>
+        )}
+      </View>
+      <StageMeter stage={zone.stage} />
+      {zone.unlistedSince && (
+        <Notice
+          warning
+          title={t("zones.unlistedSince", {
+            date: format.fullDate(zone.unlistedSince),
+          })}
+          message={t("zones.summary.unlistedAdvice")}
+        />
+      )}
+      {zone.lat === null && <Notice message={t("zones.summary.unplaced")} />}
+      <Card style={styles.card}>
+        {KEY_FACTS.map((names) => (
+          <View key={names.join()} style={styles.pair}>
+            {names.map((name) => (
+              <KeyFact key={name} zone={zone} name={name} />
+            ))}
+          </View>
+        ))}
+      </Card>
+      <View>
+        {zone.investmentScale && (
+          <Text variant="caption" color="muted">
+            {t("zones.summary.investmentMeaning")}
+          </Text>
+        )}
+        <ListRow
+          icon={Calculator}
+          title={t("zones.summary.calculator")}
+          subtitle={t("zones.summary.calculatorNote")}
+          onPress={() => navigation.navigate("Calculator", { zoneId: zone.id })}
+        />
+      </View>
+    </View>
+  );
+}
+
+function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
+  const wording = useWording();
+  const { text, notes, isBlank } = readFact(name, zone, wording);
+  const period = notes.length > 1 ? notes.at(-1) : undefined;
+  return (
+    <View style={styles.fact}>
+      <Text variant="captionStrong" color="secondary">
+        {factLabel(name, wording)}
+      </Text>
+      <Text
+        variant={isBlank ? "body" : "heading"}
+        color={isBlank ? "muted" : "text"}
+      >
+        {text}
+      </Text>
+      {[dotted(...notes.filter((note) => note !== period)), period].map(
+        (line) =>
+          line ? (
+            <Text key={line} variant="caption" color="muted">
+              {line}
+            </Text>
+          ) : null,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.sm, paddingTop: SPACE.lg },
+  stage: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: SPACE.sm,
+  },
+  card: { gap: SPACE.lg, marginTop: SPACE.sm },
+  pair: { flexDirection: "row", gap: SPACE.md },
+  fact: { flex: 1, gap: 1 },
+});

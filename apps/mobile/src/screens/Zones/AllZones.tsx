@@ -1,0 +1,74 @@
+import { LIMITS } from "@piljido/domain";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState } from "react";
+import { usePagedRead } from "../../api";
+import { EmptyState, TextField } from "../../components";
+import { useDebounced } from "../../hooks/useDebounced";
+import { dotted } from "../../i18n/dotted";
+import { useFilters, zoneFilterOf } from "../../stores/filters";
+import { SPACE } from "../../theme";
+import { PagedList } from "./PagedList";
+import { ActiveFilters } from "./parts/ActiveFilters";
+import { Footnote } from "../Parcel/Footnote";
+import { useWording } from "./parts/useWording";
+import { ROW_FIGURES } from "./rowFigures";
+import { ZoneRow } from "./ZoneRow";
+import type { ZoneChoice } from "./ZoneSplit";
+
+const TYPING_PAUSE_MS = 250;
+
+export function AllZones({ choice }: { choice: ZoneChoice }) {
+  const wording = useWording();
+  const { t } = wording;
+  const filters = useFilters((state) => state.filters);
+  const [text, setText] = useState("");
+  const q = useDebounced(text.normalize().trim(), TYPING_PAUSE_MS);
+  const read = usePagedRead(
+    "zones",
+    { ...zoneFilterOf(filters), q },
+    { keepPrevious: true },
+  );
+
+  return (
+    <PagedList
+      read={read}
+      keyOf={(zone) => zone.id}
+      renderRow={(zone) => (
+        <ZoneRow
+          zone={zone}
+          figure={ROW_FIGURES.investment(zone, wording)}
+          choice={choice}
+        />
+      )}
+      header={
+        <>
+          <TextField
+            label={t("zones.all.find")}
+            value={text}
+            onChangeText={setText}
+            maxLength={LIMITS.queryLength}
+            autoCorrect={false}
+            returnKeyType="search"
+            style={{ marginVertical: SPACE.xs }}
+          />
+          <ActiveFilters filters={filters} />
+          {read.data && (
+            <Footnote>
+              {dotted(
+                t("zones.zones", { count: read.data.total }),
+                t("zones.all.order"),
+              )}
+            </Footnote>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title={t("zones.all.none")}
+          message={t("zones.all.noneAdvice")}
+        />
+      }
+    />
+  );
+}

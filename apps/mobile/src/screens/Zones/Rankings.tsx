@@ -1,0 +1,115 @@
+import {
+  RANKING_TABS,
+  ZONE_FIGURES,
+  type PriceGroup,
+  type RankingTab,
+} from "@piljido/domain";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import { useState } from "react";
+import { usePagedRead } from "../../api";
+import { EmptyState, TabStrip } from "../../components";
+import { dotted } from "../../i18n/dotted";
+import { useFilters, zoneFilterOf, type Filters } from "../../stores/filters";
+import { useLayout } from "../../theme";
+import { PagedList } from "./PagedList";
+import { ActiveFilters } from "./parts/ActiveFilters";
+import { Notice } from "./parts/Notice";
+import { PriceGroupChips } from "./parts/PriceGroupChips";
+import { useWording } from "./parts/useWording";
+import { ROW_FIGURES } from "./rowFigures";
+import { ZoneRow } from "./ZoneRow";
+import type { ZoneChoice } from "./ZoneSplit";
+
+export function Rankings({ choice }: { choice: ZoneChoice }) {
+  const { t } = useWording();
+  const { gutter } = useLayout();
+  const filters = useFilters((state) => state.filters);
+  const [tab, setTab] = useState<RankingTab>("popularity");
+  return (
+    <>
+      <TabStrip
+        label={t("zones.view.rankings")}
+        options={RANKING_TABS.map((value) => ({
+          value,
+          label: t(`zones.ranking.tab.${value}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+        inset={gutter}
+      />
+      {/* Other filters may leave no zone in the chosen price group, so they start afresh. */}
+      <Ranking
+        key={tab + JSON.stringify(filters)}
+        tab={tab}
+        filters={filters}
+        choice={choice}
+      />
+    </>
+  );
+}
+
+interface Props {
+  tab: RankingTab;
+  filters: Filters;
+  choice: ZoneChoice;
+}
+
+function Ranking({ tab, filters, choice }: Props) {
+  const wording = useWording();
+  const { t, format } = wording;
+  const [group, setGroup] = useState<PriceGroup>();
+  const read = usePagedRead(
+    "rankings",
+    { tab, ...zoneFilterOf(filters), types: filters.types, ...group },
+    { keepPrevious: true },
+  );
+  const ranking = read.data;
+  const sample =
+    ranking &&
+    dotted(
+      t("zones.zones", { count: ranking.total }),
+      ranking.minimumSales !== null &&
+        t("zones.ranking.minimum", { count: ranking.minimumSales }),
+      ranking.period && format.period(ranking.period),
+    );
+
+  return (
+    <PagedList
+      read={read}
+      keyOf={(zone) => zone.id}
+      renderRow={(zone) => (
+        <ZoneRow
+          zone={zone}
+          figure={ROW_FIGURES[tab](zone, wording)}
+          choice={choice}
+        />
+      )}
+      header={
+        <>
+          <ActiveFilters filters={filters} />
+          {ranking?.group && (
+            <PriceGroupChips
+              groups={ranking.groups}
+              value={ranking.group}
+              onChange={setGroup}
+            />
+          )}
+          <Notice
+            facts={sample}
+            message={t(`zones.ranking.rule.${tab}`, {
+              days: ZONE_FIGURES.popularityDays,
+              months: ZONE_FIGURES.priceMonths,
+            })}
+          />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={ListOrdered}
+          title={t("zones.ranking.none")}
+          message={t("zones.ranking.noneAdvice")}
+        />
+      }
+    />
+  );
+}

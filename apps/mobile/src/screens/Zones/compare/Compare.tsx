@@ -1,0 +1,124 @@
+import { MAX_COMPARED_ZONES } from "@piljido/domain";
+import Columns3 from "lucide-react-native/icons/columns-3";
+import Plus from "lucide-react-native/icons/plus";
+import { Fragment } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  Button,
+  EmptyState,
+  OfflineBanner,
+  Section,
+  Text,
+} from "../../../components";
+import { ExportButton } from "../../../export";
+import { SPACE, TOUCH_TARGET, useLayout } from "../../../theme";
+import { Footnote } from "../../Parcel/Footnote";
+import { Notice } from "../parts/Notice";
+import { useWording } from "../parts/useWording";
+import { groupKey } from "../parts/zoneWords";
+import { ColumnNames, RemoveButtons } from "./ColumnHeads";
+import { CompareChart } from "./CompareChart";
+import { ComparedFact } from "./ComparedFact";
+import { COMPARED, comparisonTable } from "./comparison";
+import { useColumns } from "./useColumns";
+
+const max = MAX_COMPARED_ZONES;
+
+export function Compare({ onAdd }: { onAdd: () => void }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { gutter, isWide } = useLayout();
+  const columns = useColumns();
+  const add = { label: t("zones.compare.addZone"), onPress: onAdd };
+  if (columns.length === 0)
+    return (
+      <EmptyState
+        icon={Columns3}
+        title={t("zones.compare.empty")}
+        message={t("zones.compare.emptyAdvice", { max })}
+        action={add}
+      />
+    );
+
+  const zones = columns.flatMap(({ data }) => data ?? []);
+  const cachedAt = columns.flatMap((column) => column.cachedAt ?? []);
+  const bases = new Set(
+    zones.flatMap(({ pricePerPyeong }) =>
+      pricePerPyeong ? groupKey(pricePerPyeong) : [],
+    ),
+  );
+  const padded = { paddingHorizontal: gutter };
+  // On a phone the table runs from edge to edge.
+  const table = isWide && padded;
+
+  return (
+    <>
+      {cachedAt.length > 0 && (
+        <OfflineBanner cachedAt={Math.min(...cachedAt)} />
+      )}
+      <View style={[styles.tools, padded]}>
+        <Text variant="captionStrong" color="secondary" style={styles.count}>
+          {t("zones.compare.chosen", { zones: columns.length, max })}
+        </Text>
+        {columns.length < max && (
+          <Button variant="plain" icon={Plus} {...add} />
+        )}
+        {zones.length === columns.length && (
+          <ExportButton
+            name={t("zones.compare.fileName")}
+            table={() => comparisonTable(zones, wording)}
+          />
+        )}
+      </View>
+      <View style={padded}>
+        {columns.length === 1 && (
+          <Notice message={t("zones.compare.oneMore")} />
+        )}
+      </View>
+      <View style={table}>
+        <ColumnNames columns={columns} />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={table}>
+          <RemoveButtons columns={columns} />
+        </View>
+        {zones.length > 0 &&
+          COMPARED.map(({ section, facts }) => (
+            <Fragment key={section}>
+              {section !== "progress" && (
+                <View style={padded}>
+                  <Section title={t(`zones.section.${section}`)}>
+                    {section === "deals" && bases.size > 1 && (
+                      <Notice warning message={t("zones.compare.mixedBases")} />
+                    )}
+                  </Section>
+                </View>
+              )}
+              <View style={table}>
+                {facts.map((name) => (
+                  <ComparedFact key={name} name={name} columns={columns} />
+                ))}
+              </View>
+              {section === "deals" && (
+                <View style={padded}>
+                  <Footnote>{t("zones.summary.investmentMeaning")}</Footnote>
+                  <CompareChart columns={columns} />
+                </View>
+              )}
+            </Fragment>
+          ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH_TARGET,
+    marginRight: -SPACE.sm,
+  },
+  count: { flex: 1 },
+  content: { paddingBottom: SPACE.xxl },
+});

@@ -1,0 +1,95 @@
+import { View } from "react-native";
+import { Text } from "../../../components";
+import { useLanguage } from "../../../i18n";
+import {
+  SPACE,
+  themedStyles,
+  TYPE_SCALE,
+  useLayout,
+  type TextVariant,
+} from "../../../theme";
+import { StageMeter } from "../parts/StageMeter";
+import { useWording } from "../parts/useWording";
+import { factLabel, readFact, type FactName } from "../parts/zoneFacts";
+import { Cells } from "./Cells";
+import type { Column } from "./useColumns";
+
+/** The largest type in which a full amount of won fits a column. */
+function useValueVariant(columns: number): TextVariant {
+  const { isRoomy } = useLayout();
+  const isEnglish = useLanguage() === "en";
+  if (isRoomy || columns <= 2) return "bodyStrong";
+  return isEnglish && columns > 3 ? "tag" : "captionStrong";
+}
+
+export function ComparedFact({
+  name,
+  columns,
+}: {
+  name: FactName;
+  columns: Column[];
+}) {
+  const wording = useWording();
+  const styles = useStyles();
+  const variant = useValueVariant(columns.length);
+  return (
+    <View>
+      <Text
+        variant="caption"
+        color="secondary"
+        align="center"
+        style={styles.label}
+      >
+        {factLabel(name, wording)}
+      </Text>
+      <Cells columns={columns}>
+        {({ data: zone }) => {
+          if (!zone) return null;
+          const { text, notes, isBlank } = readFact(name, zone, wording);
+          return (
+            <View
+              accessible
+              role="group"
+              aria-label={[zone.name, text, ...notes].join(", ")}
+              style={styles.fact}
+            >
+              {name === "stage" && (
+                <View style={styles.meter}>
+                  <StageMeter stage={zone.stage} />
+                </View>
+              )}
+              <Text
+                variant={isBlank ? "caption" : variant}
+                color={isBlank ? "muted" : "text"}
+                align="center"
+              >
+                {text}
+              </Text>
+              {notes.map((note) => (
+                <Text
+                  key={note}
+                  variant="caption"
+                  color="muted"
+                  align="center"
+                  style={variant !== "bodyStrong" && styles.small}
+                >
+                  {note}
+                </Text>
+              ))}
+            </View>
+          );
+        }}
+      </Cells>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  label: { paddingVertical: 3, backgroundColor: colors.tint },
+  fact: { gap: 1, paddingVertical: 10 },
+  meter: { paddingHorizontal: SPACE.sm, paddingTop: 2, paddingBottom: 6 },
+  small: {
+    fontSize: TYPE_SCALE.tag.fontSize,
+    lineHeight: TYPE_SCALE.tag.lineHeight,
+  },
+}));

@@ -1,0 +1,6 @@
+import { useFormat, useT } from "../../../i18n";
+import type { Wording } from "../../../map/features/wording";
+
+export function useWording(): Wording {
+  return { t: useT(), format: useFormat() };
+}
