@@ -44,17 +44,20 @@ export async function indexStations(db: Queryable): Promise<void> {
 
 /** Live zones come first, then those on the map, then the larger. */
 export async function indexZones(db: Queryable): Promise<void> {
-  const { rows } = await db.query<Named>(
-    `SELECT id AS target, name AS title,
+  const { rows } = await db.query<Named & { names: string[] }>(
+    `SELECT id AS target, name AS title, array_remove(ARRAY[name, facts ->> 'plannedName'] || other_names, NULL) AS names,
        64 * is_live::integer + 32 * (point IS NOT NULL)::integer + doublings(coalesce(total_households, 0)) AS weight
      FROM zone`,
   );
   const entries = rows.flatMap((row) =>
-    entriesOf(row, [
-      row.title,
-      coreName(row.title),
-      `${coreName(row.title)}구역`,
-    ]),
+    entriesOf(
+      row,
+      row.names.flatMap((name) => [
+        name,
+        coreName(name),
+        `${coreName(name)}구역`,
+      ]),
+    ),
   );
   await replaceEntries(db, "zone", EVERY_TARGET, entries);
 }

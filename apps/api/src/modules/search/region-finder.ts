@@ -3,9 +3,9 @@ import {
   searchKeyOf,
   searchLetters,
   searchPatternOf,
-  type SearchPattern,
 } from "@piljido/domain";
 import { DISTANCE } from "./hits.js";
+import { inSlices } from "./in-slices.js";
 import { regionsByName, type Region, type RegionRow } from "./regions.js";
 
 /** One way to write a word, with the names that end in that word. */
@@ -86,17 +86,17 @@ export class RegionFinder {
   /** By their first two keys, and by their first two initials. */
   private readonly byOpening = new Map<string, Spelling[]>();
 
-  constructor(rows: RegionRow[]) {
+  static async of(rows: RegionRow[]): Promise<RegionFinder> {
+    const finder = new RegionFinder();
     const words = new Map<string, string[]>();
-    for (const [fullName, regions] of regionsByName(rows)) {
+    await inSlices(await regionsByName(rows), ([fullName, regions]) => {
       const above = fullName
         .split(" ")
         .map((word) => getOrAdd(words, word, () => spellingsOf(word)));
       for (const [at, letters] of (above.pop() ?? []).entries()) {
-        const { names } = getOrAdd(this.spellings, letters, () => ({
-          key: searchKeyOf(letters),
-          names: [],
-        }));
+        const { names } = getOrAdd(finder.spellings, letters, () =>
+          finder.file(letters),
+        );
         for (const region of regions)
           names.push({
             above,
@@ -105,11 +105,8 @@ export class RegionFinder {
             isOfficial: at === 0,
           });
       }
-    }
-    for (const spelling of this.spellings.values()) {
-      for (const keys of spelling.key.split(/(?= )/))
-        getOrAdd(this.byOpening, openingOf(keys), () => []).push(spelling);
-    }
+    });
+    return finder;
   }
 
   /** The regions that the whole text names, or begins to. The best come first. */
@@ -163,6 +160,13 @@ export class RegionFinder {
         regions: [...regions].sort(busiestFirst),
         rest,
       }));
+  }
+
+  private file(letters: string): Spelling {
+    const spelling = { key: searchKeyOf(letters), names: [] };
+    for (const keys of spelling.key.split(/(?= )/))
+      getOrAdd(this.byOpening, openingOf(keys), () => []).push(spelling);
+    return spelling;
   }
 
   /** The known words that can follow one another from the start of the text, short of its end. */

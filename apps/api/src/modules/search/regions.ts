@@ -1,4 +1,5 @@
 import type { Bbox } from "@piljido/domain";
+import { inSlices } from "./in-slices.js";
 
 /** A province, city, district, 읍면 or dong in which something is loaded. */
 export interface Region {
@@ -40,9 +41,11 @@ function widened(region: Region, { prefix, bbox, deals }: RegionRow): Region {
 }
 
 /** The rows and every region above them, by today's names and by former ones, which can stand for several. */
-export function regionsByName(rows: RegionRow[]): Map<string, Set<Region>> {
+export async function regionsByName(
+  rows: RegionRow[],
+): Promise<Map<string, Set<Region>>> {
   const current = new Map<string, Region>();
-  for (const row of rows) {
+  await inSlices(rows, (row) => {
     const words = wordsOf(row.levels);
     for (const at of words.keys()) {
       const name = words.slice(0, at + 1).join(" ");
@@ -51,11 +54,11 @@ export function regionsByName(rows: RegionRow[]): Map<string, Set<Region>> {
         widened(current.get(name) ?? { ...row, name, deals: 0 }, row),
       );
     }
-  }
+  });
   const byName = new Map(
     [...current].map(([name, region]) => [name, new Set([region])]),
   );
-  for (const { levels, formerNames } of rows) {
+  await inSlices(rows, ({ levels, formerNames }) => {
     for (const former of formerNames) {
       for (let depth = former.goneFrom; depth < levels.length; depth++) {
         const formerName = wordsOf(former.levels.slice(0, depth + 1)).join(" ");
@@ -67,6 +70,6 @@ export function regionsByName(rows: RegionRow[]): Map<string, Set<Region>> {
           );
       }
     }
-  }
+  });
   return byName;
 }

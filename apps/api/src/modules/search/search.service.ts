@@ -75,7 +75,7 @@ export class SearchService {
     if (this.regions?.version !== version) {
       const finder = this.repository
         .regions()
-        .then((rows) => new RegionFinder(rows));
+        .then((rows) => RegionFinder.of(rows));
       this.regions = { version, finder };
       // The waiting requests report the failure, and the next one tries again.
       finder.catch(() => (this.regions = undefined));
