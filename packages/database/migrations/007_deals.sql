@@ -128,6 +128,7 @@ CREATE TABLE deal (
 );
 CREATE INDEX deal_pnu ON deal (pnu, contract_date DESC, id DESC) WHERE pnu IS NOT NULL;
 CREATE INDEX deal_dong ON deal (dong_code, contract_date DESC, id DESC);
+CREATE INDEX deal_off_map ON deal (dong_code, contract_date DESC, id DESC) WHERE NOT on_map;
 
 -- The areas that a deal's price may be divided by, the main basis first. Inlined by the planner.
 CREATE FUNCTION priced_areas(d deal) RETURNS TABLE (basis text, area_m2 double precision, is_main boolean)

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import type { DealType, IsoDate, PropertyType } from "@piljido/domain";
+import { readBlock } from "../buildings/labels.js";
 import { quoted, RowError } from "../errors.js";
 import type { Output } from "../reading/output.js";
 import { readDate } from "../values/dates.js";
@@ -170,7 +171,7 @@ export function stageDeal(
       kind === "LandTrade" ? area : readPositive(report.landArea, "land area"),
     land_share_m2: readPositive(report.landShare, "land share"),
     floor,
-    block: textOrNull(report.block.replace(/(?<=.)동$/, "")),
+    block: readBlock(report.block),
     building_name: withoutOwnerNames(textOrNull(report.buildingName)),
     build_year: readBuildYear(report.buildYear),
     building_use: textOrNull(report.buildingUse),

@@ -164,6 +164,6 @@ export class Ministry {
       pageNo: String(page),
       numOfRows: String(PAGE_SIZE),
     });
-    return `${this.options.apiUrl.replace(/\/$/, "")}/RTMSDataSvc${kind}/getRTMSDataSvc${kind}?${query}`;
+    return `${this.options.apiUrl.replace(/\/$/, "")}/RTMSDataSvc${kind}/getRTMSDataSvc${kind}?${query.toString()}`;
   }
 }

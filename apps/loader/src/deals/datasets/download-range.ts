@@ -17,7 +17,7 @@ export function readConditions(preamble: string[][]): Conditions {
   const conditions: Conditions = new Map();
   for (const cells of preamble) {
     const [, key, value] =
-      /^([가-힣]{2,8})\s*:(.*)$/.exec(cells.join(" ").trim()) ?? [];
+      /^([가-힣]{2,8})\s*:\s*([^\t]*)/.exec(cells.join("\t").trim()) ?? [];
     if (key) conditions.set(key, value?.trim() ?? "");
   }
   return conditions;

@@ -1,4 +1,5 @@
 import type { Queryable } from "@piljido/database";
+import type { LoadContext } from "../../pipeline/step.js";
 import { analyseRoughly, byHashing, tempTable } from "../temp-table.js";
 
 const SHARED_DETAILS = `lot_key, area_m2, land_area_m2, land_share_m2, block, build_year, building_use, land_category,
@@ -11,49 +12,53 @@ export const TRAITS = `fingerprint, contract_date, is_canceled, coalesce(cancele
   hashtext(concat(${SHARED_DETAILS})) AS shared_details, hashtext(concat(${OTHER_DETAILS})) AS other_details`;
 
 const TWINS = "fingerprint, place_group";
-const LIKENESSES = [
+const ALIKE = [
   `${TWINS}, shared_details, other_details`,
   `${TWINS}, shared_details`,
-  TWINS,
 ];
 const ROW_ORDER =
   "shared_details, is_canceled DESC, canceled_on, other_details, file_id, line";
 
-type Pass = [likeness: string, rowIsCanceled: boolean, dealIsCanceled: boolean];
+/** What a row and a deal must share, and a condition on each. */
+type Pass = [likeness: string, rows: string, deals: string];
 
-/**
- * A canceled row takes a live deal only when no canceled deal is left for it, so it never cancels its live twin.
- * The last pass is for a source that is older than the cancellation.
- */
+const CANCELED = "is_canceled";
+const LIVE = "NOT is_canceled";
+
+/** A canceled row takes a live deal only when no canceled deal is left for it, so it never cancels its live twin. */
 const PASSES: Pass[] = [
-  ...LIKENESSES.map((likeness): Pass => [
+  ...[...ALIKE, TWINS].map((likeness): Pass => [
     `${likeness}, canceled_on`,
-    true,
-    true,
+    CANCELED,
+    CANCELED,
   ]),
-  [TWINS, true, true],
-  ...LIKENESSES.flatMap((likeness): Pass[] => [
-    [likeness, true, false],
-    [likeness, false, false],
+  [TWINS, CANCELED, CANCELED],
+  ...ALIKE.flatMap((likeness): Pass[] => [
+    [likeness, CANCELED, LIVE],
+    [likeness, LIVE, LIVE],
   ]),
-  ...LIKENESSES.map((likeness): Pass => [likeness, false, true]),
+  [TWINS, CANCELED, LIVE],
+  [TWINS, LIVE, `${LIVE} AND NOT is_newer_than_pull`],
+  // An old pull's live row is more likely a deal since canceled than one since filed.
+  ...ALIKE.map((likeness): Pass => [likeness, LIVE, CANCELED]),
+  [TWINS, LIVE, LIVE],
+  [TWINS, LIVE, CANCELED],
 ];
 
 async function pair(
   db: Queryable,
-  [likeness, ...states]: Pass,
+  [likeness, rows, deals]: Pass,
 ): Promise<number> {
   const { rowCount } = await db.query(
     `WITH pairs AS (
        SELECT file_id, line, place_key, round, id
        FROM (SELECT *, row_number() OVER (PARTITION BY ${likeness} ORDER BY ${ROW_ORDER}) AS position
-             FROM open_row WHERE is_canceled = $1) sighted
+             FROM open_row WHERE ${rows}) sighted
        JOIN (SELECT *, row_number() OVER (PARTITION BY ${likeness} ORDER BY is_withdrawn, length(id), id) AS position
-             FROM open_deal WHERE is_canceled = $2) known USING (${likeness}, position)),
+             FROM open_deal WHERE ${deals}) known USING (${likeness}, position)),
      taken_rows AS (DELETE FROM open_row USING pairs WHERE (open_row.file_id, open_row.line) = (pairs.file_id, pairs.line)),
      taken_deals AS (DELETE FROM open_deal USING pairs WHERE open_deal.id = pairs.id)
      INSERT INTO identified SELECT * FROM pairs`,
-    states,
   );
   return rowCount ?? 0;
 }
@@ -98,7 +103,7 @@ async function nameNewDeals(db: Queryable, round: number): Promise<void> {
          AND NOT EXISTS (SELECT FROM identified WHERE (file_id, line) = (sighting.file_id, sighting.line))),
      remembered AS (
        INSERT INTO known_deal
-       SELECT id, place_group, false, fingerprint, contract_date, is_canceled, canceled_on, shared_details, other_details
+       SELECT id, place_group, false, false, fingerprint, contract_date, is_canceled, canceled_on, shared_details, other_details
        FROM named WHERE (${TWINS}) IN (SELECT ${TWINS} FROM sighting WHERE round > $1))
      INSERT INTO identified SELECT file_id, line, place_key, round, id FROM named`,
     [round],
@@ -113,7 +118,7 @@ async function nameNewDeals(db: Queryable, round: number): Promise<void> {
  * `taken` is one for the deals (id) that a pull has already accounted for.
  */
 export async function identify(
-  db: Queryable,
+  { db, asOf }: LoadContext,
   sighted: string,
   taken = "SELECT 0 AS pull, '' AS id",
 ): Promise<void> {
@@ -126,10 +131,11 @@ export async function identify(
   await tempTable(
     db,
     "known_deal",
-    `SELECT id, place_group, withdrawn_on IS NOT NULL AS is_withdrawn, ${TRAITS}
+    `SELECT id, place_group, withdrawn_on IS NOT NULL AS is_withdrawn, first_seen_on > $1 AS is_newer_than_pull, ${TRAITS}
      FROM (SELECT DISTINCT place.dong_code, contract_date FROM sighting JOIN place USING (place_group)
            WHERE EXISTS (SELECT FROM deal_source)) day
      JOIN deal_source USING (dong_code, contract_date) JOIN place USING (place_key)`,
+    [asOf],
   );
   await tempTable(
     db,

@@ -30,7 +30,7 @@ export const linkDeals: Step = {
       await listPulls(context);
       await forgetOtherDaysPages(context);
       await identify(
-        db,
+        context,
         `SELECT file_id, line, pull, place_key, kind, id_stem, NULL::code AS own_id, ${TRAITS}
          FROM ${DEALS.table} JOIN pull USING (file_id) JOIN resolved_place ON written = place`,
         ON_OTHER_PAGES,

@@ -23,7 +23,7 @@ export async function moveDeals(context: LoadContext): Promise<void> {
   if (moved === 0) return;
 
   await identify(
-    db,
+    context,
     `SELECT 0 AS file_id, line, min(line) OVER (PARTITION BY fingerprint, place_key) AS pull, new_key AS place_key,
        kind, id AS id_stem, id AS own_id, ${TRAITS}
      FROM moved_deal JOIN deal_source USING (id)`,
