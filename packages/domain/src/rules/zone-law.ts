@@ -33,6 +33,9 @@ export const ZONE_FIGURES = {
   popularityDays: 90,
 } as const;
 
+/** The 비례율 taken where none is published. */
+export const ASSUMED_RATE_PCT = 100;
+
 /** The twelve months that end on this day. */
 export function pricePeriod(to: IsoDate): Period {
   const [year = NaN, month = NaN, day = NaN] = addDays(to, 1)

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { lotLabelOf } from "@piljido/domain";
+import { ASSUMED_RATE_PCT, lotLabelOf } from "@piljido/domain";
 import type {
   Entitlement,
   EntitlementEstimateDto,
@@ -9,8 +9,6 @@ import type {
 } from "@piljido/domain";
 import type { Reader } from "../../infra/database/reader.js";
 import { pageRange, positionedPage } from "./zone-row.js";
-
-export const ASSUMED_RATE_PCT = 100;
 
 type Unlabelled<Item> = Omit<Item, "lotLabel"> & { placeName: string | null };
 

@@ -1,5 +1,6 @@
 import { Injectable, NotFoundException } from "@nestjs/common";
 import {
+  ASSUMED_RATE_PCT,
   daysBetween,
   isPermitArea,
   koreanDate,
@@ -20,10 +21,7 @@ import type {
 } from "@piljido/domain";
 import { Database } from "../../infra/database/database.js";
 import type { Reader } from "../../infra/database/reader.js";
-import {
-  ASSUMED_RATE_PCT,
-  EntitlementRepository,
-} from "./entitlement.repository.js";
+import { EntitlementRepository } from "./entitlement.repository.js";
 import { ZonesRepository, type ZoneRow } from "./zones.repository.js";
 
 const FIRST_ESTIMATES = 20;
