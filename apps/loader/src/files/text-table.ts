@@ -24,14 +24,16 @@ function separatorOf(sample: string): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
 
+function tidy(text: string): string {
+  return text.replace(/\r+\n|\r/g, "\n").normalize("NFC");
+}
+
 /** The file's text in pieces that end at a line end, then whatever follows the last one. */
 async function* wholeLines(
   file: SourceFile,
   encoding: string,
 ): AsyncGenerator<{ text: string; isLast: boolean }> {
   const decoder = iconv.getDecoder(encoding);
-  const tidy = (text: string) =>
-    text.replace(/\r+\n|\r/g, "\n").normalize("NFC");
   let rest = "";
   for await (const chunk of openBytes(file) as AsyncIterable<Buffer>) {
     rest += decoder.write(chunk);
@@ -88,7 +90,7 @@ async function* parseRows(
 export async function openTextTable(file: SourceFile): Promise<Table> {
   const bytes = await readHead(file, ENCODING_SAMPLE_BYTES);
   const encoding = encodingOf(bytes);
-  const sample = iconv.decode(bytes, encoding).normalize("NFC");
+  const sample = tidy(iconv.decode(bytes, encoding));
   const delimiter = separatorOf(sample);
   // The register's bulk files use "|" and never quote, so a quote mark in them is only text.
   const fastMode =

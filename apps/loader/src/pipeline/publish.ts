@@ -19,8 +19,8 @@ export const summariseDongs: Step = {
       `INSERT INTO dong_summary
        SELECT dong.code, parcels.count, buildings.count, deals.*, marked.*
        FROM unnest($1::text[]) AS dong (code),
-       LATERAL (SELECT count(*) FROM parcel WHERE in_dong(pnu, dong.code) AND retired_on IS NULL) parcels,
-       LATERAL (SELECT count(*) FROM building WHERE in_dong(pnu, dong.code) AND retired_on IS NULL) buildings,
+       LATERAL (SELECT count(*) FROM parcel WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND retired_on IS NULL) parcels,
+       LATERAL (SELECT count(*) FROM building WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND retired_on IS NULL) buildings,
        LATERAL (
          SELECT count(*) AS total,
            count(*) FILTER (WHERE is_canceled) AS canceled,

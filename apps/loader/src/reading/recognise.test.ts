@@ -106,6 +106,12 @@ describe("text tables", () => {
     );
   });
 
+  it("find the header among mixed line ends", async () => {
+    expect(
+      await read({ "table.csv": `현황\r\n조건\n${HEADER}\r\n가,1,나\n` }),
+    ).toEqual([{ name: "가", area: "1", note: "나", line: 4 }]);
+  });
+
   it("keep every row and line number across chunks, with line ends inside cells", async () => {
     const rows = Array.from({ length: 30_000 }, (_, index) => [
       `새빛\n${index}호`,

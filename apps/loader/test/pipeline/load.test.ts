@@ -28,6 +28,15 @@ it.each([
   },
 );
 
+it("counts parcels once while deals wait for their dong", async () => {
+  await database.loadFiles({ ...PARCELS, ...SALES });
+  expect(
+    await database.query(
+      "SELECT sum(parcels) AS parcels, sum(deals) AS deals FROM dong_summary",
+    ),
+  ).toEqual([{ parcels: 2, deals: 2 }]);
+});
+
 it("changes nothing when the same files are loaded again", async () => {
   await database.loadFiles(TOWN);
   const before = await database.query("SELECT * FROM publication");
