@@ -21,7 +21,8 @@ async function bookmarkParcel() {
 
 test("acceptance 1: a fresh install has no bookmarks, and no markers at zoom 12", async () => {
   const page = await openApp();
-  const markers = async () => (await renderedFeatures(page, /marker/)).length;
+  const markers = async () =>
+    (await renderedFeatures(page, /^price(s|-dots)$/)).length;
   await moveMap(page, parcel.at, 16);
   await expect.poll(markers).toBeGreaterThan(0);
   await moveMap(page, parcel.at, 12);
