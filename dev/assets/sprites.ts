@@ -56,29 +56,37 @@ function floating(
   );
 }
 
-function bubble(tone: BubbleTone, palette: Palette): string {
+function balloon(
+  fill: string,
+  edge: string,
+  edgeWidth: number,
+  detail = "",
+): string {
   const corner = (x: number, y: number) =>
     `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
   const outline = `M${radius} 0H${width - radius}${corner(1, 1)}V${height - radius}${corner(-1, 1)}
     H${(width + tailWidth) / 2}l${-tailWidth / 2} ${tailHeight}l${-tailWidth / 2} ${-tailHeight}
     H${radius}${corner(-1, -1)}V${radius}${corner(1, -1)}Z`;
-  const fill = palette[tone === "struck" ? "muted" : tone];
   return floating(
     width,
     height + tailHeight,
-    `<path d="${outline}" fill="${fill}" stroke="${palette.halo}" stroke-linejoin="round"/>`,
-    tone === "struck"
-      ? `<path d="M${radius} ${height / 2}H${width - radius}" stroke="${palette.onBubble}"/>`
-      : "",
+    `<path d="${outline}" fill="${fill}" stroke="${edge}" stroke-width="${edgeWidth}" stroke-linejoin="round"/>`,
+    detail,
+  );
+}
+
+function bubble(tone: BubbleTone, palette: Palette): string {
+  if (tone !== "struck") return balloon(palette[tone], palette.halo, 1);
+  return balloon(
+    palette.muted,
+    palette.halo,
+    1,
+    `<path d="M${radius} ${height / 2}H${width - radius}" stroke="${palette.onBubble}"/>`,
   );
 }
 
 function badge(color: string, palette: Palette): string {
-  return floating(
-    width,
-    height,
-    `<rect x="0.25" y="0.25" width="${width - 0.5}" height="${height - 0.5}" rx="${radius}" fill="${palette.card}" stroke="${color}" stroke-width="1.5"/>`,
-  );
+  return balloon(palette.card, color, 1.5);
 }
 
 function whiteIcon(icon: string, size: number, offset: number): string {
@@ -100,7 +108,7 @@ const STRETCHED = SCHEMES.flatMap((scheme) => [
     bubble(tone, PALETTES[scheme]),
   ]),
   ...PROJECT_TYPES.map((type): Sprite => [
-    `badge-${scheme}-${type}`,
+    `bubble-${scheme}-${type}`,
     badge(ZONE_COLORS[scheme][type], PALETTES[scheme]),
   ]),
 ]);

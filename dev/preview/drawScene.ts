@@ -57,6 +57,10 @@ function restyle(
     map.setPaintProperty(id, name, value);
 }
 
+function isEmpty(scene: Scene, { source }: SceneLayer): boolean {
+  return scene.sources[source]?.features.length === 0;
+}
+
 /** Sends the map what differs from the scene that it has. */
 export function drawScene(
   map: MapLibre,
@@ -68,10 +72,17 @@ export function drawScene(
     else if (data !== drawn.sources[id])
       map.getSource<GeoJSONSource>(id)?.setData(data);
   }
-  if (scene.layers === drawn?.layers) return;
-  map.setPaintProperty("background", "background-color", scene.background);
+  if (scene.background !== drawn?.background)
+    map.setPaintProperty("background", "background-color", scene.background);
   for (const layer of scene.layers) {
-    if (drawn) restyle(map, layer);
-    else map.addLayer(withFont(layer, FONT) as LayerSpecification);
+    const isIdle = isEmpty(scene, layer);
+    // Even an empty layer costs a pass over the screen, which tells where there is no GPU.
+    const visibility = isIdle
+      ? "none"
+      : (layer.layout?.visibility ?? "visible");
+    const shown = { ...layer, layout: { ...layer.layout, visibility } };
+    if (!drawn) map.addLayer(withFont(shown, FONT) as LayerSpecification);
+    else if (scene.layers !== drawn.layers || isIdle !== isEmpty(drawn, layer))
+      restyle(map, shown);
   }
 }

@@ -5,24 +5,24 @@ import bubbleLightMuted from "./bubble-light-muted.png";
 import bubbleLightStruck from "./bubble-light-struck.png";
 import bubbleLightSelection from "./bubble-light-selection.png";
 import bubbleLightHighlight from "./bubble-light-highlight.png";
-import badgeLightRedevelopment from "./badge-light-redevelopment.png";
-import badgeLightReconstruction from "./badge-light-reconstruction.png";
-import badgeLightMoaTown from "./badge-light-moaTown.png";
-import badgeLightStreetHousing from "./badge-light-streetHousing.png";
-import badgeLightRapidIntegrated from "./badge-light-rapidIntegrated.png";
-import badgeLightUrbanPublic from "./badge-light-urbanPublic.png";
+import bubbleLightRedevelopment from "./bubble-light-redevelopment.png";
+import bubbleLightReconstruction from "./bubble-light-reconstruction.png";
+import bubbleLightMoaTown from "./bubble-light-moaTown.png";
+import bubbleLightStreetHousing from "./bubble-light-streetHousing.png";
+import bubbleLightRapidIntegrated from "./bubble-light-rapidIntegrated.png";
+import bubbleLightUrbanPublic from "./bubble-light-urbanPublic.png";
 import bubbleDarkPrice from "./bubble-dark-price.png";
 import bubbleDarkFresh from "./bubble-dark-fresh.png";
 import bubbleDarkMuted from "./bubble-dark-muted.png";
 import bubbleDarkStruck from "./bubble-dark-struck.png";
 import bubbleDarkSelection from "./bubble-dark-selection.png";
 import bubbleDarkHighlight from "./bubble-dark-highlight.png";
-import badgeDarkRedevelopment from "./badge-dark-redevelopment.png";
-import badgeDarkReconstruction from "./badge-dark-reconstruction.png";
-import badgeDarkMoaTown from "./badge-dark-moaTown.png";
-import badgeDarkStreetHousing from "./badge-dark-streetHousing.png";
-import badgeDarkRapidIntegrated from "./badge-dark-rapidIntegrated.png";
-import badgeDarkUrbanPublic from "./badge-dark-urbanPublic.png";
+import bubbleDarkRedevelopment from "./bubble-dark-redevelopment.png";
+import bubbleDarkReconstruction from "./bubble-dark-reconstruction.png";
+import bubbleDarkMoaTown from "./bubble-dark-moaTown.png";
+import bubbleDarkStreetHousing from "./bubble-dark-streetHousing.png";
+import bubbleDarkRapidIntegrated from "./bubble-dark-rapidIntegrated.png";
+import bubbleDarkUrbanPublic from "./bubble-dark-urbanPublic.png";
 import themeMedical from "./theme-medical.png";
 import themeAcademy from "./theme-academy.png";
 import themeProfessional from "./theme-professional.png";
@@ -41,24 +41,24 @@ export const STRETCHED_SPRITES = {
   "bubble-light-struck": bubbleLightStruck,
   "bubble-light-selection": bubbleLightSelection,
   "bubble-light-highlight": bubbleLightHighlight,
-  "badge-light-redevelopment": badgeLightRedevelopment,
-  "badge-light-reconstruction": badgeLightReconstruction,
-  "badge-light-moaTown": badgeLightMoaTown,
-  "badge-light-streetHousing": badgeLightStreetHousing,
-  "badge-light-rapidIntegrated": badgeLightRapidIntegrated,
-  "badge-light-urbanPublic": badgeLightUrbanPublic,
+  "bubble-light-redevelopment": bubbleLightRedevelopment,
+  "bubble-light-reconstruction": bubbleLightReconstruction,
+  "bubble-light-moaTown": bubbleLightMoaTown,
+  "bubble-light-streetHousing": bubbleLightStreetHousing,
+  "bubble-light-rapidIntegrated": bubbleLightRapidIntegrated,
+  "bubble-light-urbanPublic": bubbleLightUrbanPublic,
   "bubble-dark-price": bubbleDarkPrice,
   "bubble-dark-fresh": bubbleDarkFresh,
   "bubble-dark-muted": bubbleDarkMuted,
   "bubble-dark-struck": bubbleDarkStruck,
   "bubble-dark-selection": bubbleDarkSelection,
   "bubble-dark-highlight": bubbleDarkHighlight,
-  "badge-dark-redevelopment": badgeDarkRedevelopment,
-  "badge-dark-reconstruction": badgeDarkReconstruction,
-  "badge-dark-moaTown": badgeDarkMoaTown,
-  "badge-dark-streetHousing": badgeDarkStreetHousing,
-  "badge-dark-rapidIntegrated": badgeDarkRapidIntegrated,
-  "badge-dark-urbanPublic": badgeDarkUrbanPublic,
+  "bubble-dark-redevelopment": bubbleDarkRedevelopment,
+  "bubble-dark-reconstruction": bubbleDarkReconstruction,
+  "bubble-dark-moaTown": bubbleDarkMoaTown,
+  "bubble-dark-streetHousing": bubbleDarkStreetHousing,
+  "bubble-dark-rapidIntegrated": bubbleDarkRapidIntegrated,
+  "bubble-dark-urbanPublic": bubbleDarkUrbanPublic,
 };
 
 export const FIXED_SPRITES = {

@@ -22,7 +22,7 @@ const TILE_SIZE = 512;
 const RADIANS = Math.PI / 180;
 const EDGE_MARGIN = 40;
 
-function project([lng, lat]: LngLat, zoom: number): Pixel {
+export function project([lng, lat]: LngLat, zoom: number): Pixel {
   const world = TILE_SIZE * 2 ** zoom;
   return [
     (lng / 360) * world,

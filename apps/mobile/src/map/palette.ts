@@ -5,7 +5,7 @@ export const SCHEMES = ["light", "dark"] as const;
 export type Scheme = (typeof SCHEMES)[number];
 
 const LIGHT = {
-  beyond: "#e3e9f0",
+  beyond: "#e8eaee",
   land: "#f3f5f8",
   lot: "#e9edf3",
   lotLine: "#c5cedb",

@@ -36,20 +36,22 @@ type Sources = Scene["sources"];
 function usePriceSources(
   { loaded }: MapData["markers"],
   pnu: string | null,
+  zoom: number,
   wording: Wording,
 ): Sources {
   const today = useToday();
   const redevMode = useSettings((settings) => settings.redevMode);
   const bubbleOf = useMemo(() => bubbleMaker(wording, today), [wording, today]);
-  const sources = useMemo(() => {
+  const bubbles = useMemo(() => {
     const markers = mergeCells(loaded);
-    return priceSources(
-      (redevMode ? markers.filter(isInZone) : markers).map(bubbleOf),
-    );
+    return (redevMode ? markers.filter(isInZone) : markers).map(bubbleOf);
   }, [loaded, redevMode, bubbleOf]);
-  const selected = sources.prices.features.find(
-    ({ properties }) => properties.pnu === pnu,
+  const zoomStep = Math.floor(zoom * 2) / 2;
+  const sources = useMemo(
+    () => priceSources(bubbles, zoomStep),
+    [bubbles, zoomStep],
   );
+  const selected = bubbles.find(({ properties }) => properties.pnu === pnu);
   return {
     ...sources,
     selectedPrice: useMemo(
@@ -134,7 +136,7 @@ export function useScene(
         pnu,
         cadastral && zoom >= LOT_NUMBER_ZOOM,
       ),
-      ...usePriceSources(data.markers, pnu, wording),
+      ...usePriceSources(data.markers, pnu, zoom, wording),
       ...useMemo(
         () => zoneSources(mergeCells(zones.loaded), zoneId, wording),
         [zones.loaded, zoneId, wording],

@@ -1,7 +1,7 @@
 import { point } from "@turf/helpers";
 import { createFormatter } from "../../i18n";
 import { i18n } from "../../i18n/i18n";
-import { bubbleMaker } from "./prices";
+import { bubbleMaker, priceSources } from "./prices";
 import { zoneSources } from "./zones";
 
 const wording = (language) => ({
@@ -75,6 +75,20 @@ test("news wins a collision, then recent whole prices", () => {
     { contractDate: "2015-01-01" },
   ].map((changes) => bubble(changes).order);
   expect(orders).toEqual([...new Set(orders)].sort((a, b) => a - b));
+});
+
+test("of two neighbours only the newer is laid out until there is room, and both keep their dot", () => {
+  const bubbles = [
+    point([127, 37], { ...MARKER, pnu: "older", contractDate: "2020-01-01" }),
+    point([127.00005, 37], { ...MARKER, pnu: "newer" }),
+  ].map(bubbleMaker(wording("en"), "2026-09-02"));
+  const laidOut = (zoom) =>
+    priceSources(bubbles, zoom).prices.features.map(
+      ({ properties }) => properties.pnu,
+    );
+  expect(laidOut(15)).toEqual(["newer"]);
+  expect(laidOut(20)).toEqual(["older", "newer"]);
+  expect(priceSources(bubbles, 15).priceDots.features).toHaveLength(2);
 });
 
 const ZONE = {

@@ -6,6 +6,7 @@ import {
 } from "@piljido/domain";
 import { featureCollection, feature } from "@turf/helpers";
 import type { Feature, Point } from "geojson";
+import { project } from "../camera";
 import type { BubbleTone } from "../spriteFrames";
 import { dotted, onNewLine, type Wording } from "./wording";
 
@@ -25,6 +26,8 @@ type Bubble = Feature<
 
 const YEAR_DAYS = 365;
 const FIRST = -1_000_000;
+/** Smaller than a bubble. */
+const PATCH = { width: 48, height: 36 };
 
 /** Lowest first where bubbles compete: today's news, then the recent, then the busy. */
 function orderOf(marker: MarkerProperties, today: IsoDate): number {
@@ -98,9 +101,24 @@ export function isInZone(marker: Marker): boolean {
   return Boolean(marker.properties.zoneId);
 }
 
-export function priceSources(bubbles: Bubble[]) {
+/** The best bubble in each patch of the screen. The rest would lose their collisions, at the cost of being laid out. */
+function contenders(bubbles: Bubble[], zoom: number): Bubble[] {
+  const best = new Map<string, Bubble>();
+  for (const bubble of bubbles) {
+    const [lng = 0, lat = 0] = bubble.geometry.coordinates;
+    const [x, y] = project([lng, lat], zoom);
+    const patch = `${Math.floor(x / PATCH.width)} ${Math.floor(y / PATCH.height)}`;
+    if (
+      bubble.properties.order < (best.get(patch)?.properties.order ?? Infinity)
+    )
+      best.set(patch, bubble);
+  }
+  return [...best.values()];
+}
+
+export function priceSources(bubbles: Bubble[], zoom: number) {
   return {
-    prices: featureCollection(bubbles),
+    prices: featureCollection(contenders(bubbles, zoom)),
     priceDots: featureCollection(
       bubbles.map(({ geometry, properties }) =>
         feature(geometry, { tone: properties.tone }),

@@ -84,7 +84,7 @@ test("the layers that taps ask and the images that layers name exist", () => {
     for (const tone of BUBBLE_TONES)
       expect(STRETCHED_SPRITES).toHaveProperty(`bubble-${scheme}-${tone}`);
     for (const type of PROJECT_TYPES)
-      expect(STRETCHED_SPRITES).toHaveProperty(`badge-${scheme}-${type}`);
+      expect(STRETCHED_SPRITES).toHaveProperty(`bubble-${scheme}-${type}`);
   }
 });
 

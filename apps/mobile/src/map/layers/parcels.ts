@@ -131,19 +131,15 @@ function lineLayer({
   cadastral,
 }: LayerOptions): ParcelLayer {
   const plainColor = colorLayer ? palette.halo : palette.lotLine;
-  // A street is many lots, whose seams only the cadastral map needs.
-  const opacity = (lots: number): StyleValue =>
-    cadastral ? lots * 0.7 : ["case", IS_STREET_OR_STREAM, 0, lots];
   return {
     id: "line",
     type: "line",
+    minzoom: MIN_ZOOM.outlines,
     paint: {
       "line-color": cadastral ? palette.cadastre : plainColor,
       "line-width": byZoom([MIN_ZOOM.outlines, 0.6], [19, 1.4]),
-      "line-opacity": byZoom(
-        [MIN_ZOOM.colorLayers, opacity(0.3)],
-        [MIN_ZOOM.outlines, opacity(0.85)],
-      ),
+      // A street is many lots, whose seams only the cadastral map needs.
+      "line-opacity": cadastral ? 0.6 : ["case", IS_STREET_OR_STREAM, 0, 0.85],
     },
   };
 }

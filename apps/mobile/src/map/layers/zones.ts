@@ -2,6 +2,7 @@ import type { SceneLayer, StyleValue } from "../mapView";
 import type { Palette } from "../palette";
 import { ZONE_COLORS } from "../zoneColors";
 import {
+  bubbleLayout,
   byProperty,
   byZoom,
   get,
@@ -115,10 +116,8 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
     minzoom: 9,
     layout: {
       ...shownIf(!drawing),
-      "icon-image": ["concat", `badge-${palette.scheme}-`, get("projectType")],
-      "icon-text-fit": "both",
-      "icon-text-fit-padding": [4.5, 9, 6, 9],
-      "icon-padding": byZoom([10, 16], [13, 10], [15, 0]),
+      ...bubbleLayout(get("projectType"), palette, 10.5),
+      "icon-padding": byZoom([10, 18], [12, 8], [14, 0]),
       "text-field": [
         "step",
         ["zoom"],
@@ -126,9 +125,7 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
         PROJECT_TYPE_ZOOM,
         text("typeAndStage"),
       ],
-      "text-size": 10.5,
-      "text-line-height": 1.25,
-      "text-max-width": 30,
+      "text-line-height": 1.3,
       "symbol-sort-key": get("order"),
     },
   };

@@ -7,7 +7,6 @@ import { IconButton, SwitchRow, Text } from "../../components";
 import { useT } from "../../i18n";
 import { updateSettings, useSettings } from "../../stores/settings";
 import {
-  FLOATING,
   MOTION_MS,
   RADIUS,
   SPACE,
@@ -17,6 +16,7 @@ import {
 } from "../../theme";
 import { ColorLayerChoice } from "./ColorLayerChoice";
 import { ThemeChoice } from "./ThemeChoice";
+import { RAISED } from "../Map/raised";
 
 interface Props {
   onClose: () => void;
@@ -96,7 +96,7 @@ export function LayersSheet({ onClose }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   surface: {
-    ...FLOATING,
+    ...RAISED,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

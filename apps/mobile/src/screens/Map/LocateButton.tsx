@@ -9,6 +9,7 @@ import { CAPITAL } from "../../map/camera";
 import { requestCamera } from "../../stores/mapSelection";
 import { showToast } from "../../stores/toast";
 import { useMapState } from "./mapState";
+import { RAISED } from "./raised";
 
 /** Null where the user or the device does not allow it. */
 async function findOwnPlace(): Promise<LngLat | null> {
@@ -53,6 +54,7 @@ export function LocateButton() {
     <>
       <IconButton
         floating
+        style={RAISED}
         icon={LocateFixed}
         label={t("map.locate.button")}
         active={state === "locating"}

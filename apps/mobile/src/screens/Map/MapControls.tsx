@@ -8,7 +8,7 @@ import { IconButton } from "../../components";
 import { useT } from "../../i18n";
 import type { MapFrame } from "../../map/camera";
 import { useSettings } from "../../stores/settings";
-import { FLOATING, RADIUS, SPACE, themedStyles } from "../../theme";
+import { RADIUS, SPACE, themedStyles } from "../../theme";
 import { Legend } from "./legend/Legend";
 import { LocateButton } from "./LocateButton";
 import { MapNotices } from "./MapNotices";
@@ -22,6 +22,7 @@ import {
 import { QuickFilters } from "./QuickFilters";
 import { SearchRow } from "./SearchRow";
 import { ToolCard } from "./tools/ToolCard";
+import { RAISED } from "./raised";
 
 /** The strip along the bottom where the tile provider's logo and credit stand. */
 const CREDIT_HEIGHT = 34;
@@ -58,6 +59,7 @@ export function MapControls({ frame, hasPanel }: Props) {
           <View style={styles.buttons}>
             <IconButton
               floating
+              style={RAISED}
               icon={Layers}
               label={t("map.layers")}
               active={hasLayers}
@@ -65,6 +67,7 @@ export function MapControls({ frame, hasPanel }: Props) {
             />
             <IconButton
               floating
+              style={RAISED}
               icon={Ruler}
               label={t("map.measure")}
               active={drawing !== null}
@@ -123,7 +126,7 @@ const useStyles = themedStyles((colors) => ({
   foot: { flex: 1, alignItems: "flex-end" },
   buttons: { gap: SPACE.sm, pointerEvents: "box-none" },
   zoom: {
-    ...FLOATING,
+    ...RAISED,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },

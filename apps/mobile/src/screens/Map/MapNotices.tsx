@@ -13,8 +13,9 @@ import { CAPITAL } from "../../map/camera";
 import { dealFilterOf, useFilters } from "../../stores/filters";
 import { requestCamera } from "../../stores/mapSelection";
 import { useSettings } from "../../stores/settings";
-import { FLOATING, RADIUS, SPACE, themedStyles, useTheme } from "../../theme";
+import { RADIUS, SPACE, themedStyles, useTheme } from "../../theme";
 import { moveCamera, retryMap, useMapState } from "./mapState";
+import { RAISED } from "./raised";
 
 const SLOW_MS = 600;
 
@@ -121,22 +122,22 @@ const useStyles = themedStyles((colors) => ({
     gap: 6,
     pointerEvents: "box-none",
   },
-  raised: { ...FLOATING, borderRadius: RADIUS.tag, pointerEvents: "none" },
+  raised: { ...RAISED, borderRadius: RADIUS.tag, pointerEvents: "none" },
   fitted: { maxWidth: "100%" },
-  offline: { ...FLOATING, maxWidth: "100%", borderRadius: RADIUS.sheet },
+  offline: { ...RAISED, maxWidth: "100%", borderRadius: RADIUS.sheet },
   pill: {
-    ...FLOATING,
+    ...RAISED,
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.tint,
   },
 
   spinner: {
-    ...FLOATING,
+    ...RAISED,
     padding: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,

@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { selectParcel, useMapSelection } from "../../stores/mapSelection";
+import { useLayout } from "../../theme";
 import { LayersSheet } from "../Layers/LayersSheet";
 import { ParcelPanel } from "../Parcel/ParcelPanel";
 import { MapCanvas } from "./MapCanvas";
@@ -16,6 +18,8 @@ const closeLayers = () => showLayers(false);
 export function MapScreen() {
   const pnu = useMapSelection((state) => state.pnu);
   const layersOpen = useMapState((state) => state.layersOpen);
+  const { isWide } = useLayout();
+  const { top } = useSafeAreaInsets();
   const { frames, onLayout } = useMapFrames(pnu !== null);
 
   useBackButton();
@@ -30,7 +34,7 @@ export function MapScreen() {
   return (
     <View testID="map-screen" style={styles.screen} onLayout={onLayout}>
       <MapCanvas frames={frames} />
-      <TopFade height={frames.now.top} />
+      <TopFade height={isWide ? top : frames.now.top} />
       <MapControls frame={frames.now} hasPanel={pnu !== null} />
       {pnu && <ParcelPanel pnu={pnu} onClose={closePanel} />}
       {layersOpen && <LayersSheet onClose={closeLayers} />}

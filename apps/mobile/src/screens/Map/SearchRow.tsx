@@ -5,7 +5,8 @@ import { Icon, IconButton, Text, Touchable } from "../../components";
 import { useT } from "../../i18n";
 import { useRootNavigation } from "../../navigation";
 import { useFilters, type Filters } from "../../stores/filters";
-import { FLOATING, RADIUS, SPACE, themedStyles } from "../../theme";
+import { RADIUS, SPACE, themedStyles } from "../../theme";
+import { RAISED } from "./raised";
 
 /** The two ends of a range are one criterion. */
 function countCriteria(filters: Filters): number {
@@ -37,6 +38,7 @@ export function SearchRow() {
       <View>
         <IconButton
           floating
+          style={RAISED}
           icon={SlidersHorizontal}
           label={
             active > 0 ? t("map.filtersActive", { active }) : t("map.filters")
@@ -66,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: "box-none",
   },
   search: {
-    ...FLOATING,
+    ...RAISED,
     flex: 1,
     flexDirection: "row",
     alignItems: "center",

@@ -6,10 +6,11 @@ import { ScrollView, View } from "react-native";
 import { Button, Icon, Text, Touchable } from "../../../components";
 import { useT } from "../../../i18n";
 import { updateSettings, useSettings } from "../../../stores/settings";
-import { FLOATING, RADIUS, SPACE, themedStyles } from "../../../theme";
+import { RADIUS, SPACE, themedStyles } from "../../../theme";
 import { startTool, useMapState } from "../mapState";
 import { ColorLayerKey } from "./ColorLayerKey";
 import { PriceKey, ThemeKey, ZoneKey } from "./SymbolKeys";
+import { RAISED } from "../raised";
 
 /** Explains what the view is mainly about: the colour layer, or else the zones or the prices. */
 export function Legend() {
@@ -75,7 +76,7 @@ export function Legend() {
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...FLOATING,
+    ...RAISED,
     flexShrink: 1,
     maxHeight: "100%",
     borderRadius: RADIUS.card,

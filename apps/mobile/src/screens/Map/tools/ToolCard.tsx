@@ -12,9 +12,10 @@ import {
   undo,
   type Drawing,
 } from "../../../map/drawing";
-import { FLOATING, RADIUS, SPACE, themedStyles } from "../../../theme";
+import { RADIUS, SPACE, themedStyles } from "../../../theme";
 import { closeTool, editDrawing, startTool } from "../mapState";
 import { ToolResult } from "./ToolResult";
+import { RAISED } from "../raised";
 
 export function ToolCard({ drawing }: { drawing: Drawing }) {
   const t = useT();
@@ -72,7 +73,7 @@ export function ToolCard({ drawing }: { drawing: Drawing }) {
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...FLOATING,
+    ...RAISED,
     flex: 1,
     maxWidth: 400,
     maxHeight: "100%",
