@@ -7,7 +7,11 @@ import type { ProjectFields } from "../source-rows.js";
 
 const MAX_UNITS = 1_000_000;
 
-export function readIdentity(row: { district: string; name: string; address?: string }): ProjectFields {
+export function readIdentity(row: {
+  district: string;
+  name: string;
+  address?: string;
+}): ProjectFields {
   return {
     district: required(textOrNull(row.district), "the district"),
     name: required(textOrNull(row.name), "the zone's name"),
@@ -17,8 +21,12 @@ export function readIdentity(row: { district: string; name: string; address?: st
 
 /** A number of homes or people, where 0 means none. */
 export function readCount(cell: string, field: string): number | null {
-  const count = readInteger(cell.replace(/(세대|명)$/, "").replace(/\.0{1,2}$/, ""), field);
-  if (count !== null && (count < 0 || count > MAX_UNITS)) throw new RowError(`${field} ${quoted(cell)} is out of range`);
+  const count = readInteger(
+    cell.replace(/(세대|명)$/, "").replace(/\.0{1,2}$/, ""),
+    field,
+  );
+  if (count !== null && (count < 0 || count > MAX_UNITS))
+    throw new RowError(`${field} ${quoted(cell)} is out of range`);
   return count;
 }
 
@@ -29,9 +37,18 @@ export function readUnits(cell: string, field: string): number | null {
 }
 
 /** Beside a known total, no rental units means none. */
-export function readSupply(row: { total: string; rental: string }): Pick<ProjectFields, "totalHouseholds" | "rentalUnits"> {
+export function readSupply(row: {
+  total: string;
+  rental: string;
+}): Pick<ProjectFields, "totalHouseholds" | "rentalUnits"> {
   const totalHouseholds = readUnits(row.total, "total households");
-  return { totalHouseholds, rentalUnits: (totalHouseholds ? readCount : readUnits)(row.rental, "rental units") };
+  return {
+    totalHouseholds,
+    rentalUnits: (totalHouseholds ? readCount : readUnits)(
+      row.rental,
+      "rental units",
+    ),
+  };
 }
 
 export function readArea(cell: string | undefined): number | null {
@@ -40,20 +57,36 @@ export function readArea(cell: string | undefined): number | null {
 
 /** The column is free text. A range or a list of limits is no single ratio. */
 export function parseRatio(cell: string): number | null {
-  const ratio = Number(/^([1-9]\d{1,3}(\.\d+)?)\s?%?$/.exec(cell)?.[1]);
-  return ratio > 0 ? ratio : null;
+  const ratio = /^([1-9]\d{1,3}([.,]\d+)?)\s?%?$/.exec(cell)?.[1];
+  return readPositive(ratio, "floor area ratio");
 }
 
 /** One cell for each size band; `limits` are the areas between the bands. */
-export function readSizeBands(tenure: "sale" | "rental", limits: (number | null)[], cells: string[]): ZoneDto["supplyBySize"] {
+export function readSizeBands(
+  tenure: "sale" | "rental",
+  limits: (number | null)[],
+  cells: string[],
+): ZoneDto["supplyBySize"] {
   return cells.flatMap((cell, band) => {
     const units = readUnits(cell, "units by size");
-    return units ? [{ tenure, minM2: limits[band - 1] ?? null, maxM2: limits[band] ?? null, units }] : [];
+    return units
+      ? [
+          {
+            tenure,
+            minM2: limits[band - 1] ?? null,
+            maxM2: limits[band] ?? null,
+            units,
+          },
+        ]
+      : [];
   });
 }
 
 /** Seoul's notice ids read `11000NTC202301300004`. */
-export function readNoticeId(cell: string | undefined): { noticeId: string | null; noticedOn: IsoDate | null } {
+export function readNoticeId(cell: string | undefined): {
+  noticeId: string | null;
+  noticedOn: IsoDate | null;
+} {
   const noticeId = textOrNull(cell)?.toUpperCase() ?? null;
   return { noticeId, noticedOn: parseDate(noticeId?.slice(8, 16)) };
 }

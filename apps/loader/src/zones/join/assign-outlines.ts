@@ -1,5 +1,5 @@
 import { groupBy } from "../../buildings/collections.js";
-import { absorb, canMerge, type Group } from "./group-rows.js";
+import { absorb, canMerge, leadRow, type Group } from "./group-rows.js";
 import {
   matchOutline,
   OUTLINE_RULES,
@@ -7,6 +7,7 @@ import {
   type OutlineMatch,
 } from "./match-outline.js";
 import { namesOf, shareAny, type Outline } from "./model.js";
+import { areOfOneTime } from "./same-project.js";
 
 export interface Project {
   rows: Group;
@@ -58,7 +59,11 @@ export function assignOutlines(
   ).values()) {
     const rivals: Project[] = [];
     for (const project of claimants.sort((a, b) => claimOf(a) - claimOf(b))) {
-      const same = rivals.find(({ rows }) => canMerge(rows, project.rows));
+      const same = rivals.find(
+        ({ rows }) =>
+          canMerge(rows, project.rows) &&
+          areOfOneTime(leadRow(rows), leadRow(project.rows)),
+      );
       if (same) {
         absorb(same.rows, project.rows);
         projects.delete(project);

@@ -42,12 +42,14 @@ const isEarly = ({ stage }: ProjectRow) =>
   !!stage &&
   (stage === "committee" || !hasReached(stage, "implementationApproved"));
 
-/** Names and lots are used again once a project is over. */
+/** Names, lots and sites are used again once a project is over. */
+export const areOfOneTime: RowTest = (a, b) =>
+  !(isFinished(a) && isEarly(b)) && !(isFinished(b) && isEarly(a));
+
 const couldBeOne: RowTest = (a, b) =>
   isSameMethod(a, b) &&
   !areSiblings(a.nameKey, b.nameKey) &&
-  !(isFinished(a) && isEarly(b)) &&
-  !(isFinished(b) && isEarly(a));
+  areOfOneTime(a, b);
 
 /** Signs that two rows of one district are one project, strongest first. */
 export const SIGNS: RowTest[] = [
