@@ -3,6 +3,7 @@ import { SetupError, withConnection } from "@piljido/database";
 import { auditDeals } from "../audit/deals.js";
 import { printTable } from "../audit/table.js";
 import { auditPlacement } from "../placement/audit.js";
+import { auditZones } from "../zones/audit.js";
 import { databaseUrlFromEnvironment, runCommand } from "./command.js";
 
 const USAGE =
@@ -37,6 +38,7 @@ await runCommand(async () => {
       );
     (await auditDeals(db)).forEach(printTable);
     (await auditPlacement(db, scope)).forEach(printTable);
+    (await auditZones(db)).forEach(printTable);
     return true;
   });
 });
