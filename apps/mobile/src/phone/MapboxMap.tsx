@@ -6,7 +6,7 @@ import {
   type ScreenPointPayload,
 } from "@rnmapbox/maps";
 import type { Feature, Point, Position } from "geojson";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ZOOM_RANGE } from "../map/camera";

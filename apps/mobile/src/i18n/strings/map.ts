@@ -3,8 +3,7 @@ import { defineStrings } from "../defineStrings";
 export const map = defineStrings({
   en: {
     label: "Map of deals and zones",
-    search: "Search",
-    searchHint: "Address, building, station, zone",
+    search: "Search address, station, zone",
     filters: "Filters",
     filtersActive: "Filters, {{active}} active",
     layers: "Layers",
@@ -81,8 +80,7 @@ export const map = defineStrings({
   },
   ko: {
     label: "실거래가·정비구역 지도",
-    search: "검색",
-    searchHint: "주소, 건물, 지하철역, 구역 검색",
+    search: "주소, 건물, 지하철역, 구역 검색",
     filters: "필터",
     filtersActive: "필터, {{active}}개 적용 중",
     layers: "레이어",

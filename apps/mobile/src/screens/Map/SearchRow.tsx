@@ -26,13 +26,12 @@ export function SearchRow() {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={t("map.search")}
         style={styles.search}
         onPress={() => navigation.navigate("Search")}
       >
         <Icon icon={Search} color="primary" />
         <Text color="muted" numberOfLines={1} style={styles.hint}>
-          {t("map.searchHint")}
+          {t("map.search")}
         </Text>
       </Touchable>
       <View>
