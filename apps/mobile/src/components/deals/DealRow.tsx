@@ -16,6 +16,8 @@ import { DealTags } from "./DealTags";
 import { PricesPerPyeong } from "./PricesPerPyeong";
 import { leaseOf, placementOf, placeOf, propertyOf } from "./wording";
 
+const FACTS_IN_A_LINE = 2;
+
 interface Props {
   deal: DealDto;
   /** Names the deal's lot, for lists that span several. A text goes before the lot. */
@@ -81,7 +83,7 @@ export const DealRow = memo(function DealRow({
         ) : null}
         {(deal.placement !== "reported" || !deal.onMap) && (
           <Text variant="caption" color={deal.onMap ? "muted" : "warning"}>
-            {placementOf(deal, t)}
+            {placementOf(deal, t, FACTS_IN_A_LINE)}
           </Text>
         )}
         {note ? (

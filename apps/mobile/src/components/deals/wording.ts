@@ -49,15 +49,27 @@ export function leaseOf(
   );
 }
 
-function matchedFactsOf({ evidence }: DealDto, t: TFunction): string {
-  return (evidence?.matched ?? [])
-    .map((fact) => t(`parcel.placement.fact.${fact}`))
-    .join(", ");
+/** Strongest first; those past `most` are only counted. */
+function matchedFactsOf(
+  { evidence }: DealDto,
+  t: TFunction,
+  most = Infinity,
+): string {
+  const names = (evidence?.matched ?? []).map((fact) =>
+    t(`parcel.placement.fact.${fact}`),
+  );
+  const facts = names.slice(0, most).join(", ");
+  const rest = names.length - most;
+  return rest > 0 ? t("parcel.placement.andMore", { facts, rest }) : facts;
 }
 
 /** How the deal was placed, in a line. */
-export function placementOf(deal: DealDto, t: TFunction): string {
-  const facts = matchedFactsOf(deal, t);
+export function placementOf(
+  deal: DealDto,
+  t: TFunction,
+  mostFacts?: number,
+): string {
+  const facts = matchedFactsOf(deal, t, mostFacts);
   return dotted(
     t(`terms.placement.${deal.placement}`),
     facts && t("parcel.placement.matched", { facts }),

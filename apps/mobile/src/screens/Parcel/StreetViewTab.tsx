@@ -18,6 +18,7 @@ export function StreetViewTab({ parcel: { lat, lng, lotLabel } }: TabProps) {
   const format = useFormat();
   const styles = useStyles();
   const { streetImages } = useParts();
+  const [aspectRatio, setAspectRatio] = useState(3 / 2);
   const [isBroken, setBroken] = useState(false);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ["streetPhoto", lat, lng],
@@ -44,9 +45,13 @@ export function StreetViewTab({ parcel: { lat, lng, lotLabel } }: TabProps) {
                 source={{ uri: image.url }}
                 accessible
                 aria-label={t("parcel.streetView.photo", { place: lotLabel })}
-                resizeMode="contain"
+                onLoad={() =>
+                  Image.getSize(image.url, (width, height) =>
+                    setAspectRatio(width / height),
+                  )
+                }
                 onError={() => setBroken(true)}
-                style={styles.photo}
+                style={[styles.photo, { aspectRatio }]}
               />
               <Footnote>
                 {dotted(
@@ -74,7 +79,7 @@ export function StreetViewTab({ parcel: { lat, lng, lotLabel } }: TabProps) {
 const useStyles = themedStyles((colors) => ({
   photo: {
     width: "100%",
-    aspectRatio: 4 / 3,
+
     marginTop: SPACE.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.neutralTint,

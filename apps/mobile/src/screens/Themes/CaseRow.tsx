@@ -106,7 +106,12 @@ function Ledger({ themeCase }: Props) {
             )}
           </Text>
         </Text>
-        <Text variant="heading" color={ink} align="right" style={styles.profit}>
+        <Text
+          variant="bodyStrong"
+          color={ink}
+          align="right"
+          style={styles.profit}
+        >
           {format.signedMoney(profitWon)}
         </Text>
       </View>

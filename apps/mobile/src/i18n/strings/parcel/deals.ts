@@ -4,7 +4,7 @@ export const deals = defineStrings({
   en: {
     basisShort: {
       landArea: "Land",
-      floorArea: "Floor area",
+      floorArea: "Building",
     },
     perPyeongBy: {
       exclusiveArea: "Per pyeong of exclusive area",

@@ -40,7 +40,7 @@ export const panel = defineStrings({
       seeComparables: "See comparable sales nearby",
       offMap: "Unplaced deals in {{dong}}",
       thisDong: "this neighborhood",
-      offMapNote: "Not on the map. Some may be this lot's",
+      offMapNote: "Some may be this lot's",
     },
   },
   ko: {
@@ -82,7 +82,7 @@ export const panel = defineStrings({
       seeComparables: "주변 유사 거래 보기",
       offMap: "{{dong}} 위치 미확인 거래",
       thisDong: "이 동네",
-      offMapNote: "지도에 없는 거래로, 이 필지의 거래가 있을 수 있어요",
+      offMapNote: "이 필지의 거래가 있을 수 있어요",
     },
   },
 });

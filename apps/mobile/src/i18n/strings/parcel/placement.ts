@@ -2,10 +2,11 @@ import { defineStrings } from "../../defineStrings";
 
 export const placement = defineStrings({
   en: {
-    matched: "matched on {{facts}}",
+    matched: "by {{facts}}",
+    andMore: "{{facts}} and {{rest}} more",
     offMap: "its parcel is not on the map",
     reported: "The ministry published this deal with its full lot number.",
-    masked: "The ministry published the lot only as {{lot}}.",
+    masked: "The ministry masks this lot number as “{{lot}}”.",
     inferred:
       "Of the lots it could be, this is the only one that matches on {{facts}}.",
     rebuilt:
@@ -38,9 +39,10 @@ export const placement = defineStrings({
   },
   ko: {
     matched: "{{facts}} 일치",
+    andMore: "{{facts}} 외 {{rest}}개",
     offMap: "지도에 없는 필지",
     reported: "국토교통부가 전체 지번을 공개한 거래예요.",
-    masked: "국토교통부는 지번을 {{lot}}까지만 공개했어요.",
+    masked: "국토교통부는 이 거래의 지번을 ‘{{lot}}’처럼 가려서 공개해요.",
     inferred: "후보 필지 가운데 {{facts}} 정보가 맞는 곳은 이 필지뿐이에요.",
     rebuilt:
       "신축이 있었던 필지로, 건축물대장에는 거래된 건물의 이전 또는 이후 건물이 올라 있어요.",

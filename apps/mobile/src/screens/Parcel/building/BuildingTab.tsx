@@ -9,6 +9,7 @@ import { useRegisterWord } from "../../../i18n/registerWords";
 import { SPACE } from "../../../theme";
 import { TabPage } from "../TabPage";
 import type { TabProps } from "../tabs";
+import { blockName } from "./blockName";
 import { BuildingTitle } from "./BuildingTitle";
 import { Floors, Tenants } from "./FloorLists";
 
@@ -24,7 +25,9 @@ export function BuildingTab({ parcel: { buildings, otherTenants } }: TabProps) {
     index: number,
   ) =>
     dotted(
-      block ?? name ?? t("parcel.building.numbered", { number: index + 1 }),
+      blockName(block, t) ??
+        name ??
+        t("parcel.building.numbered", { number: index + 1 }),
       word(use),
       totalFloorAreaM2 !== null && format.shortArea(totalFloorAreaM2),
     );

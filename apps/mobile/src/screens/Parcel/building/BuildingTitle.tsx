@@ -5,6 +5,7 @@ import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { Footnote } from "../Footnote";
 import { RegisterFact } from "../RegisterFact";
+import { blockName } from "./blockName";
 
 /** The register's title section (표제부). */
 export function BuildingTitle({ building }: { building: BuildingDto }) {
@@ -42,7 +43,7 @@ export function BuildingTitle({ building }: { building: BuildingDto }) {
   return (
     <Section
       title={t("parcel.building.register")}
-      note={dotted(building.name, building.block)}
+      note={dotted(building.name, blockName(building.block, t))}
     >
       <TagRow>
         {building.underConstruction && (

@@ -1,6 +1,7 @@
 import type { ComparableSale, ParcelDto } from "@piljido/domain";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useEffect } from "react";
+import { StyleSheet } from "react-native";
 import { Button, Section, Tag, TagRow } from "../../../components";
 import { DealRow } from "../../../components/deals";
 import { dealTable } from "../../../components/deals/dealTable";
@@ -9,6 +10,7 @@ import { useFormat, useT, type Formatter } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { useRegisterWord } from "../../../i18n/registerWords";
 import { highlightPlaces } from "../../../stores/mapSelection";
+import { SPACE } from "../../../theme";
 import { useFrameOnMap } from "../useFrameOnMap";
 import type { Comparison } from "./comparison";
 
@@ -86,16 +88,7 @@ export function ComparableSales({
       title={title}
       trailing={
         sales.length > 0 && (
-          <>
-            <Button
-              variant="plain"
-              icon={MapPin}
-              label={t("common.tabs.MapTab")}
-              aria-label={t("common.showOnMap")}
-              onPress={() => frameOnMap([parcel, ...sales])}
-            />
-            <ExportButton name={`${parcel.lotLabel} ${title}`} table={table} />
-          </>
+          <ExportButton name={`${parcel.lotLabel} ${title}`} table={table} />
         )
       }
     >
@@ -104,6 +97,15 @@ export function ComparableSales({
           <Tag key={criterion} label={criterion} />
         ))}
       </TagRow>
+      {sales.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={MapPin}
+          label={t("parcel.comparables.showAll")}
+          onPress={() => frameOnMap([parcel, ...sales])}
+          style={styles.showAll}
+        />
+      )}
       {sales.map((sale) => (
         <DealRow
           key={sale.deal.id}
@@ -115,3 +117,5 @@ export function ComparableSales({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ showAll: { marginTop: SPACE.md } });
