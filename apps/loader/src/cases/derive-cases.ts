@@ -1,5 +1,5 @@
 import { inBatches, type LoadContext, type Step } from "../pipeline/step.js";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 import { findCases, type ResoldLot, type Sale } from "./find-cases.js";
 
 const MASKS_PER_QUERY = 50;

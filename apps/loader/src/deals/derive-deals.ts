@@ -1,6 +1,6 @@
 import { inBatches, type LoadContext, type Step } from "../pipeline/step.js";
 import { PUBLISHED_COLUMNS, publishedDeals } from "./published-deals.js";
-import { analyseRoughly, byIndex, tempTable } from "./temp-table.js";
+import { analyseRoughly, byIndex, tempTable } from "../sql/temp-table.js";
 
 const DONGS_PER_BATCH = 100;
 

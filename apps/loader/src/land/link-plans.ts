@@ -1,4 +1,4 @@
-import { byIndex } from "../deals/temp-table.js";
+import { byIndex } from "../sql/temp-table.js";
 import type { Step } from "../pipeline/step.js";
 import { PLANS } from "./stages.js";
 

@@ -1,7 +1,7 @@
 import type { Queryable } from "@piljido/database";
-import { byIndex } from "../deals/temp-table.js";
+import { byIndex } from "../sql/temp-table.js";
 import type { Step } from "../pipeline/step.js";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 
 const PARCELS_PER_BATCH = 5000;
 

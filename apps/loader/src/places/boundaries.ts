@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import type { Step } from "../pipeline/step.js";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 import { BOUNDARIES } from "./stages.js";
 
 const precedence = (row: string) =>

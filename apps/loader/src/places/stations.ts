@@ -1,5 +1,5 @@
 import type { Step } from "../pipeline/step.js";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 import { STATIONS } from "./stages.js";
 
 /** One station's platforms lie within this of each other. The two stations called 신촌 are 700 m apart. */

@@ -7,7 +7,7 @@ import {
   type KnownRegion,
   type Succession,
 } from "./succession.js";
-import { syncRows } from "./sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 
 /** The code tables carry no edition, so a code that any of them calls abolished stays so. */
 const MERGE_SOURCES = `

@@ -3,7 +3,7 @@ import { OUTLINES } from "../land/stages.js";
 import type { Change, LoadContext, Step } from "../pipeline/step.js";
 import { codedColumns } from "./coded-columns.js";
 import { recodeColumn } from "./recode-column.js";
-import { syncRows } from "./sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 
 const EVERY_CHANGE: Change[] = [
   "regions",

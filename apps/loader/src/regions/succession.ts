@@ -1,6 +1,6 @@
 import { isVillage, type NameParts } from "./codes.js";
 import { DISTRICT_CHANGES, RENAMED_DONGS } from "./district-changes.js";
-import { grouped } from "./grouped.js";
+import { groupBy } from "../collections.js";
 
 export interface KnownRegion extends NameParts {
   code: string;
@@ -44,7 +44,7 @@ function isPlainRename(old: KnownRegion, heir: KnownRegion): boolean {
 
 /** The history's links that the names bear out. Some of its links are off by a row, and some point backwards. */
 function publishedLinks(regions: KnownRegion[]): Link[] {
-  const claimsOn = grouped(
+  const claimsOn = groupBy(
     regions.filter(({ formerCode }) => formerCode),
     ({ formerCode }) => formerCode ?? "",
   );
@@ -68,7 +68,7 @@ function namesakes(
   heirs: KnownRegion[],
   keyOf: (region: KnownRegion) => string,
 ) {
-  const heirsByKey = grouped(heirs, keyOf);
+  const heirsByKey = groupBy(heirs, keyOf);
   return olds.flatMap((old) =>
     (heirsByKey.get(keyOf(old)) ?? []).map((heir) => ({ old, heir })),
   );
@@ -125,7 +125,7 @@ function linksOf(regions: KnownRegion[]): Link[] {
 
 /** Follows each abolished code to the live ones that hold its lots under the same numbers. */
 export function successionsOf(regions: KnownRegion[]): Succession[] {
-  const linksFrom = grouped(linksOf(regions), ({ from }) => from);
+  const linksFrom = groupBy(linksOf(regions), ({ from }) => from);
   const abolished = new Set(
     regions.filter(({ isAbolished }) => isAbolished).map(({ code }) => code),
   );

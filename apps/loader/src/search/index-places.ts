@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import { coreName } from "@piljido/domain";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 import { entriesOf, replaceEntries, type Named } from "./entries.js";
 
 const EVERY_TARGET = [""];

@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import { dongCodeOf, parseSearchQuery, roadAddressKey } from "@piljido/domain";
-import { grouped } from "../regions/grouped.js";
+import { groupBy } from "../collections.js";
 import { entriesOf, replaceEntries, type Entry } from "./entries.js";
 
 interface Address extends Entry {
@@ -33,7 +33,7 @@ function addressOf(pnu: string, fullAddress: string): Address[] {
 /** A road is listed once in each dong, at the middle one of its addresses there. */
 function roadEntries(addresses: Address[]): Entry[] {
   return [
-    ...grouped(
+    ...groupBy(
       addresses,
       ({ target, road }) => dongCodeOf(target) + road,
     ).values(),

@@ -1,5 +1,5 @@
 import { inBatches, type LoadContext, type Subject } from "../pipeline/step.js";
-import { byIndex } from "../deals/temp-table.js";
+import { byIndex } from "../sql/temp-table.js";
 import { indexBuildings } from "./index-buildings.js";
 import { indexRegions, indexStations, indexZones } from "./index-places.js";
 import { indexRoads } from "./index-roads.js";

@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import type { LoadContext, Step } from "../pipeline/step.js";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "../sql/sync-rows.js";
 import { writeStageTimes } from "./figures/stage-times.js";
 import {
   readAliases,
@@ -11,7 +11,7 @@ import {
 } from "./join-inputs.js";
 import { joinZones, type Joined } from "./join/join.js";
 import { prepare } from "./join/prepare.js";
-import { syncTable } from "./sync-table.js";
+import { syncTable } from "../sql/sync-table.js";
 
 const MERGED_COLUMNS =
   `name sido district place_name project_type method rebuilds stage status stage_date stage_dates area_m2

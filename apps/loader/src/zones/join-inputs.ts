@@ -1,5 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import { groupBy } from "../buildings/collections.js";
+import { groupBy } from "../collections.js";
 import type {
   Edition,
   LotPlaces,

@@ -1,6 +1,6 @@
 import { readPositive } from "../../values/numbers.js";
 import { readPnu } from "../../values/text.js";
-import { derivedId } from "../collections.js";
+import { derivedId } from "../../collections.js";
 import { headedTable } from "../headed-table.js";
 import { readFloorLabel } from "../labels.js";
 import { pastDate } from "../past-dates.js";

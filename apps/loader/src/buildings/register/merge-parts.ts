@@ -1,6 +1,6 @@
 import type { Change, LoadContext } from "../../pipeline/step.js";
 import type { Stage } from "../../reading/stage.js";
-import { dongsWrittenBy, mergeNewest } from "../merge-newest.js";
+import { dongsWrittenBy, mergeNewest } from "../../sql/merge-newest.js";
 
 interface Parts {
   stage: Stage;

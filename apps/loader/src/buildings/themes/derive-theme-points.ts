@@ -1,7 +1,7 @@
 import type { Theme } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
-import { dongsWithRows } from "../dongs-with-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
+import { dongsWithRows } from "../../sql/dongs-with-rows.js";
 
 /** The trade's usual bound for a 꼬마빌딩. */
 const SMALL_BUILDING_M2 = 3000;

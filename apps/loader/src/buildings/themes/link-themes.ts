@@ -1,5 +1,5 @@
 import type { LoadContext, Step } from "../../pipeline/step.js";
-import { mergeNewest, mergeStage } from "../merge-newest.js";
+import { mergeNewest, mergeStage } from "../../sql/merge-newest.js";
 import { AGENCIES, RENT_DISTRICTS, RENT_FIGURES, SHOPS } from "./stages.js";
 
 /** The list holds only open shops, so one that a newer edition of its dong lacks has closed. */

@@ -1,9 +1,9 @@
 import type { Queryable } from "@piljido/database";
 import type { IsoDate } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
-import { groupBy } from "../collections.js";
-import { dongsWithRows } from "../dongs-with-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
+import { groupBy } from "../../collections.js";
+import { dongsWithRows } from "../../sql/dongs-with-rows.js";
 import { oldAfterYears, useClassOf } from "./classify.js";
 import { matchFloors, type FloorList } from "./match-floors.js";
 import { mergeLot, type Building } from "./merge-lot.js";

@@ -1,5 +1,5 @@
 import type { Step } from "../../pipeline/step.js";
-import { dongsWrittenBy, mergeStage } from "../merge-newest.js";
+import { dongsWrittenBy, mergeStage } from "../../sql/merge-newest.js";
 import { mergeParts } from "../register/merge-parts.js";
 import { ATTACHED_LOTS, FLOORS, PERMITS } from "./stages.js";
 

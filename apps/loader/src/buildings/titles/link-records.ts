@@ -1,5 +1,5 @@
 import type { Step } from "../../pipeline/step.js";
-import { dongsWrittenBy } from "../merge-newest.js";
+import { dongsWrittenBy } from "../../sql/merge-newest.js";
 import { RECORDS } from "./stages.js";
 
 /**

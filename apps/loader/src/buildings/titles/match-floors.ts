@@ -1,4 +1,4 @@
-import { onlyOne } from "../collections.js";
+import { onlyOne } from "../../collections.js";
 import type { Building } from "./merge-lot.js";
 
 /** The floors that the register lists under one title. */

@@ -1,5 +1,5 @@
 import type { IsoDate } from "@piljido/domain";
-import { derivedId, groupBy } from "../collections.js";
+import { derivedId, groupBy } from "../../collections.js";
 import type { BuildingFacts } from "./facts.js";
 import { matchRecords } from "./match-records.js";
 import {

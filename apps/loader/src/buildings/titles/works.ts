@@ -1,5 +1,5 @@
 import { addDays, koreanDate, type IsoDate } from "@piljido/domain";
-import { derivedId } from "../collections.js";
+import { derivedId } from "../../collections.js";
 import type { BuildingFacts } from "./facts.js";
 import type { Building } from "./merge-lot.js";
 

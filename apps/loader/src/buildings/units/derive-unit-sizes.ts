@@ -1,5 +1,5 @@
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
 
 const SIZES = `
   SELECT pnu, area_m2, property_type, units, low_share_m2, high_share_m2, (

@@ -1,7 +1,7 @@
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
-import { groupBy } from "../collections.js";
-import { dongsWithRows } from "../dongs-with-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
+import { groupBy } from "../../collections.js";
+import { dongsWithRows } from "../../sql/dongs-with-rows.js";
 import type { UnitRecord } from "./match-units.js";
 import { mergeUnits } from "./merge-units.js";
 

@@ -1,5 +1,5 @@
 import type { Step } from "../../pipeline/step.js";
-import { mergeStage } from "../merge-newest.js";
+import { mergeStage } from "../../sql/merge-newest.js";
 import { mergeParts } from "../register/merge-parts.js";
 import { UNIT_AREAS, UNIT_PRICES, UNITS } from "./stages.js";
 

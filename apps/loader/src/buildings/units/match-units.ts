@@ -1,5 +1,5 @@
 import type { PropertyType } from "@piljido/domain";
-import { addTo, onlyOne } from "../collections.js";
+import { addTo, onlyOne } from "../../collections.js";
 
 /** A row of `unit_source`, with its areas summed and its prices. */
 export interface UnitRecord {

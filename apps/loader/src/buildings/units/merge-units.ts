@@ -1,4 +1,4 @@
-import { derivedId, groupBy, onlyOne } from "../collections.js";
+import { derivedId, groupBy, onlyOne } from "../../collections.js";
 import { landShareM2 } from "./land-share.js";
 import {
   known,

@@ -3,7 +3,7 @@ import type { Output } from "../../reading/output.js";
 import { readInteger, readPositive } from "../../values/numbers.js";
 import { withoutOwnerNames } from "../../values/owner-names.js";
 import { required, textOrNull } from "../../values/text.js";
-import { derivedId } from "../collections.js";
+import { derivedId } from "../../collections.js";
 import { readBlock, readFloorLabel, readHo, readRecordKey } from "../labels.js";
 import { floorOf, requiredKey, type RegisterRow } from "../register/fields.js";
 import type { Origin } from "../register/layout.js";

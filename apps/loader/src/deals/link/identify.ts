@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import type { LoadContext } from "../../pipeline/step.js";
-import { analyseRoughly, byHashing, tempTable } from "../temp-table.js";
+import { analyseRoughly, byHashing, tempTable } from "../../sql/temp-table.js";
 
 const SHARED_DETAILS = `lot_key, area_m2, land_area_m2, land_share_m2, block, build_year, building_use, land_category,
   lease_start, lease_end, is_renewal, used_renewal_right, previous_deposit_won, previous_rent_won, is_share, is_direct`;

@@ -1,6 +1,6 @@
 import type { Step } from "../../pipeline/step.js";
 import { DEALS, PAGES, RANGES } from "../stages.js";
-import { analyseRoughly } from "../temp-table.js";
+import { analyseRoughly } from "../../sql/temp-table.js";
 import { identify, TRAITS } from "./identify.js";
 import { moveDeals } from "./move-deals.js";
 import {

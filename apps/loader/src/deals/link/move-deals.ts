@@ -1,5 +1,5 @@
 import type { LoadContext } from "../../pipeline/step.js";
-import { tempTable } from "../temp-table.js";
+import { tempTable } from "../../sql/temp-table.js";
 import { identify, TRAITS } from "./identify.js";
 import { greatestOf, REVISABLE } from "./merged-columns.js";
 import { dongCodeOfKey } from "./places.js";

@@ -2,7 +2,7 @@ import type { Queryable } from "@piljido/database";
 import { quoted } from "../../errors.js";
 import type { LoadContext } from "../../pipeline/step.js";
 import { DEALS } from "../stages.js";
-import { tempTable } from "../temp-table.js";
+import { tempTable } from "../../sql/temp-table.js";
 
 const isCode = (key: string) => `${key} ~ '^\\d{10}$'`;
 

@@ -1,7 +1,7 @@
 import type { LoadContext } from "../../pipeline/step.js";
 import { REJECTIONS } from "../../reading/stage.js";
 import { PAGES, RANGES } from "../stages.js";
-import { tempTable } from "../temp-table.js";
+import { tempTable } from "../../sql/temp-table.js";
 
 /**
  * A pull is one answer of the ministry: a file, or the pages of one reply. Equal rows add up within

@@ -1,5 +1,5 @@
 import type { LoadContext } from "../../pipeline/step.js";
-import { tempTable } from "../temp-table.js";
+import { tempTable } from "../../sql/temp-table.js";
 import { writeDeals } from "./write-deals.js";
 
 /** A pull that lacks more deals than this, and over half of a month's, is stale or short. */

@@ -1,6 +1,6 @@
 import { dongCodeOf } from "@piljido/domain";
 import { median, quantile } from "simple-statistics";
-import { groupBy } from "../../buildings/collections.js";
+import { groupBy } from "../../collections.js";
 import type { Sale } from "./features.js";
 import { appraiser, train } from "./model.js";
 

@@ -2,7 +2,7 @@ import type { Queryable } from "@piljido/database";
 import type { IsoDate } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
 import { haveZonesChanged, newestContractDate } from "../figures/changes.js";
-import { syncTable } from "../sync-table.js";
+import { syncTable } from "../../sql/sync-table.js";
 import type { Home } from "./features.js";
 import { readZoneHomes, readZoneSales } from "./homes.js";
 import { appraiser } from "./model.js";

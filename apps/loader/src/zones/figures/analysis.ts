@@ -1,6 +1,6 @@
 import { ZONE_FIGURES, ZONE_THRESHOLDS } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
 
 const ENOUGH = ZONE_FIGURES.minParcelCoveragePct / 100;
 /** The ministry's frontage codes up to this one are roads open to cars. */

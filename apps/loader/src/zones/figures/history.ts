@@ -1,6 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import { M2_PER_PYEONG } from "@piljido/domain";
-import { syncRows } from "../../regions/sync-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
 
 /** A condition on `deal d`. */
 export const IS_PRICED_SALE =

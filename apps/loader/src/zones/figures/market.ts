@@ -1,10 +1,10 @@
 import type { Queryable } from "@piljido/database";
 import { popularityPeriod, pricePeriod, type IsoDate } from "@piljido/domain";
 import { sum } from "simple-statistics";
-import { byIndex } from "../../deals/temp-table.js";
+import { byIndex } from "../../sql/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../regions/sync-rows.js";
-import { syncTable } from "../sync-table.js";
+import { syncRows } from "../../sql/sync-rows.js";
+import { syncTable } from "../../sql/sync-table.js";
 import { haveZonesChanged, newestContractDate } from "./changes.js";
 import { IS_PRICED_SALE, MEDIAN_PER_PYEONG, writeHistory } from "./history.js";
 import {

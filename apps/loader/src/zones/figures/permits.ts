@@ -1,6 +1,6 @@
 import { lotLabelOf, type IsoDate, type Period } from "@piljido/domain";
 import type { Step } from "../../pipeline/step.js";
-import { syncTable } from "../sync-table.js";
+import { syncTable } from "../../sql/sync-table.js";
 import { LAND_PERMITS } from "../stages.js";
 import { haveZonesChanged } from "./changes.js";
 

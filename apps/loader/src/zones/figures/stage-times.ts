@@ -1,6 +1,6 @@
 import { STAGES } from "@piljido/domain";
 import type { Queryable } from "@piljido/database";
-import { syncRows } from "../../regions/sync-rows.js";
+import { syncRows } from "../../sql/sync-rows.js";
 
 const MIN_PEERS = 5;
 

@@ -1,4 +1,4 @@
-import { groupBy } from "../../buildings/collections.js";
+import { groupBy } from "../../collections.js";
 import { absorb, canMerge, leadRow, type Group } from "./group-rows.js";
 import {
   matchOutline,

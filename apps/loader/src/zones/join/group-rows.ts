@@ -1,4 +1,4 @@
-import { groupBy, onlyOne } from "../../buildings/collections.js";
+import { groupBy, onlyOne } from "../../collections.js";
 import { byTrust, listsProjects } from "../sources.js";
 import type { ProjectRow } from "./model.js";
 import { byNewestRow } from "./prepare.js";

@@ -1,4 +1,4 @@
-import { derivedId, groupBy } from "../../buildings/collections.js";
+import { derivedId, groupBy } from "../../collections.js";
 import { listsProjects } from "../sources.js";
 import { leadRow, type Group } from "./group-rows.js";
 import type { ProjectRow } from "./model.js";

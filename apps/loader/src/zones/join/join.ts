@@ -1,4 +1,4 @@
-import { groupBy } from "../../buildings/collections.js";
+import { groupBy } from "../../collections.js";
 import { listsProjects } from "../sources.js";
 import { assignOutlines } from "./assign-outlines.js";
 import { attachRows, groupRows } from "./group-rows.js";
@@ -13,11 +13,21 @@ export interface Joined {
 }
 
 /** Every table's rows and every layer's outlines, as one zone for each project. */
-export function joinZones({ projects: rows, outlines, records }: Prepared, geography: Geography, knownAliases: Map<string, string>): Joined {
+export function joinZones(
+  { projects: rows, outlines, records }: Prepared,
+  geography: Geography,
+  knownAliases: Map<string, string>,
+): Joined {
   const groups = groupRows(rows.filter(({ source }) => listsProjects(source)));
-  attachRows(groups, rows.filter(({ source }) => !listsProjects(source)));
+  attachRows(
+    groups,
+    rows.filter(({ source }) => !listsProjects(source)),
+  );
   const projects = assignOutlines(groups, outlines, geography);
-  const { ids, aliases } = assignIds(projects.map((project) => project.rows), knownAliases);
+  const { ids, aliases } = assignIds(
+    projects.map((project) => project.rows),
+    knownAliases,
+  );
   const context = {
     places: geography.places,
     copiesByShape: groupBy(outlines, ({ shapeId }) => shapeId),

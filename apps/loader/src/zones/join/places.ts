@@ -1,4 +1,4 @@
-import { groupBy } from "../../buildings/collections.js";
+import { groupBy } from "../../collections.js";
 import { dongKey, dongOfLot, lotKeyOf } from "./addresses.js";
 import type { Region } from "./model.js";
 

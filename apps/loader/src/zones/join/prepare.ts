@@ -1,5 +1,5 @@
 import { STAGES } from "@piljido/domain";
-import { groupBy } from "../../buildings/collections.js";
+import { groupBy } from "../../collections.js";
 import { byTrust } from "../sources.js";
 import { lotId, parseAddress } from "./addresses.js";
 import {

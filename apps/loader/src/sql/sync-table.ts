@@ -1,5 +1,5 @@
 import type { Queryable } from "@piljido/database";
-import { syncRows } from "../regions/sync-rows.js";
+import { syncRows } from "./sync-rows.js";
 
 /** Makes a table hold these rows, which are keyed by column name. */
 export async function syncTable(
