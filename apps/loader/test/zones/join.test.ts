@@ -1,4 +1,4 @@
-import { headedCsv, shapefile, zonePlanTable } from "@piljido/file-writers";
+import { shapefile, zonePlanTable } from "@piljido/file-writers";
 import { describe, expect, it } from "vitest";
 import { block, facts, progress, records, sites } from "./files.js";
 import { useZones } from "./zones-of.js";
