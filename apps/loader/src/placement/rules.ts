@@ -159,7 +159,9 @@ export const RULES: Rule[] = [
       !deal.isShare && lot.structures.some(({ year }) => isSameYear(deal, year))
         ? withFacts(siteMatch(deal, lot), "buildYear")
         : null,
-    confirms: isDistinctive,
+    // Measured and whole-number areas fit a neighbour of the same year too often.
+    confirms: (deal, lot) =>
+      lot.areaIsRegistered === true && !Number.isInteger(deal.siteM2),
   },
   {
     name: "summedFloorArea",
