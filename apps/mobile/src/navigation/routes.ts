@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   MapTab: undefined;
-  ZonesTab: { section?: "rankings" | "newDeals" | "compare" } | undefined;
+  ZonesTab:
+    { section?: "rankings" | "all" | "newDeals" | "compare" } | undefined;
   ThemesTab: undefined;
   SavedTab: undefined;
   SettingsTab: undefined;

@@ -1,4 +1,4 @@
-import type { DealFilter, ZoneFilter } from "@piljido/domain";
+import type { DealFilter, DealType, ZoneFilter } from "@piljido/domain";
 import { z } from "zod";
 import { filtersSchema, type Filters } from "../storage/schemas";
 import { persistedValue } from "./persisted";
@@ -30,4 +30,9 @@ export function dealFilterOf({
 export function zoneFilterOf(filters: Filters): ZoneFilter {
   const { types, dealTypes, from, to, ...zoneFilter } = filters;
   return zoneFilter;
+}
+
+/** Without a choice of deal types, the map and the lists show sales. */
+export function dealTypesOf({ dealTypes }: DealFilter): DealType[] {
+  return dealTypes?.length ? dealTypes : ["sale"];
 }

@@ -55,6 +55,17 @@ test("the chart draws the basis that most zones share, and names those without i
   expectTexts("₩90,000,000/pyeong", /basis: 가람1구역, 라온3구역/);
 });
 
+test("a line that ended over five years ago shows with all years", async () => {
+  const points = [{ date: "2010-01-01", wonPerPyeong: 9_000_000, count: 2 }];
+  const quiet = { ...villas, trends: [{ ...villas.trends[0], points }] };
+  await compare([fullZone.id, quiet.id], {
+    zone: ({ id }) => (id === quiet.id ? quiet : fullZone),
+  });
+  expect(screen.queryByText("₩9,000,000/pyeong")).toBeNull();
+  await press("Show all years");
+  expectTexts("₩9,000,000/pyeong");
+});
+
 test("the export has numbers with their units and bases, and no zero for the unknown", async () => {
   const { saveFile } = await compare([fullZone.id, bareZone.id]);
   await press(/Export/);

@@ -1,5 +1,5 @@
 import { renewalCost } from "@piljido/domain";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useRead } from "../../api";
 import {
@@ -19,7 +19,7 @@ import { useWording } from "../Zones/parts/useWording";
 import { FIELDS, readFields, type Edits } from "./fields";
 import { prefillOf } from "./prefill";
 import { Results, Totals } from "./Results";
-import { Warnings } from "./Warnings";
+import { FlatAdvice, Warnings } from "./Warnings";
 
 export function CalculatorScreen({
   route,
@@ -31,6 +31,8 @@ export function CalculatorScreen({
   const language = useLanguage();
   const today = useToday();
   const [edits, setEdits] = useState<Edits>({});
+  // Choosing a parcel asks for its estimate; the other figures stay as typed.
+  useEffect(() => setEdits(({ appraisalWon, ...others }) => others), [pnu]);
 
   const zoneRead = useRead("zone", { id });
   const parcelRead = useRead("parcel", pnu ? { pnu } : null);
@@ -70,6 +72,7 @@ export function CalculatorScreen({
             {parcelRead.failure && (
               <Notice warning message={t("calculator.parcelFailed")} />
             )}
+            <Warnings zone={loaded} parcel={parcel} />
             <Section title={t("calculator.inputs")}>
               {FIELDS.map((name) => (
                 <TextField
@@ -97,7 +100,7 @@ export function CalculatorScreen({
               )}
             </Section>
             <Results cost={cost} />
-            <Warnings zone={loaded} parcel={parcel} />
+            <FlatAdvice zone={loaded} parcel={parcel} />
           </>
         )}
       </ReadState>

@@ -7,15 +7,40 @@ import { TransferWarning } from "../Zones/parts/TransferWarning";
 import { useWording } from "../Zones/parts/useWording";
 import type { Known } from "./prefill";
 
-/** What may stand between a buyer and a flat. Finding nothing is never put as an all-clear. */
-export function Warnings({ zone, parcel }: Known) {
-  const { t, format } = useWording();
+function lateBuilding({ zone, parcel }: Known) {
   const cutoff = latestRightsCutoff(zone);
-  const buildings = parcel?.buildings ?? [];
-  const later = buildings.find(
+  return parcel?.buildings.find(
     (building) => cutoff && mayBeBuiltAfter(building, cutoff),
   );
-  const building = later ?? buildings.find(({ approvalDate }) => approvalDate);
+}
+
+/** What may stand between this buyer and a flat. */
+export function Warnings(known: Known) {
+  return (
+    <>
+      <TransferWarning zone={known.zone} />
+      {lateBuilding(known) && <Cutoff {...known} />}
+    </>
+  );
+}
+
+/** Finding nothing to warn of is never put as an all-clear. */
+export function FlatAdvice(known: Known) {
+  const { t } = useWording();
+  return (
+    <Section title={t("calculator.flat")}>
+      {!lateBuilding(known) && <Cutoff {...known} />}
+      <Footnote>{t("calculator.noVerdict")}</Footnote>
+    </Section>
+  );
+}
+
+function Cutoff({ zone, parcel }: Known) {
+  const { t, format } = useWording();
+  const cutoff = latestRightsCutoff(zone);
+  const late = lateBuilding({ zone, parcel });
+  const building =
+    late ?? parcel?.buildings.find(({ approvalDate }) => approvalDate);
 
   function approval(): string | undefined {
     if (building?.underConstruction)
@@ -35,17 +60,13 @@ export function Warnings({ zone, parcel }: Known) {
     : t("calculator.cutoff.unknown");
 
   return (
-    <Section title={t("calculator.flat")}>
-      <TransferWarning zone={zone} />
-      <Notice
-        warning={!!later}
-        title={t(
-          later ? "calculator.cutoff.laterTitle" : "calculator.cutoff.title",
-        )}
-        facts={dotted(approval(), cutoffWords)}
-        message={t("calculator.cutoff.body")}
-      />
-      <Footnote>{t("calculator.noVerdict")}</Footnote>
-    </Section>
+    <Notice
+      warning={!!late}
+      title={t(
+        late ? "calculator.cutoff.laterTitle" : "calculator.cutoff.title",
+      )}
+      facts={dotted(approval(), cutoffWords)}
+      message={t("calculator.cutoff.body")}
+    />
   );
 }

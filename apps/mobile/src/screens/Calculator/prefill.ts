@@ -1,4 +1,5 @@
 import {
+  ASSUMED_RATE_PCT,
   monthsBetween,
   ZONE_FIGURES,
   type CostInputs,
@@ -11,8 +12,6 @@ import {
 import { dotted } from "../../i18n/dotted";
 import type { Wording } from "../../map/features/wording";
 import { sampleOf } from "../Zones/parts/zoneWords";
-
-const ASSUMED_RATE_PCT = 100;
 
 export interface Known {
   zone: ZoneDto;
@@ -79,6 +78,7 @@ export function prefillOf(
           source: dotted(
             t("calculator.source.median"),
             ...sampleOf(scale, wording),
+            format.period(scale.period),
           ),
         }
       : undefined;

@@ -1,5 +1,4 @@
-import type { DealType } from "@piljido/domain";
-import type { Filters } from "../../stores/filters";
+import { dealTypesOf, type Filters } from "../../stores/filters";
 import { typedNumber } from "../Zones/parts/typedNumber";
 
 export const COUNT_RANGES = [
@@ -31,13 +30,6 @@ export interface Problem {
   bound: Bound;
   kind: "count" | "year" | "countOrder" | "yearOrder";
   max: number;
-}
-
-/** Without a choice of deal types, the map and the lists show sales. */
-export function dealTypesOf({
-  dealTypes,
-}: Pick<Filters, "dealTypes">): DealType[] {
-  return dealTypes?.length ? dealTypes : ["sale"];
 }
 
 /** Only the lists that narrow anything, so that equal filters are stored alike. */

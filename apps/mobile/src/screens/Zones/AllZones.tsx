@@ -44,6 +44,7 @@ export function AllZones({ choice }: { choice: ZoneChoice }) {
         <>
           <TextField
             label={t("zones.all.find")}
+            placeholder={t("zones.all.example")}
             value={text}
             onChangeText={setText}
             maxLength={LIMITS.queryLength}

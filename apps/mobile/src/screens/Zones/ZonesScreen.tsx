@@ -3,7 +3,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { View } from "react-native";
 import { IconButton, Screen, SegmentedControl } from "../../components";
 import { useT } from "../../i18n";
-import { useRootNavigation } from "../../navigation";
+import { useRootNavigation, type TabParamList } from "../../navigation";
 import { useCompare } from "../../stores/compare";
 import { SPACE, useLayout } from "../../theme";
 import { AllZones } from "./AllZones";
@@ -16,16 +16,14 @@ const SECTIONS = ["rankings", "all", "newDeals", "compare"] as const;
 const LISTS = { rankings: Rankings, all: AllZones, newDeals: NewDeals };
 const CONTROL_MAX_WIDTH = 520;
 
-/** A link may name any section, known or not. */
-type Props = BottomTabScreenProps<{
-  ZonesTab: { section?: string } | undefined;
-}>;
+type Props = BottomTabScreenProps<TabParamList, "ZonesTab">;
 
 export function ZonesScreen({ route, navigation }: Props) {
   const t = useT();
   const { gutter, isWide } = useLayout();
   const root = useRootNavigation();
   const compared = useCompare(({ zoneIds }) => zoneIds.length);
+  // A link may name a section that does not exist.
   const section =
     SECTIONS.find((each) => each === route.params?.section) ?? "rankings";
   const List = section === "compare" ? null : LISTS[section];

@@ -31,6 +31,9 @@ export const detail = defineStrings({
     prices: {
       note: "Price per pyeong, as the median of each quarter's sales. Canceled, share and bulk sales are left out.",
       group: "Property type and basis",
+      showAll: "Show all years",
+      showRecent: "Show last {{years}} years",
+      unknown: "No prices are known for these zones.",
       none: "No sale with a price per pyeong is on record.",
     },
     deals: {
@@ -114,7 +117,7 @@ export const detail = defineStrings({
       overview: "사업 개요",
       supply: "공급 계획",
       analysis: "구역 분석",
-      entitlement: "권리가액",
+      entitlement: "추정 권리가액",
       regulations: "허가·규제",
       sources: "출처",
     },
@@ -132,6 +135,9 @@ export const detail = defineStrings({
     prices: {
       note: "분기별 매매 중위값이에요. 해제·지분·일괄 거래는 뺐어요.",
       group: "부동산 유형과 면적 기준",
+      showAll: "전체 기간 보기",
+      showRecent: "최근 {{years}}년만 보기",
+      unknown: "가격을 알 수 있는 구역이 없어요.",
       none: "평당가를 낼 수 있는 매매가 없어요.",
     },
     deals: {

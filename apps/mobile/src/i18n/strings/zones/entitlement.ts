@@ -15,7 +15,8 @@ export const entitlement = defineStrings({
     wholeHouse: "House with its land",
     lastPremium: "Latest premium {{amount}}",
     premiums: "Premiums in the past year",
-    premiumsNote: "Sale price less the estimated entitlement.",
+    premiumsNote:
+      "Sale price less the estimated entitlement, so also only a reference estimate.",
     morePremiums: "Show more ({{shown}} of {{total}})",
     noPremiums:
       "No sale of the past year is of a type that the model estimates well enough.",
@@ -47,7 +48,7 @@ export const entitlement = defineStrings({
     wholeHouse: "단독·다가구",
     lastPremium: "최근 프리미엄 {{amount}}",
     premiums: "최근 1년 프리미엄",
-    premiumsNote: "매매가에서 추정 권리가액을 뺀 값이에요.",
+    premiumsNote: "매매가에서 추정 권리가액을 뺀 참고용 추정치예요.",
     morePremiums: "더 보기 ({{shown}}/{{total}})",
     noPremiums: "최근 1년 매매 중 추정 정확도가 충분한 유형의 거래가 없어요.",
     premiumSum: "매매 {{price}} − 추정 {{estimate}}",

@@ -13,7 +13,8 @@ export const lists = defineStrings({
     filtered: "Filters: {{criteria}}",
     all: {
       find: "Zone name or district",
-      order: "By district and name",
+      example: "In Korean, such as 용산 or 경기 성남",
+      order: "By district, with each zone's typical price",
       none: "No zone matches",
       noneAdvice: "Try fewer words or filters.",
     },
@@ -69,7 +70,8 @@ export const lists = defineStrings({
     filtered: "필터: {{criteria}}",
     all: {
       find: "구역 이름 또는 지역",
-      order: "지역·이름순",
+      example: "예: 용산, 경기 성남",
+      order: "지역순, 금액은 투자 규모(중위 매매가)",
       none: "조건에 맞는 구역이 없어요",
       noneAdvice: "검색어나 필터를 줄여 보세요.",
     },

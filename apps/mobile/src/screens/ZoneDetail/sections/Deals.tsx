@@ -7,10 +7,10 @@ import { useT } from "../../../i18n";
 import { useRootNavigation } from "../../../navigation";
 import {
   dealFilterOf,
+  dealTypesOf,
   useFilters,
   zoneFilterOf,
 } from "../../../stores/filters";
-import { dealTypesOf } from "../../Filters/draft";
 import { ActiveFilters } from "../../Zones/parts/ActiveFilters";
 import { Notice } from "../../Zones/parts/Notice";
 import { MoreButton, type SectionProps } from "./pieces";

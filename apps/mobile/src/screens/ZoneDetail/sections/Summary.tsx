@@ -77,8 +77,8 @@ export function Summary({ zone }: SectionProps) {
 
 function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
   const wording = useWording();
-  const { text, notes, isBlank } = readFact(name, zone, wording);
-  const period = notes.length > 1 ? notes.at(-1) : undefined;
+  const { text, notes, period, isBlank } = readFact(name, zone, wording);
+  const lines = [dotted(...notes.slice(0, -1)), notes.at(-1), period];
   return (
     <View style={styles.fact}>
       <Text variant="captionStrong" color="secondary">
@@ -90,13 +90,12 @@ function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
       >
         {text}
       </Text>
-      {[dotted(...notes.filter((note) => note !== period)), period].map(
-        (line) =>
-          line ? (
-            <Text key={line} variant="caption" color="muted">
-              {line}
-            </Text>
-          ) : null,
+      {lines.map((line) =>
+        line ? (
+          <Text key={line} variant="caption" color="muted">
+            {line}
+          </Text>
+        ) : null,
       )}
     </View>
   );

@@ -70,7 +70,11 @@ export function RemoveButtons({ columns }: { columns: Column[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  names: { borderBottomWidth: 1, borderColor: colors.border },
+  names: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   name: {
     flexGrow: 1,
     alignItems: "center",

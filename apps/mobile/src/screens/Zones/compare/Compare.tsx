@@ -15,14 +15,15 @@ import { SPACE, TOUCH_TARGET, useLayout } from "../../../theme";
 import { Footnote } from "../../Parcel/Footnote";
 import { Notice } from "../parts/Notice";
 import { useWording } from "../parts/useWording";
+import { ZoneTrends } from "../parts/ZoneTrends";
 import { groupKey } from "../parts/zoneWords";
 import { ColumnNames, RemoveButtons } from "./ColumnHeads";
-import { CompareChart } from "./CompareChart";
 import { ComparedFact } from "./ComparedFact";
 import { COMPARED, comparisonTable } from "./comparison";
 import { useColumns } from "./useColumns";
 
 const max = MAX_COMPARED_ZONES;
+const NAMES_ROW = 2;
 
 export function Compare({ onAdd }: { onAdd: () => void }) {
   const wording = useWording();
@@ -40,7 +41,10 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
       />
     );
 
-  const zones = columns.flatMap(({ data }) => data ?? []);
+  const lines = columns.flatMap(({ data, color }) =>
+    data ? { zone: data, color } : [],
+  );
+  const zones = lines.map(({ zone }) => zone);
   const cachedAt = columns.flatMap((column) => column.cachedAt ?? []);
   const bases = new Set(
     zones.flatMap(({ pricePerPyeong }) =>
@@ -56,29 +60,38 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
       {cachedAt.length > 0 && (
         <OfflineBanner cachedAt={Math.min(...cachedAt)} />
       )}
-      <View style={[styles.tools, padded]}>
-        <Text variant="captionStrong" color="secondary" style={styles.count}>
-          {t("zones.compare.chosen", { zones: columns.length, max })}
-        </Text>
-        {columns.length < max && (
-          <Button variant="plain" icon={Plus} {...add} />
-        )}
-        {zones.length === columns.length && (
-          <ExportButton
-            name={t("zones.compare.fileName")}
-            table={() => comparisonTable(zones, wording)}
-          />
-        )}
-      </View>
-      <View style={padded}>
-        {columns.length === 1 && (
-          <Notice message={t("zones.compare.oneMore")} />
-        )}
-      </View>
-      <View style={table}>
-        <ColumnNames columns={columns} />
-      </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        stickyHeaderIndices={[NAMES_ROW]}
+        contentContainerStyle={styles.content}
+      >
+        <View
+          style={[
+            styles.tools,
+            { paddingLeft: gutter, paddingRight: gutter - SPACE.sm },
+          ]}
+        >
+          <Text variant="captionStrong" color="secondary" style={styles.count}>
+            {t("zones.compare.chosen", { zones: columns.length, max })}
+          </Text>
+          {columns.length < max && (
+            <Button variant="plain" icon={Plus} {...add} />
+          )}
+          {zones.length === columns.length && (
+            <ExportButton
+              name={t("zones.compare.fileName")}
+              table={() => comparisonTable(zones, wording)}
+            />
+          )}
+        </View>
+        <View style={padded}>
+          {columns.length === 1 && (
+            <Notice message={t("zones.compare.oneMore")} />
+          )}
+        </View>
+        <View style={table}>
+          <ColumnNames columns={columns} />
+        </View>
+
         <View style={table}>
           <RemoveButtons columns={columns} />
         </View>
@@ -102,7 +115,7 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
               {section === "deals" && (
                 <View style={padded}>
                   <Footnote>{t("zones.summary.investmentMeaning")}</Footnote>
-                  <CompareChart columns={columns} />
+                  <ZoneTrends lines={lines} />
                 </View>
               )}
             </Fragment>
@@ -117,7 +130,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: TOUCH_TARGET,
-    marginRight: -SPACE.sm,
   },
   count: { flex: 1 },
   content: { paddingBottom: SPACE.xxl },

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Text } from "../../../components";
 import { useLanguage } from "../../../i18n";
+import { dotted } from "../../../i18n/dotted";
 import {
   SPACE,
   themedStyles,
@@ -32,6 +33,9 @@ export function ComparedFact({
   const wording = useWording();
   const styles = useStyles();
   const variant = useValueVariant(columns.length);
+  const periods = new Set(
+    columns.map(({ data }) => data && readFact(name, data, wording).period),
+  );
   return (
     <View>
       <Text
@@ -40,7 +44,7 @@ export function ComparedFact({
         align="center"
         style={styles.label}
       >
-        {factLabel(name, wording)}
+        {dotted(factLabel(name, wording), ...periods)}
       </Text>
       <Cells columns={columns}>
         {({ data: zone }) => {

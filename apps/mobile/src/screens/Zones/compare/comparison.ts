@@ -46,7 +46,7 @@ export function comparisonTable(zones: ZoneDto[], wording: Wording) {
         unit ? t(`zones.unit.${unit}`) : null,
         ...facts.map(({ measure, text }) => measure?.value ?? text),
       ];
-      const bases = facts.map(({ notes }) => dotted(...notes));
+      const bases = facts.map(({ notes, period }) => dotted(...notes, period));
       return bases.some(Boolean)
         ? [values, [t("zones.compare.basisOf", { item }), null, ...bases]]
         : [values];

@@ -2,87 +2,22 @@ import {
   hasReached,
   shownPerPyeong,
   ZONE_FIGURES,
-  type CountedShare,
   type ZoneDto,
 } from "@piljido/domain";
 import { dotted } from "../../../i18n/dotted";
 import type { Wording } from "../../../map/features/wording";
-import { monthsIn, placeOf, sampleOf, statusOf, typesOf } from "./zoneWords";
-
-type Unit =
-  "won" | "m2" | "percent" | "years" | "months" | "homes" | "people" | "sales";
-
-interface Reading {
-  /** Null where it is not disclosed. */
-  text: string | null;
-  /** What the figure is made of, or why there is none. */
-  notes?: string[];
-  /** The figure as a spreadsheet takes it. */
-  measure?: { value: number; unit: Unit };
-  /** The text only explains that there is no figure. */
-  isBlank?: boolean;
-}
-
-type Reader = (zone: ZoneDto, wording: Wording) => Reading;
-
-function written(value: number, unit: Unit, { t, format }: Wording): string {
-  switch (unit) {
-    case "won":
-      return format.money(value);
-    case "m2":
-      return format.shortArea(Math.round(value));
-    case "percent":
-      return format.percent(value, 2);
-    case "months":
-      return format.duration(value);
-    default:
-      return t(`zones.amount.${unit}`, { value: format.number(value, 1) });
-  }
-}
-
-function measured(
-  value: number | null,
-  unit: Unit,
-  wording: Wording,
-  notes?: string[],
-): Reading {
-  return value === null
-    ? { text: null }
-    : { text: written(value, unit, wording), measure: { value, unit }, notes };
-}
-
-function figure(unit: Unit, valueOf: (zone: ZoneDto) => number | null): Reader {
-  return (zone, wording) => measured(valueOf(zone), unit, wording);
-}
-
-function share(counted: CountedShare | null, wording: Wording): Reading {
-  if (!counted) return { text: null };
-  const { number } = wording.format;
-  return measured(Math.round(counted.pct), "percent", wording, [
-    `${number(counted.count)}/${number(counted.total)}`,
-  ]);
-}
-
-function unknownDeals(zone: ZoneDto, { t }: Wording): Reading {
-  return {
-    text: null,
-    notes: [t(zone.hasOutline ? "zones.dealsNotLoaded" : "zones.noOutline")],
-  };
-}
-
-function noFigure(zone: ZoneDto, wording: Wording, reason: string): Reading {
-  return zone.dealCounts
-    ? { text: wording.t("zones.noFigure"), notes: [reason], isBlank: true }
-    : unknownDeals(zone, wording);
-}
-
-function needsSales(sales: number, { t }: Wording): string {
-  return t("zones.needsSales", { sales, months: ZONE_FIGURES.priceMonths });
-}
-
-function noneKnown({ t }: Wording): Reading {
-  return { text: t("zones.noneKnown"), isBlank: true };
-}
+import {
+  figure,
+  measured,
+  median,
+  needsSales,
+  noFigure,
+  noneKnown,
+  share,
+  unknownDeals,
+  type FactReader,
+} from "./readings";
+import { monthsIn, placeOf, statusOf, typesOf } from "./zoneWords";
 
 const READERS = {
   district: (zone) => ({ text: placeOf(zone) }),
@@ -103,12 +38,7 @@ const READERS = {
   price(zone, wording) {
     const price = zone.pricePerPyeong;
     if (price)
-      return measured(
-        shownPerPyeong(price.wonPerPyeong),
-        "won",
-        wording,
-        sampleOf(price, wording),
-      );
+      return median(shownPerPyeong(price.wonPerPyeong), price, wording);
     const reason = hasReached(zone.stage, "construction")
       ? wording.t("zones.notPricedWhileBuilding")
       : needsSales(ZONE_FIGURES.minPriceSales, wording);
@@ -117,7 +47,7 @@ const READERS = {
   investment(zone, wording) {
     const scale = zone.investmentScale;
     return scale
-      ? measured(scale.won, "won", wording, sampleOf(scale, wording))
+      ? median(scale.won, scale, wording)
       : noFigure(
           zone,
           wording,
@@ -193,7 +123,7 @@ const READERS = {
   rightsCutoff: ({ rightsCutoffDate }, { format }) => ({
     text: rightsCutoffDate && format.fullDate(rightsCutoffDate),
   }),
-} satisfies Record<string, Reader>;
+} satisfies Record<string, FactReader>;
 
 export type FactName = keyof typeof READERS;
 
@@ -203,17 +133,17 @@ export function factLabel(name: FactName, { t }: Wording): string {
 
 /** A fact in the words that the detail, the comparison and its export share. */
 export function readFact(name: FactName, zone: ZoneDto, wording: Wording) {
-  const read: Reader = READERS[name];
+  const read: FactReader = READERS[name];
   const {
     text,
     notes = [],
-    measure,
     isBlank = text === null,
+    ...rest
   } = read(zone, wording);
   return {
+    ...rest,
     text: text ?? wording.t("common.notDisclosed"),
     notes,
-    measure,
     isBlank,
   };
 }

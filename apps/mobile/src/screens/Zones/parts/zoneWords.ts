@@ -41,16 +41,15 @@ export function groupName(
   );
 }
 
-/** What a median is made of: type and basis, count, period. */
+/** What a median is made of: type, basis and count. */
 export function sampleOf(
   figure: PriceFigure | InvestmentScale,
-  { t, format }: Wording,
+  { t }: Wording,
 ): string[] {
   return [
     t(`terms.propertyType.${figure.propertyType}`),
     ...("basis" in figure ? [t(`terms.basis.${figure.basis}`)] : []),
     t("zones.medianOf", { sales: figure.count }),
-    format.period(figure.period),
   ];
 }
 

@@ -1,5 +1,9 @@
-import type { PriceGroup, TrendSeries, ZoneDto } from "@piljido/domain";
-import { useState } from "react";
+import {
+  monthsBetween,
+  type PriceGroup,
+  type TrendSeries,
+  type ZoneDto,
+} from "@piljido/domain";
 import { groupKey } from "./zoneWords";
 
 function saleTrends(zone: ZoneDto): TrendSeries[] {
@@ -14,7 +18,7 @@ export function trendOf(
 }
 
 /** First the group that most zones have, then the one behind their headline price, then the most traded. */
-function groupsOf(zones: ZoneDto[]): PriceGroup[] {
+export function groupsOf(zones: ZoneDto[]): PriceGroup[] {
   const distinct = new Map(
     zones.flatMap(saleTrends).map((trend) => [groupKey(trend), trend]),
   );
@@ -40,12 +44,21 @@ function groupsOf(zones: ZoneDto[]): PriceGroup[] {
     .map(({ group }) => group);
 }
 
-/** The one type and basis that a chart shows, and the others on offer. Null without any trend. */
-export function useTrendGroup(zones: ZoneDto[]) {
-  const [wanted, onChange] = useState<PriceGroup>();
-  const groups = groupsOf(zones);
-  const value =
-    groups.find((group) => wanted && groupKey(group) === groupKey(wanted)) ??
-    groups[0];
-  return value ? { groups, value, onChange } : null;
+/** The trends' last years, up to the newest point of any. Null where that is all of them. */
+export function lastYears<Trend extends TrendSeries>(
+  trends: Trend[],
+  years: number,
+): Trend[] | null {
+  const dates = trends
+    .flatMap(({ points }) => points.map(({ date }) => date))
+    .sort();
+  const isRecent = (date: string) =>
+    monthsBetween(date, dates.at(-1) ?? date) <= years * 12;
+  if (dates.every(isRecent)) return null;
+  return trends
+    .map((trend) => ({
+      ...trend,
+      points: trend.points.filter(({ date }) => isRecent(date)),
+    }))
+    .filter(({ points }) => points.length > 0);
 }
