@@ -234,6 +234,13 @@ describe("/rankings", () => {
     expect(await idsAt("/rankings/investment")).toBe("c,b,a");
     expect(await idsAt("/rankings/reconstruction")).toBe("g,d,c");
   });
+
+  it("ranks a suspended 재건축 after every active one", async () => {
+    await api.query("UPDATE zone SET status = 'suspended' WHERE id = 'g'");
+    const ranked = await idsAt("/rankings/reconstruction");
+    await api.query("UPDATE zone SET status = 'active' WHERE id = 'g'");
+    expect(ranked).toBe("d,c,g");
+  });
 });
 
 describe("/new-deals", () => {

@@ -48,7 +48,7 @@ const RANKINGS: Record<
   }),
   reconstruction: (_query, sql) => ({
     where: "z.method = 'reconstruction'",
-    rankBy: `array_position(${sql.add(STAGES)}::text[], z.stage) DESC, z.stage_date, z.total_households DESC NULLS LAST`,
+    rankBy: `z.status <> 'active', array_position(${sql.add(STAGES)}::text[], z.stage) DESC, z.stage_date, z.total_households DESC NULLS LAST`,
   }),
 };
 
