@@ -11,6 +11,7 @@ export * from "./rules/bands.js";
 export * from "./rules/cells.js";
 export * from "./rules/dates.js";
 export * from "./rules/money.js";
+export * from "./rules/new-deal.js";
 export * from "./rules/pnu.js";
 export * from "./rules/polygon.js";
 export * from "./rules/pyeong.js";

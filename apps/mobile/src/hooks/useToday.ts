@@ -2,7 +2,7 @@ import { localDate, type IsoDate } from "@piljido/domain";
 import { useSyncExternalStore } from "react";
 import { subscribeToMinutes } from "./clock";
 
-/** The device's date. It turns over at midnight and on resume; a deal is NEW while `confirmedAt` equals it. */
+/** The device's date. It turns over at midnight and on resume. */
 export function useToday(): IsoDate {
   return useSyncExternalStore(subscribeToMinutes, () => localDate(new Date()));
 }
