@@ -54,9 +54,9 @@ test("a pan fetches only new cells", async () => {
   await expect.poll(() => renderedFeatures(page, /^prices$/)).not.toEqual([]);
   const before = asked.length;
 
-  await page.mouse.move(300, 400);
+  await page.mouse.move(300, 250);
   await page.mouse.down();
-  await page.mouse.move(20, 700, { steps: 3 });
+  await page.mouse.move(20, 550, { steps: 3 });
   await page.mouse.up();
   await expect.poll(() => asked.length).toBeGreaterThan(before);
   await moveMap(page, town.center);

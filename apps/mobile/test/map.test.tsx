@@ -18,7 +18,7 @@ jest.mock("expo-location", () => ({
 const HERE = [126.978, 37.5665];
 
 const marker = (pnu, zoneId) =>
-  point(HERE, {
+  point(zoneId ? HERE : [126.979, 37.566], {
     pnu,
     zoneId,
     propertyType: "villa",
@@ -75,7 +75,7 @@ test("markers are asked for only from zoom 15", async () => {
 test("a pan within a cell asks for nothing and changes no source", async () => {
   const { backend } = await openMap();
   const before = map().scene;
-  await look(16.5, [126.9781, 37.5665]);
+  await look(16.2, [126.9781, 37.5665]);
   expect(backend.callsTo("markers")).toHaveLength(1);
   expect(map().scene.layers).toBe(before.layers);
   for (const { source } of before.layers) {

@@ -116,7 +116,8 @@ export function createCellLoader<Item>() {
       }
       wanted = new Map(requests.map((request) => [request.key, request]));
       forgetOldCells();
-      startQueued();
+      // Starting requests takes time too, so it does not share a task with the render that asked.
+      setTimeout(startQueued);
       publish();
     },
     /** Asks again for the view's failed, cached and stale cells. */

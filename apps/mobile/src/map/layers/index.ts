@@ -20,7 +20,7 @@ import {
   selectedPriceLayer,
 } from "./prices";
 import type { LayerOptions } from "./style";
-import { RENT_DISTRICT_LAYERS, themeLayer } from "./themes";
+import { rentDistrictLayers, themeLayer } from "./themes";
 import { drawingLayers, ownPlaceLayers } from "./tools";
 import { zoneBadgeLayer, zoneEdgeNameLayer, zoneShapeLayers } from "./zones";
 
@@ -33,7 +33,7 @@ export function sceneLayers(options: LayerOptions): SceneLayer[] {
     landLayer(options),
     ...parcelLayers(options),
     ...boundaryLayers(options),
-    ...RENT_DISTRICT_LAYERS,
+    ...rentDistrictLayers(options),
     ...zoneShapeLayers(options),
     ...selectionLayers(options),
     priceDotLayer(options),

@@ -130,7 +130,9 @@ function lineLayer({
   colorLayer,
   cadastral,
 }: LayerOptions): ParcelLayer {
-  const plainColor = colorLayer ? palette.halo : palette.lotLine;
+  // White lines would be lost on the slope ramp's pale end, where most lots are.
+  const plainColor =
+    colorLayer && colorLayer !== "slope" ? palette.halo : palette.lotLine;
   return {
     id: "line",
     type: "line",

@@ -11,24 +11,29 @@ import {
 
 const BUSINESS_NAME_ZOOM = 17;
 
-export const RENT_DISTRICT_LAYERS: SceneLayer[] = [
-  {
-    id: "rent-fills",
-    type: "fill",
-    source: "rentDistricts",
-    paint: { "fill-color": THEME_COLORS.rent, "fill-opacity": 0.12 },
-  },
-  {
-    id: "rent-lines",
-    type: "line",
-    source: "rentDistricts",
-    paint: {
-      "line-color": THEME_COLORS.rent,
-      "line-width": 2,
-      "line-dasharray": [2, 1.5],
+export function rentDistrictLayers({ colorLayer }: LayerOptions): SceneLayer[] {
+  return [
+    {
+      id: "rent-fills",
+      type: "fill",
+      source: "rentDistricts",
+      paint: {
+        "fill-color": THEME_COLORS.rent,
+        "fill-opacity": colorLayer ? 0 : 0.12,
+      },
     },
-  },
-];
+    {
+      id: "rent-lines",
+      type: "line",
+      source: "rentDistricts",
+      paint: {
+        "line-color": THEME_COLORS.rent,
+        "line-width": 2,
+        "line-dasharray": [2, 1.5],
+      },
+    },
+  ];
+}
 
 export function themeLayer({ palette, drawing }: LayerOptions): SceneLayer {
   return {

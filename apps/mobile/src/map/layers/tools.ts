@@ -1,7 +1,10 @@
 import type { SceneLayer, StyleValue } from "../mapView";
 import { bubbleLayout, get, is, type LayerOptions } from "./style";
 
-export function drawingLayers({ palette }: LayerOptions): SceneLayer[] {
+export function drawingLayers({
+  palette,
+  colorLayer,
+}: LayerOptions): SceneLayer[] {
   const color: StyleValue = [
     "case",
     is("invalid", true),
@@ -20,7 +23,7 @@ export function drawingLayers({ palette }: LayerOptions): SceneLayer[] {
       type: "fill",
       source: "drawing",
       filter: is("part", "area"),
-      paint: { "fill-color": color, "fill-opacity": 0.16 },
+      paint: { "fill-color": color, "fill-opacity": colorLayer ? 0 : 0.16 },
     },
     {
       ...line,

@@ -97,6 +97,7 @@ export function zoneEdgeNameLayer({ palette }: LayerOptions): SceneLayer {
       "text-field": get("label"),
       "text-size": 11,
       "text-max-angle": 25,
+      "text-offset": [0, 0.9],
     },
     paint: { ...haloedText(zoneColor(palette), palette), "text-halo-width": 2 },
   };

@@ -93,9 +93,7 @@ export function MapNotices({ showsOffline }: { showsOffline: boolean }) {
   const isSlow = useDebounced(isLoading, SLOW_MS) && isLoading;
   return (
     <View style={styles.column}>
-      <View style={styles.raised}>
-        <SampleDataLabel />
-      </View>
+      <SampleDataLabel />
       {isOffline && showsOffline && (
         <OfflineBanner cachedAt={fetchedAt} style={styles.offline} />
       )}
@@ -122,7 +120,6 @@ const useStyles = themedStyles((colors) => ({
     gap: 6,
     pointerEvents: "box-none",
   },
-  raised: { ...RAISED, borderRadius: RADIUS.tag, pointerEvents: "none" },
   fitted: { maxWidth: "100%" },
   offline: { ...RAISED, maxWidth: "100%", borderRadius: RADIUS.sheet },
   pill: {
