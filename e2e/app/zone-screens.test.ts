@@ -52,6 +52,9 @@ test.each([
     await button(page, /parcels$|필지 전체 보기/).click();
     await inspect("zone-estimates", /Tap one|누르면/);
     await button(page, /^1 .*(₩.* – |억~)/).click();
-    await inspect("calculator", /tested on sale prices$|검증한 참고용/);
+    await inspect(
+      "calculator",
+      /estimate, tested on sale prices|검증한 참고용/,
+    );
   },
 );

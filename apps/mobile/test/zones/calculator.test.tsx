@@ -70,6 +70,22 @@ test("an old sale is no starting price", async () => {
   );
 });
 
+test("an estimate of a type that failed its test is offered only as a range", async () => {
+  const accuracy = fullZone.entitlement.accuracy.map((each) => ({
+    ...each,
+    passes: false,
+  }));
+  await open(
+    {
+      ...fullZone,
+      entitlement: { ...fullZone.entitlement, premiums: [], accuracy },
+    },
+    fixtures.parcel,
+  );
+  expect(screen.getByLabelText("Appraisal")).toHaveDisplayValue("");
+  expectTexts(/₩201M – ₩312M · Too rough/);
+});
+
 test("a wrong figure is explained, and gives no result", async () => {
   await open(fullZone, fixtures.parcel);
   await type("Deposit or loan taken over", "400");

@@ -79,7 +79,7 @@ test("the export has numbers with their units and bases, and no zero for the unk
         "Price per pyeong (basis)",
         "",
         "Villa · Land share · Median of 12 · Sep 2025 – Aug 2026",
-        "No published outline",
+        "No outline",
       ],
       ["Sales in 90 days", "sales", "1", "Not disclosed"],
     ]),

@@ -85,7 +85,7 @@ test("a zone with no outline and no deals can be found and opened", async () => 
   await type("Zone name or district", "없는곳");
   expectTexts("No zone matches");
   await type("Zone name or district", " 나래 ");
-  expectTexts("No published outline");
+  expectTexts("No outline");
   await press(/나래2구역/);
   expect(screen.getByRole("heading", { name: "나래2구역" })).toBeOnTheScreen();
 });

@@ -42,13 +42,15 @@ export function readFields(
     const unit = isRate ? 1 : WON_PER_UNIT[language];
     const max = isRate ? MAX_RATE_PCT : MAX_WON / unit;
     const start = prefill[name];
-    const text = edits[name] ?? (start ? String(start.value / unit) : "");
+    const known = start?.value ?? null;
+    const text = edits[name] ?? (known === null ? "" : String(known / unit));
     const typed = typedNumber(text);
     const blank = {
       text,
       value: null,
       suffix: isRate ? "%" : t("calculator.moneyUnit"),
-      hint: t(`calculator.ask.${name}`),
+      hint:
+        start && known === null ? start.source : t(`calculator.ask.${name}`),
       error: null,
     };
     if (typed === null) return blank;

@@ -11,7 +11,7 @@ import {
 } from "@piljido/domain";
 import { dotted } from "../../i18n/dotted";
 import type { Wording } from "../../map/features/wording";
-import { sampleOf } from "../Zones/parts/zoneWords";
+import { sampleOf, typicalPrice } from "../Zones/parts/zoneWords";
 
 export interface Known {
   zone: ZoneDto;
@@ -22,7 +22,8 @@ export interface Known {
 }
 
 interface Start {
-  value: number;
+  /** Null where the source is too rough to fill the field. */
+  value: number | null;
   source: string;
 }
 
@@ -74,7 +75,7 @@ export function prefillOf(
     const scale = pnu ? null : zone.investmentScale;
     return scale
       ? {
-          value: scale.won,
+          value: typicalPrice(scale),
           source: dotted(
             t("calculator.source.median"),
             ...sampleOf(scale, wording),
@@ -86,29 +87,41 @@ export function prefillOf(
 
   function appraisal(): Start | undefined {
     const source = t("calculator.source.estimate");
+    const appraised = (entitledWon: number) =>
+      Number(((entitledWon * 100) / ratePct).toPrecision(3));
     // The estimate for the very home that was sold fits its price better than the lot's typical unit.
     const ofSale = zone.entitlement?.premiums.find(
       ({ dealId }) => dealId === sale?.id,
     );
-    if (ofSale) return { value: (ofSale.estimatedWon * 100) / ratePct, source };
-    return (
-      estimate && {
-        value: estimate.appraisalWon,
-        source: dotted(
-          source,
-          estimate.perUnit && t("zones.entitlement.perUnit"),
-        ),
-      }
+    if (ofSale) return { value: appraised(ofSale.estimatedWon), source };
+    if (!estimate) return undefined;
+
+    const range = t("zones.range", {
+      min: format.shortMoney(appraised(estimate.lowWon)),
+      max: format.shortMoney(appraised(estimate.highWon)),
+    });
+    const isTrusted = zone.entitlement?.accuracy.some(
+      ({ propertyType, passes }) =>
+        passes && propertyType === estimate.propertyType,
     );
+    return isTrusted
+      ? {
+          value: appraised(estimate.estimatedWon),
+          source: dotted(
+            source,
+            range,
+            estimate.perUnit && t("zones.entitlement.perUnit"),
+          ),
+        }
+      : {
+          value: null,
+          source: dotted(source, range, t("calculator.source.tooRough")),
+        };
   }
 
-  const appraised = appraisal();
   return {
     priceWon: price(),
-    appraisalWon: appraised && {
-      ...appraised,
-      value: Number(appraised.value.toPrecision(3)),
-    },
+    appraisalWon: appraisal(),
     ratePct: {
       value: ratePct,
       source: t(

@@ -9,12 +9,12 @@ import { StyleSheet, View } from "react-native";
 import { Section, TextField } from "../../components";
 import { useT } from "../../i18n";
 import { ZONE_COLORS } from "../../map/zoneColors";
+import { dealTypesOf } from "../../stores/filters";
 import { SPACE, useTheme } from "../../theme";
 import { ChoiceSection } from "./ChoiceSection";
 import { Contractors } from "./Contractors";
 import {
   COUNT_RANGES,
-  dealTypesOf,
   YEAR_RANGE,
   type Draft,
   type Problem,

@@ -109,6 +109,7 @@ function DealsOfDay({
           </View>
           <Text variant="caption" color="muted">
             {t(`zones.newDeals.note.${kind}`)}
+            {date && ` ${t("zones.newDeals.backfilled")}`}
           </Text>
         </>
       }

@@ -64,6 +64,10 @@ function Ranking({ tab, filters, choice }: Props) {
     { keepPrevious: true },
   );
   const ranking = read.data;
+  const rule = t(`zones.ranking.rule.${tab}`, {
+    days: ZONE_FIGURES.popularityDays,
+    months: ZONE_FIGURES.priceMonths,
+  });
   const sample =
     ranking &&
     dotted(
@@ -96,10 +100,11 @@ function Ranking({ tab, filters, choice }: Props) {
           )}
           <Notice
             facts={sample}
-            message={t(`zones.ranking.rule.${tab}`, {
-              days: ZONE_FIGURES.popularityDays,
-              months: ZONE_FIGURES.priceMonths,
-            })}
+            message={
+              tab === "reconstruction"
+                ? rule
+                : `${rule} ${t("zones.ranking.loadedOnly")}`
+            }
           />
         </>
       }

@@ -26,7 +26,7 @@ export const detail = defineStrings({
       unlistedAdvice:
         "The public tables dropped this project without saying why. Ask the district office where it stands.",
       unplaced:
-        "This zone's location is not disclosed, so it is not on the map.",
+        "This zone is not on the map, since we have neither its outline nor its lot's position.",
     },
     prices: {
       note: "Price per pyeong, as the median of each quarter's sales. Canceled, share and bulk sales are left out.",
@@ -41,7 +41,7 @@ export const detail = defineStrings({
       note: "Deals whose lot is unknown cannot be counted in a zone.",
       none: "No such deal is on record in this zone.",
       noOutline:
-        "This zone has no published outline, so it is unknown which deals lie inside it.",
+        "We have no outline for this zone, so it is unknown which deals lie inside it.",
       notLoaded:
         "This area's deals are not loaded, so their number and prices are unknown.",
       seeAll: "See all {{total, grouped}}",
@@ -78,8 +78,7 @@ export const detail = defineStrings({
         "Buildings on a road open to cars. The ordinance counts only roads of {{width}} m or wider, so its figure may be lower.",
       cleared:
         "From disposition approval on, buildings are vacated and pulled down, so these figures no longer describe the zone.",
-      noOutline:
-        "These figures need the zone's outline, which is not published.",
+      noOutline: "These figures need the zone's outline, which we do not have.",
       lowCoverage:
         "Loaded parcels cover {{covered}} of this zone. These figures need {{needed}}.",
       housingRule:
@@ -130,7 +129,7 @@ export const detail = defineStrings({
       transferTag: "지위 양도 제한 가능",
       unlistedAdvice:
         "공개 자료에서 이유 없이 빠진 사업이에요. 현재 상태는 구청에 확인하세요.",
-      unplaced: "위치가 공개되지 않아 지도에는 표시되지 않는 구역이에요.",
+      unplaced: "경계와 좌표 정보가 없어 지도에는 표시되지 않아요.",
     },
     prices: {
       note: "분기별 매매 중위값이에요. 해제·지분·일괄 거래는 뺐어요.",
@@ -143,9 +142,9 @@ export const detail = defineStrings({
     deals: {
       type: "거래 유형",
       note: "지번을 알 수 없는 거래는 구역에 포함되지 않아요.",
-      none: "이 구역에는 해당하는 거래가 없어요.",
+      none: "수집된 거래 중에는 해당하는 것이 없어요.",
       noOutline:
-        "구역 경계가 공개되지 않아, 어떤 거래가 구역 안에 있는지 알 수 없어요.",
+        "구역 경계 정보가 없어 어떤 거래가 구역 안에 있는지 알 수 없어요.",
       notLoaded:
         "이 지역의 실거래가 수집되지 않아 거래 건수와 가격을 알 수 없어요.",
       seeAll: "{{total, grouped}}건 전체 보기",
@@ -179,7 +178,7 @@ export const detail = defineStrings({
         "차가 다니는 도로에 접한 건물의 비율이에요. 조례는 폭 {{width}}m 이상 도로만 인정하므로 실제 값은 더 낮을 수 있어요.",
       cleared:
         "관리처분인가 뒤에는 이주와 철거가 진행되어, 아래 수치가 지금의 구역을 나타내지 않아요.",
-      noOutline: "구역 경계가 공개되지 않아 계산할 수 없어요.",
+      noOutline: "구역 경계 정보가 없어 계산할 수 없어요.",
       lowCoverage:
         "수집된 필지가 구역의 {{covered}}뿐이에요. {{needed}} 이상이어야 계산할 수 있어요.",
       housingRule:

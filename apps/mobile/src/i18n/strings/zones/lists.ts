@@ -33,10 +33,11 @@ export const lists = defineStrings({
         investment:
           "Highest {{months}}-month median price of each zone's most traded home type. It is a price, not the cash needed.",
         reconstruction:
-          "Reconstruction projects by furthest stage, then the earliest to reach it, then households. No sales are needed.",
+          "Reconstruction projects by furthest stage, then the earliest to reach it, then households. Suspended ones come last, and no sales are needed.",
       },
       minimum_one: "At least {{count}} sale",
       minimum_other: "At least {{count}} sales",
+      loadedOnly: "Only zones whose deals are loaded are ranked.",
       none: "No zone can be ranked",
       noneAdvice:
         "None that matches meets this ranking's rule. Every zone is still under All zones.",
@@ -50,6 +51,8 @@ export const lists = defineStrings({
         reconstruction:
           "By the day first published, which can be weeks after the contract.",
       },
+      backfilled:
+        "Deals that were loaded in bulk count under their contract day.",
       noneToday: "No new deals today",
       noneThatDay: "No new deals that day",
       lastDay: "The last day with any was {{date}}.",
@@ -90,10 +93,11 @@ export const lists = defineStrings({
         investment:
           "가장 많이 거래된 주택 유형의 {{months}}개월 중위 매매가가 높은 순이에요. 실투자금이 아니에요.",
         reconstruction:
-          "재건축 사업을 단계가 앞선 순, 그 단계에 먼저 이른 순, 세대수 순으로 정렬했어요. 거래가 없어도 포함돼요.",
+          "재건축 사업을 단계가 앞선 순, 그 단계에 먼저 이른 순, 세대수 순으로 정렬했어요. 중단된 사업은 맨 뒤에 두고, 거래가 없어도 포함해요.",
       },
       minimum_one: "매매 {{count}}건 이상",
       minimum_other: "매매 {{count}}건 이상",
+      loadedOnly: "실거래가 수집된 구역만 순위에 올라요.",
       none: "순위를 매길 구역이 없어요",
       noneAdvice:
         "이 랭킹의 기준을 채운 구역이 없어요. 모든 구역은 전체 구역에서 볼 수 있어요.",
@@ -107,6 +111,7 @@ export const lists = defineStrings({
         reconstruction:
           "처음 공개된 날 기준이라 계약일과는 몇 주 차이가 날 수 있어요.",
       },
+      backfilled: "한꺼번에 수집한 과거 거래는 계약일 기준이에요.",
       noneToday: "오늘은 신규 거래가 없어요",
       noneThatDay: "이날은 신규 거래가 없어요",
       lastDay: "마지막으로 신규 거래가 있던 날: {{date}}",

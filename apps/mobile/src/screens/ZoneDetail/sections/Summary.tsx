@@ -15,6 +15,9 @@ import {
 import { ZoneTags } from "../../Zones/parts/ZoneTags";
 import type { SectionProps } from "./pieces";
 
+/** A longer amount in large type would overrun half of a small phone. */
+const MAX_LARGE_LENGTH = 13;
+
 const KEY_FACTS: FactName[][] = [
   ["price", "investment"],
   ["households", "deterioration"],
@@ -78,6 +81,7 @@ export function Summary({ zone }: SectionProps) {
 function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
   const wording = useWording();
   const { text, notes, period, isBlank } = readFact(name, zone, wording);
+  const size = text.length > MAX_LARGE_LENGTH ? "bodyStrong" : "heading";
   const lines = [dotted(...notes.slice(0, -1)), notes.at(-1), period];
   return (
     <View style={styles.fact}>
@@ -85,7 +89,7 @@ function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
         {factLabel(name, wording)}
       </Text>
       <Text
-        variant={isBlank ? "body" : "heading"}
+        variant={isBlank ? "body" : size}
         color={isBlank ? "muted" : "text"}
       >
         {text}

@@ -17,7 +17,13 @@ import {
   unknownDeals,
   type FactReader,
 } from "./readings";
-import { monthsIn, placeOf, statusOf, typesOf } from "./zoneWords";
+import {
+  monthsIn,
+  placeOf,
+  statusOf,
+  typesOf,
+  typicalPrice,
+} from "./zoneWords";
 
 const READERS = {
   district: (zone) => ({ text: placeOf(zone) }),
@@ -47,7 +53,7 @@ const READERS = {
   investment(zone, wording) {
     const scale = zone.investmentScale;
     return scale
-      ? median(scale.won, scale, wording)
+      ? median(typicalPrice(scale), scale, wording)
       : noFigure(
           zone,
           wording,

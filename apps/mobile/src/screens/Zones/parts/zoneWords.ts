@@ -53,14 +53,20 @@ export function sampleOf(
   ];
 }
 
+/** Prices are reported in 만, but a median can fall between two. */
+export function typicalPrice({ won }: InvestmentScale): number {
+  return won - (won % 10_000);
+}
+
 const DAYS_PER_MONTH = 365.25 / 12;
 
 export function monthsIn(days: number): number {
   return Math.max(0, Math.floor(days / DAYS_PER_MONTH));
 }
 
-/** Some tables give the address with its province and district, and some without. */
+/** Some tables repeat the province and district in the address, and some run the lot into the dong. */
 export function addressOf(zone: ZoneDto): string {
-  const words = `${placeOf(zone)} ${zone.address ?? ""}`.trim().split(/\s+/);
+  const address = zone.address?.replace(/([동가리])(\d[\d-]*)$/, "$1 $2");
+  const words = `${placeOf(zone)} ${address ?? ""}`.trim().split(/\s+/);
   return [...new Set(words)].join(" ");
 }
