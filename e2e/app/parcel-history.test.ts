@@ -38,7 +38,7 @@ test("acceptance 3: a deal confirmed today is NEW, and the next day it is not", 
   await expect.poll(row).toContain("NEW");
 
   await setDaysLater(page, 1);
-  await page.reload();
+  await page.goto(`/parcel/${town.newDeal.pnu}`);
   await expect.poll(row).toContain(englishAmount(town.newDeal.priceWon));
   expect(await panelOf(page).innerText()).not.toContain("NEW");
 });

@@ -18,8 +18,13 @@ async function neighbour(deals: Record<string, unknown>[], columns = {}) {
   await api.insert("deal", ...deals.map((deal) => dealRow(pnu, deal)));
 }
 
-const comparables = async (query = "") =>
-  (await api.get(`/parcels/${SUBJECT}/comparables?${query}`)).body;
+async function comparables(query = "") {
+  await api.query(`
+    DELETE FROM marker;
+    INSERT INTO marker (pnu, is_sales_only, point, lng, lat, feature)
+    SELECT pnu, true, point, ST_X(point), ST_Y(point), '' FROM parcel WHERE pnu IN (SELECT pnu FROM deal)`);
+  return (await api.get(`/parcels/${SUBJECT}/comparables?${query}`)).body;
+}
 
 beforeAll(async () => {
   api = await startTestApi();
@@ -81,7 +86,7 @@ test("leaves out every sale that differs in one respect", async () => {
     differences.map((difference) => ({ ...HOUSE, ...difference })),
   );
   await neighbour([HOUSE], { zoning: "일반상업지역" });
-  await neighbour([HOUSE], { lng: 127.005, lat: 37.504 });
+  await neighbour([HOUSE], { lng: 127.01, lat: 37.508 });
   await neighbour([
     { ...HOUSE, id: "alike", land_area_m2: 260, contract_date: "2023-09-01" },
   ]);
@@ -89,6 +94,20 @@ test("leaves out every sale that differs in one respect", async () => {
   expect((await comparables()).sales).toMatchObject([
     { deal: { id: "alike" } },
   ]);
+});
+
+test("looks out to 1 km only while a whole property has too few sales nearer", async () => {
+  await neighbour([HOUSE], { lng: 127.009 });
+  await neighbour([HOUSE, HOUSE, HOUSE]);
+  expect(await comparables("type=detached")).toMatchObject({
+    rule: { radiusM: 1000 },
+    sales: { length: 4 },
+  });
+  await neighbour([HOUSE, HOUSE]);
+  expect(await comparables("type=detached")).toMatchObject({
+    rule: { radiusM: 500 },
+    sales: { length: 5 },
+  });
 });
 
 test("never values a plot by the sale of a road", async () => {

@@ -10,6 +10,7 @@ export { EmptyState } from "./EmptyState";
 export { FactRow } from "./FactRow";
 export { Icon, type Glyph } from "./Icon";
 export { IconButton } from "./IconButton";
+export { LedgerLine } from "./LedgerLine";
 export { ListRow } from "./ListRow";
 export { NameDialog } from "./NameDialog";
 export { OfflineBanner } from "./OfflineBanner";

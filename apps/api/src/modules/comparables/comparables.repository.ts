@@ -33,12 +33,14 @@ const LOT = `
   FROM parcel p
   WHERE p.pnu = (SELECT current_code($1))`;
 
-const SALES = `
+// Most lots were never sold, so the search starts from the markers.
+const salesWithin = (radiusM: number) => `
   SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(chosen.point) AS lat, ST_X(chosen.point) AS lng, chosen.meters
   FROM (
     SELECT sale.*, near.point
     FROM parcel subject
-    JOIN parcel near ON near.geom && ${boxAroundSql("subject.point", RULE.radiusM)},
+    JOIN marker sold ON sold.is_sales_only AND sold.point && ${boxAroundSql("subject.point", radiusM)}
+    JOIN parcel near ON near.pnu = sold.pnu,
     LATERAL (
       SELECT d.id, d.contract_date, priced.area_m2, ${metersBetweenSql("subject.point", "near.point")} AS meters
       FROM deal d, priced_areas(d) priced
@@ -50,7 +52,7 @@ const SALES = `
         AND (d.property_type <> 'land' OR coalesce(d.land_category, near.land_category) = subject.land_category)
       ORDER BY d.contract_date DESC, d.id DESC
       LIMIT CASE WHEN near.pnu = subject.pnu THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
-    WHERE subject.pnu = $1 AND sale.meters <= ${RULE.radiusM}
+    WHERE subject.pnu = $1 AND sale.meters <= ${radiusM}
     ORDER BY sale.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
   JOIN deal d USING (id)
   ORDER BY chosen.meters, d.contract_date DESC, d.id`;
@@ -71,8 +73,9 @@ export class ComparablesRepository {
     pnu: string,
     subject: Subject,
     { from, to }: Period,
+    radiusM: number,
   ): Promise<SaleRow[]> {
-    return reader.query<SaleRow>(SALES, [
+    return reader.query<SaleRow>(salesWithin(radiusM), [
       pnu,
       from,
       to,

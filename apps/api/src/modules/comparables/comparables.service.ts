@@ -9,7 +9,7 @@ import { Database } from "../../infra/database/database.js";
 import { toDealDto } from "../deals/deal-row.js";
 import { parcelNotFound } from "../parcels/parcel-not-found.js";
 import { ComparablesRepository } from "./comparables.repository.js";
-import { periodEnding, quartiles, RULE } from "./rule.js";
+import { periodEnding, quartiles, RULE, WIDER_RADIUS_M } from "./rule.js";
 import { subjectOf } from "./subject.js";
 
 @Injectable()
@@ -33,12 +33,13 @@ export class ComparablesService {
         };
 
       const period = periodEnding(lot.newestContractDate, subject);
-      const rows = await this.comparables.sales(
-        reader,
-        lot.pnu,
-        subject,
-        period,
-      );
+      const salesWithin = (radiusM: number) =>
+        this.comparables.sales(reader, lot.pnu, subject, period, radiusM);
+      const near = await salesWithin(RULE.radiusM);
+      const widens =
+        subject.basis === "landArea" && near.length < RULE.minimumSales;
+      const radiusM = widens ? WIDER_RADIUS_M : RULE.radiusM;
+      const rows = widens ? await salesWithin(radiusM) : near;
       const sales = rows.map(({ deal, pnu, areaM2, ...place }) => ({
         ...place,
         deal: toDealDto(deal),
@@ -48,7 +49,7 @@ export class ComparablesService {
       }));
       return {
         subject,
-        rule: { ...RULE, period },
+        rule: { ...RULE, radiusM, period },
         sales,
         range: quartiles(sales.map((sale) => sale.wonPerPyeong)),
       };

@@ -7,6 +7,8 @@ import {
 import type { Subject } from "./subject.js";
 
 export const RULE = { radiusM: 500, sizeTolerancePct: 30, minimumSales: 5 };
+/** For whole properties with too few sales inside the usual radius. */
+export const WIDER_RADIUS_M = 1000;
 export const MAX_SALES = 12;
 /** So that one neighbouring complex cannot set the figure. */
 export const MAX_SALES_PER_NEIGHBOUR = 3;

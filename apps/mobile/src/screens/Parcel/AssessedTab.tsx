@@ -4,11 +4,11 @@ import {
   Card,
   EmptyState,
   FactRow,
+  LedgerLine,
   Section,
   Text,
   TrendChart,
 } from "../../components";
-import { LedgerLine } from "../../components/LedgerLine";
 import { useFormat, useT } from "../../i18n";
 import { SPACE } from "../../theme";
 import { Footnote } from "./Footnote";

@@ -2,8 +2,15 @@ import type { ThemeCaseDto } from "@piljido/domain";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 import { View } from "react-native";
-import { Card, Icon, Tag, TagRow, Text, Touchable } from "../../components";
-import { LedgerLine } from "../../components/LedgerLine";
+import {
+  Card,
+  Icon,
+  LedgerLine,
+  Tag,
+  TagRow,
+  Text,
+  Touchable,
+} from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
 import { useOpen } from "../../navigation";

@@ -1,7 +1,6 @@
 import { toPyeong } from "@piljido/domain";
 import { StyleSheet } from "react-native";
-import { Card, Text } from "../../../components";
-import { LedgerLine } from "../../../components/LedgerLine";
+import { Card, LedgerLine, Text } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";

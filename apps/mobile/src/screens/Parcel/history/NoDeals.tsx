@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Button, Text } from "../../../components";
-import { LedgerLine } from "../../../components/LedgerLine";
+import { Button, LedgerLine, Text } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { SPACE } from "../../../theme";
 import type { TabProps } from "../tabs";

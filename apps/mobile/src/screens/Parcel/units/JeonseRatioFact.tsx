@@ -1,9 +1,8 @@
 import type { DealDto, JeonseRatio, UnitSize } from "@piljido/domain";
 import { StyleSheet } from "react-native";
 import { useRead } from "../../../api";
-import { Card, ReadState, Text } from "../../../components";
+import { Card, LedgerLine, ReadState, Text } from "../../../components";
 import { DealRow } from "../../../components/deals";
-import { LedgerLine } from "../../../components/LedgerLine";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";

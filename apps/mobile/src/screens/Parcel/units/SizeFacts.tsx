@@ -1,6 +1,5 @@
 import type { PropertyType, UnitSize } from "@piljido/domain";
-import { Card, FactRow } from "../../../components";
-import { LedgerLine } from "../../../components/LedgerLine";
+import { Card, FactRow, LedgerLine } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { rangeOf } from "../rangeOf";
 import { FoldingFact } from "./FoldingFact";
