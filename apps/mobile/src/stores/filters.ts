@@ -33,6 +33,8 @@ export function zoneFilterOf(filters: Filters): ZoneFilter {
 }
 
 /** Without a choice of deal types, the map and the lists show sales. */
-export function dealTypesOf({ dealTypes }: DealFilter): DealType[] {
+export function dealTypesOf({
+  dealTypes,
+}: Pick<Filters, "dealTypes">): DealType[] {
   return dealTypes?.length ? dealTypes : ["sale"];
 }

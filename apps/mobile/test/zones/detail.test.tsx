@@ -52,6 +52,14 @@ test("the analysis shows counts and thresholds, and no verdict", async () => {
   expect(screen.queryByText(/\b(pass|fail|meets)/i)).toBeNull();
 });
 
+test("a share is not rounded onto its threshold", async () => {
+  await open({
+    ...fullZone,
+    smallParcels: { pct: 39.6, count: 99, total: 250 },
+  });
+  expectTexts("39.6% (99/250)");
+});
+
 test("redevelopment's thresholds are not held against a reconstruction", async () => {
   await open({
     ...fullZone,

@@ -61,7 +61,7 @@ test("a bad range is explained, and cannot be applied or saved", async () => {
     "Must not be below the minimum",
     "Enter a whole number up to 100,000",
     /four-digit year/,
-    "Check “Households, max” first",
+    "Households, max: Must not be below the minimum",
   );
   for (const name of ["Apply", "Save as preset"])
     expect(screen.getByRole("button", { name })).toBeDisabled();

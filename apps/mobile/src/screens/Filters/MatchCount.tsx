@@ -19,8 +19,9 @@ export function MatchCount({
   );
 
   function words(): string {
+    // Said here too, since the keyboard may cover the line under the field.
     if (problem)
-      return t("filters.fix", { field: t(`filters.bound.${problem.bound}`) });
+      return `${t(`filters.bound.${problem.bound}`)}: ${t(`filters.problem.${problem.kind}`, { max: problem.max })}`;
     if (data) return t("filters.matches", { count: data.total });
     return t(failure ? "filters.countFailed" : "filters.counting");
   }

@@ -15,7 +15,7 @@ import { factLabel, readFact, type FactName } from "../parts/zoneFacts";
 import { Cells } from "./Cells";
 import type { Column } from "./useColumns";
 
-/** The largest type in which a full amount of won fits a column. */
+/** The largest type in which a price per pyeong fits a column. */
 function useValueVariant(columns: number): TextVariant {
   const { isRoomy } = useLayout();
   const isEnglish = useLanguage() === "en";
@@ -33,6 +33,7 @@ export function ComparedFact({
   const wording = useWording();
   const styles = useStyles();
   const variant = useValueVariant(columns.length);
+  const isNarrow = variant !== "bodyStrong";
   const periods = new Set(
     columns.map(({ data }) => data && readFact(name, data, wording).period),
   );
@@ -49,7 +50,13 @@ export function ComparedFact({
       <Cells columns={columns}>
         {({ data: zone }) => {
           if (!zone) return null;
-          const { text, notes, isBlank } = readFact(name, zone, wording);
+          const { text, notes, measure, isBlank } = readFact(
+            name,
+            zone,
+            wording,
+          );
+          const isShortened =
+            isNarrow && measure?.unit === "won" && name !== "price";
           return (
             <View
               accessible
@@ -66,8 +73,9 @@ export function ComparedFact({
                 variant={isBlank ? "caption" : variant}
                 color={isBlank ? "muted" : "text"}
                 align="center"
+                style={isBlank && variant === "tag" && styles.small}
               >
-                {text}
+                {isShortened ? wording.format.shortMoney(measure.value) : text}
               </Text>
               {notes.map((note) => (
                 <Text
@@ -75,7 +83,7 @@ export function ComparedFact({
                   variant="caption"
                   color="muted"
                   align="center"
-                  style={variant !== "bodyStrong" && styles.small}
+                  style={isNarrow && styles.small}
                 >
                   {note}
                 </Text>

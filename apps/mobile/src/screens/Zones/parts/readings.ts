@@ -1,5 +1,6 @@
 import {
   ZONE_FIGURES,
+  ZONE_THRESHOLDS,
   type CountedShare,
   type InvestmentScale,
   type PriceFigure,
@@ -70,10 +71,25 @@ export function median(
   };
 }
 
+const LEGAL_PCTS: number[] = [
+  ZONE_THRESHOLDS.minDeteriorationPct,
+  ZONE_THRESHOLDS.minMoaTownDeteriorationPct,
+  ZONE_THRESHOLDS.minSmallParcelPct,
+  ZONE_THRESHOLDS.maxRoadAccessPct,
+];
+
+/** Whole, unless rounding would hide on which side of a legal threshold it lies. */
+function shownPct({ pct, count, total }: CountedShare): number {
+  const whole = Math.round(pct);
+  return LEGAL_PCTS.includes(whole)
+    ? Number(((100 * count) / total).toFixed(2))
+    : whole;
+}
+
 export function share(counted: CountedShare | null, wording: Wording): Reading {
   if (!counted) return { text: null };
   const { number } = wording.format;
-  return measured(Math.round(counted.pct), "percent", wording, [
+  return measured(shownPct(counted), "percent", wording, [
     `${number(counted.count)}/${number(counted.total)}`,
   ]);
 }
