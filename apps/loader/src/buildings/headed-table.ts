@@ -1,12 +1,9 @@
 import type { IsoDate } from "@piljido/domain";
-import { findHeader, type Headings } from "../reading/columns.js";
+import { findHeader, withoutUnit, type Headings } from "../reading/columns.js";
 import type { TableDataset } from "../reading/dataset.js";
 import type { Output } from "../reading/output.js";
 import { discreetly } from "./discreetly.js";
 import { namedEdition } from "./past-dates.js";
-
-/** They come and go between editions: `연면적(㎡)`. */
-const UNIT = /\((?:m2?|%|세대|가구|대|원)\)\s*$/i;
 
 interface HeadedLayout<
   Required extends string,
@@ -31,10 +28,10 @@ export function headedTable<
     format: "table",
     title,
     source,
+    required,
+    optional,
     open(head, file) {
-      const withoutUnits = head.map((row) =>
-        row.map((cell) => cell.normalize("NFKC").replace(UNIT, "")),
-      );
+      const withoutUnits = head.map((row) => row.map(withoutUnit));
       const header = findHeader(withoutUnits, required, optional);
       if (!header) return null;
       const edition = namedEdition(file);

@@ -1,27 +1,22 @@
 import type { IsoDate, PartialDate } from "@piljido/domain";
 import type { SourceFile } from "../files/source-file.js";
 import { editionInName } from "../land/edition.js";
-import { parseDate, parsePartialDate, readDate } from "../values/dates.js";
-
-/** Korea's day begins before UTC's. */
-const SLACK_MS = 86_400_000;
+import {
+  parseDate,
+  parsePartialDate,
+  readDate,
+  unlessFuture,
+} from "../values/dates.js";
 
 /** As a spreadsheet rewrites dates: year last, with a month's name, or as a count of days. */
 const RESPELT =
-  /^\d{1,2}[-./]\d{1,2}[-./]\d{4}|[A-Za-z]{3}|^(?!20)[2-4]\d{4}(?:\.\d+)?$/;
+  /^\d{1,2}[-./]\d{1,2}[-./]\d{4}|[A-Za-z]{3}|^(?!19|20)[1-4]\d{4}(?:\.\d+)?$/;
 
 /** The register's own slips read as unknown. A respelt date rejects the row, since it would lose a sound value. */
 function refuseRespelt(cell: string | undefined): void {
   if (RESPELT.test(cell ?? "")) readDate(cell, "the date");
 }
 
-function unlessFuture(date: string | null): string | null {
-  return date !== null && Date.parse(date) <= Date.now() + SLACK_MS
-    ? date
-    : null;
-}
-
-/** A future date is a slip. As an edition it would outrank every later file. */
 export function pastDate(cell: string | undefined): IsoDate | null {
   refuseRespelt(cell);
   return cell ? unlessFuture(parseDate(cell)) : null;
@@ -34,5 +29,5 @@ export function pastPartialDate(cell: string | undefined): PartialDate | null {
 
 /** The date in a file's name. 건축HUB follows it with the time of day. */
 export function namedEdition({ name }: SourceFile): IsoDate | null {
-  return unlessFuture(editionInName(name.replace(/(20\d{6})\d{6}/, "$1")));
+  return editionInName(name.replace(/(20\d{6})\d{6}/, "$1"));
 }

@@ -1,7 +1,7 @@
 import iconv from "iconv-lite";
 import { FileError } from "../errors.js";
 import { parseDate } from "../values/dates.js";
-import { encodingOf } from "./encoding.js";
+import { encodingOfWords, WORDS_SAMPLE_BYTES } from "./encoding.js";
 import type { ShapeFields } from "./shapes.js";
 import { openBytes, readHead, type SourceFile } from "./source-file.js";
 
@@ -15,17 +15,9 @@ interface Column {
   lastText?: string;
 }
 
-const SAMPLE_BYTES = 1024 * 1024;
 const DESCRIPTOR_BYTES = 32;
 const END_OF_HEADER = 0x0d;
 const DELETED = "*";
-
-/** A DBF is mostly padding and digits; only its runs of other bytes say anything about its encoding. */
-function wordsIn(head: Buffer): Buffer {
-  const words =
-    head.toString("latin1", DESCRIPTOR_BYTES).match(/[\x80-\xff]{2,}/g) ?? [];
-  return Buffer.from(words.join(" "), "latin1");
-}
 
 function columnsOf(head: Buffer, encoding: string): Column[] {
   const columns: Column[] = [];
@@ -67,13 +59,13 @@ function textOf(raw: string, type: string, encoding: string): string {
 export async function* readDbf(
   dbf: SourceFile,
 ): AsyncGenerator<(ShapeFields | null)[]> {
-  const head = await readHead(dbf, SAMPLE_BYTES);
+  const head = await readHead(dbf, WORDS_SAMPLE_BYTES);
   const rowBytes = head.readUInt16LE(10);
   let rowsLeft = head.readUInt32LE(4);
   let at = head.readUInt16LE(8);
   if (rowBytes === 0 || dbf.size < at + rowsLeft * rowBytes)
     throw new FileError("its .dbf is cut off");
-  const encoding = encodingOf(wordsIn(head));
+  const encoding = encodingOfWords(head.subarray(DESCRIPTOR_BYTES));
   const columns = columnsOf(head, encoding);
 
   function fieldsOf(row: string): ShapeFields {

@@ -1,4 +1,4 @@
-import { readdir, stat } from "node:fs/promises";
+import { readdir, realpath, stat } from "node:fs/promises";
 import { basename, extname, join, resolve } from "node:path";
 import { FileError, messageOf } from "../errors.js";
 import { formatOf } from "./format.js";
@@ -14,19 +14,30 @@ const SHAPEFILE_PART =
   /\.(dbf|prj|shx|cpg|cst|sbn|sbx|qix|fix|qmd|qpj|shp\.xml)$/i;
 const SYSTEM_FILE = /(^|\/)(\.[^./]|__MACOSX\/|Thumbs\.db$|~\$)/;
 
-async function expand(path: string, found: Discovery): Promise<void> {
+async function expand(
+  path: string,
+  found: Discovery,
+  seenFolders: Set<string>,
+): Promise<void> {
   try {
     const info = await stat(path);
     if (info.isDirectory()) {
+      // A link can lead back to a folder above it.
+      const folder = await realpath(path);
+      if (seenFolders.has(folder)) return;
+      seenFolders.add(folder);
       const names = (await readdir(path))
         .filter((name) => !SYSTEM_FILE.test(name))
         .sort();
-      for (const name of names) await expand(join(path, name), found);
+      for (const name of names)
+        await expand(join(path, name), found, seenFolders);
       return;
     }
+    if (!info.isFile())
+      throw new FileError("it is a pipe or a device; save it as a file first");
     const file = { name: path, path, size: info.size };
     const members =
-      (await formatOf(file)) === "zip" ? await listZip(path) : null;
+      (await formatOf(file)) === "zip" ? await listZip(file) : null;
     if (
       !members ||
       members.some(({ name }) => name === "[Content_Types].xml")
@@ -50,7 +61,8 @@ async function expand(path: string, found: Discovery): Promise<void> {
 /** Lists the files under the paths, zips opened and each shapefile's parts joined. */
 export async function discover(paths: string[]): Promise<Discovery> {
   const found: Discovery = { files: [], unreadable: [] };
-  for (const path of paths) await expand(path, found);
+  const seenFolders = new Set<string>();
+  for (const path of paths) await expand(path, found, seenFolders);
 
   const keyOf = (name: string, extension = extname(name)) =>
     resolve(name.replace(SHAPEFILE_PART, ".part").replace(/\.[^./]*$/, "")) +

@@ -13,6 +13,14 @@ export function encodingOf(sample: Buffer): string {
   );
 }
 
+export const WORDS_SAMPLE_BYTES = 1024 * 1024;
+
+/** For files that are mostly padding and digits, where only the runs of other bytes say anything. */
+export function encodingOfWords(sample: Buffer): string {
+  const words = sample.toString("latin1").match(/[\x80-\xff]{2,}/g) ?? [];
+  return encodingOf(Buffer.from(words.join(" "), "latin1"));
+}
+
 export function decodeText(bytes: Buffer): string {
   return iconv.decode(bytes, encodingOf(bytes)).normalize("NFC");
 }

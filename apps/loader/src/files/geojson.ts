@@ -1,18 +1,17 @@
 import { pipeline } from "node:stream";
 import type { Feature, Geometry } from "geojson";
+import iconv from "iconv-lite";
 import { pick } from "stream-json/filters/pick.js";
 import { streamArray } from "stream-json/streamers/stream-array.js";
+import { numberText } from "../values/numbers.js";
+import { encodingOfWords, WORDS_SAMPLE_BYTES } from "./encoding.js";
 import { knownSrid, WGS84 } from "./projection.js";
 import type { Shape, ShapeFields } from "./shapes.js";
 import { openBytes, readHead, type SourceFile } from "./source-file.js";
 
 function textOf(value: unknown): string {
-  if (typeof value === "string") return value.trim();
-  if (typeof value !== "number") return "";
-  // Digits past 2^53 are lost, and must not pass for a PNU.
-  return Math.abs(value) > Number.MAX_SAFE_INTEGER
-    ? value.toExponential()
-    : String(value);
+  if (typeof value === "string") return value.trim().normalize("NFC");
+  return typeof value === "number" ? numberText(value) : "";
 }
 
 function shapeOf(
@@ -27,12 +26,14 @@ function shapeOf(
 
 /** Reads a feature collection, bare or inside a VWorld reply. */
 export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {
+  const head = await readHead(file, WORDS_SAMPLE_BYTES);
   const declared = /"crs"[^]{0,200}?EPSG:+(\d+)/.exec(
-    (await readHead(file, 4096)).toString(),
+    head.toString("latin1"),
   )?.[1];
   const srid = declared ? knownSrid(Number(declared)) : WGS84;
   const features = pipeline(
     openBytes(file),
+    iconv.decodeStream(encodingOfWords(head)),
     pick.withParserAsStream({
       filter: /(^|\.)features$/,
       once: true,

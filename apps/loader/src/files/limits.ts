@@ -21,3 +21,13 @@ export function checkSize(kind: LimitedKind, bytes: number): void {
       `over the limit of ${SIZE_LIMITS[kind] / MB} MB for one ${kind}`,
     );
 }
+
+/** Deflate's own limit is about 1,000 to 1, which only one repeated byte or line comes near. */
+const PACKING = { mostRatio: 500, fromBytes: 32 * MB };
+
+export function checkPacking(packedBytes: number, bytes: number): void {
+  if (bytes > Math.max(PACKING.fromBytes, packedBytes * PACKING.mostRatio))
+    throw new FileError(
+      `the zip would unpack to over ${PACKING.mostRatio} times its size; if it is real data, unpack it first`,
+    );
+}

@@ -26,10 +26,15 @@ export interface SourceFile {
 
 const CHUNK_BYTES = 256 * 1024;
 
-function verifying(checksum: number): Transform {
+function verifying(checksum: number, size: number): Transform {
   let running = 0;
+  let bytes = 0;
   return new Transform({
     transform(chunk: Buffer, _encoding, done) {
+      if ((bytes += chunk.length) > size)
+        return done(
+          new FileError("the zip is damaged: it holds more than it declares"),
+        );
       running = crc32(chunk, running);
       done(null, chunk);
     },
@@ -53,7 +58,7 @@ export function openBytes({ path, member, size }: SourceFile): Readable {
     highWaterMark: CHUNK_BYTES,
   });
   if (!member) return stored;
-  const verified = verifying(member.checksum);
+  const verified = verifying(member.checksum, size);
   const inflating = member.isDeflated
     ? [createInflateRaw({ chunkSize: CHUNK_BYTES })]
     : [];

@@ -4,7 +4,13 @@ import { FileError } from "../errors.js";
 import { ENCODING_SAMPLE_BYTES, encodingOf } from "./encoding.js";
 import { checkSize } from "./limits.js";
 import { openBytes, readHead, type SourceFile } from "./source-file.js";
-import { HEAD_ROWS, isBlank, type Table, type TableRow } from "./table.js";
+import {
+  HEAD_ROWS,
+  isBlank,
+  isFooter,
+  type Table,
+  type TableRow,
+} from "./table.js";
 
 const SEPARATORS = [",", "\t", "|", ";"];
 
@@ -22,6 +28,25 @@ function separatorOf(sample: string): string {
     );
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+const UNDECODED = "\ufffd";
+
+/** One broken cell is a name that its source cut within a letter. */
+function encodingFault(cells: string[]): string | undefined {
+  return cells.filter((cell) => cell.includes(UNDECODED)).length > 1
+    ? "its text is garbled, or in another encoding than the file's first rows"
+    : undefined;
+}
+
+/** Where nearly all rows are equally wide, a shorter one has lost a cell. 0 where empty last cells are left out. */
+function fullWidthOf(head: string[][]): number {
+  const widths = head
+    .map((cells) => cells.length)
+    .filter((width) => width > 1)
+    .sort((a, b) => a - b);
+  const lowTenth = widths[Math.floor(widths.length / 10)] ?? 0;
+  return widths.length >= 10 && lowTenth === widths.at(-1) ? lowTenth : 0;
 }
 
 function tidy(text: string): string {
@@ -53,6 +78,7 @@ async function* parseRows(
   file: SourceFile,
   encoding: string,
   config: Papa.ParseConfig,
+  fullWidth: number,
 ): AsyncGenerator<TableRow[]> {
   let unfinished = "";
   let line = 1;
@@ -64,6 +90,7 @@ async function* parseRows(
       0,
       !piece.isLast,
     ) as Papa.ParseResult<string[]>;
+    const hasUndecoded = text.includes(UNDECODED);
     const rows: TableRow[] = [];
     for (const [index, cells] of data.entries()) {
       // A stray quote swallows the rows after it, so they could not be accounted for.
@@ -72,9 +99,15 @@ async function* parseRows(
           `line ${line} has an unclosed quote; the file is damaged or cut off`,
         );
       if (!isBlank(cells)) {
-        if (piece.isLast && cells.length < width)
+        if (piece.isLast && cells.length < width && !isFooter(cells))
           throw new FileError(`the file is cut off in line ${line}`);
-        rows.push({ line, cells });
+        const fault =
+          cells.length < fullWidth
+            ? `it has ${cells.length} cells but the other rows have ${fullWidth}`
+            : hasUndecoded
+              ? encodingFault(cells)
+              : undefined;
+        rows.push({ line, cells, fault });
         width = cells.length;
       }
       line++;
@@ -105,6 +138,11 @@ export async function openTextTable(file: SourceFile): Promise<Table> {
       .slice(0, file.size > bytes.length ? -1 : undefined)
       .slice(0, HEAD_ROWS),
     batches: () =>
-      parseRows(file, encoding, { delimiter, fastMode, newline: "\n" }),
+      parseRows(
+        file,
+        encoding,
+        { delimiter, fastMode, newline: "\n" },
+        fullWidthOf(head),
+      ),
   };
 }

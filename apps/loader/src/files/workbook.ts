@@ -1,12 +1,13 @@
 import type { CellObject } from "@e965/xlsx";
 import { FileError, messageOf } from "../errors.js";
-import { checkSize } from "./limits.js";
+import { numberText } from "../values/numbers.js";
 import { readWhole, type SourceFile } from "./source-file.js";
 import { HEAD_ROWS, isBlank, type Table } from "./table.js";
-import { unpackedSize } from "./zip.js";
+import { checkUnpackedWorkbook } from "./zip.js";
 
 function textOf(cell: CellObject | undefined): string {
   if (cell?.t === "e") return "#ERROR";
+  if (typeof cell?.v === "number") return numberText(cell.v);
   return cell?.v instanceof Date
     ? cell.v.toISOString().slice(0, 10)
     : String(cell?.v ?? "").normalize("NFC");
@@ -18,7 +19,7 @@ export async function openSheets(
   isZipped: boolean,
 ): Promise<Table[]> {
   const bytes = await readWhole(file, "workbook");
-  if (isZipped) checkSize("unpacked workbook", await unpackedSize(bytes));
+  if (isZipped) await checkUnpackedWorkbook(bytes);
   const xlsx = await import("@e965/xlsx");
   let sheets;
   try {

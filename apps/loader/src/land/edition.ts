@@ -1,5 +1,6 @@
 import { basename } from "node:path";
 import { isoDate, type IsoDate } from "@piljido/domain";
+import { unlessFuture } from "../values/dates.js";
 
 const DATE_IN_NAME = /(?<!\d)(20\d{2})(?:-?(\d{2})(?:-?(\d{2}))?)?(?!\d)/g;
 
@@ -9,5 +10,5 @@ export function editionInName(fileName: string): IsoDate | null {
     [...basename(fileName).matchAll(DATE_IN_NAME)].at(-1) ?? [];
   return year === undefined
     ? null
-    : isoDate(Number(year), Number(month), Number(day));
+    : unlessFuture(isoDate(Number(year), Number(month), Number(day)));
 }

@@ -1,5 +1,6 @@
 import { byIndex } from "../sql/temp-table.js";
 import type { Step } from "../pipeline/step.js";
+import { REJECTIONS } from "../reading/stage.js";
 import { PLANS } from "./stages.js";
 
 const LEARN_NAMES = `
@@ -25,6 +26,13 @@ const LEND_NAMES = `
   UPDATE land_plan SET name = plan_name.name FROM plan_name
   WHERE is_name_borrowed AND land_plan.plan_code = plan_name.plan_code AND land_plan.name <> plan_name.name`;
 
+/** A rejected row may be any of its lot's plans, so they all stay in the newest list. */
+const KEEP_DOUBTFUL = `
+  UPDATE land_plan known SET edition = newest
+  FROM (SELECT DISTINCT pnu FROM ${REJECTIONS.table} WHERE file_id = ANY(ARRAY(SELECT DISTINCT file_id FROM ${PLANS.table}))) lot,
+    LATERAL (SELECT max(edition) AS newest FROM land_plan WHERE pnu = lot.pnu) list
+  WHERE known.pnu = lot.pnu AND known.edition < newest`;
+
 /** A plan that a lot's newest list leaves out was lifted. Lists also meet when a dong's code changes. */
 const DROP_LIFTED = `
   DELETE FROM land_plan WHERE ctid = ANY(ARRAY(
@@ -41,7 +49,7 @@ export const linkPlans: Step = {
     if (context.hasRows(PLANS))
       await byIndex(context.db, async () => {
         await context.db.query(
-          [LEARN_NAMES, MERGE_ENTRIES, LEND_NAMES].join(";"),
+          [LEARN_NAMES, MERGE_ENTRIES, KEEP_DOUBTFUL, LEND_NAMES].join(";"),
         );
       });
     await context.db.query(DROP_LIFTED, [context.changedDongs("parcels")]);

@@ -9,7 +9,7 @@ import type {
 } from "../reading/dataset.js";
 import type { Output } from "../reading/output.js";
 import { nameLearner } from "../regions/learn-names.js";
-import { readDate } from "../values/dates.js";
+import { readDate, unlessFuture } from "../values/dates.js";
 import { outlineValue } from "../values/geometry.js";
 import { readPnu } from "../values/text.js";
 import { editionInName } from "./edition.js";
@@ -22,8 +22,9 @@ function lotReader(file: SourceFile) {
   const fileEdition = editionInName(file.name);
   const learnName = nameLearner();
   return (record: LotRecord, out: Output, geom?: string) => {
-    const pnu = readPnu(record.pnu);
-    const edition = readDate(record.dataDate, "the data date") ?? fileEdition;
+    const pnu = readPnu(record.pnu, record.label);
+    const edition =
+      unlessFuture(readDate(record.dataDate, "the data date")) ?? fileEdition;
     if (geom) out.put(OUTLINES, { pnu, edition, geom });
     stageRecord(record, { pnu, edition }, out);
     learnName(pnu, record.dongName, out);
@@ -62,6 +63,8 @@ export function lotTable<Required extends string, Optional extends string>(
     format: "table",
     title: layout.title,
     source: layout.source,
+    required: layout.required,
+    optional: layout.optional,
     open(head, file) {
       const read = lotReader(file);
       return headedDataset<Required, Optional>({
@@ -89,6 +92,7 @@ export function hasNumberedColumns(
 /** Headings that the ministry's land tables share. */
 export const LOT_HEADINGS = {
   dongName: "법정동명",
+  label: "지번",
   dataDate: "데이터기준일자",
 };
 export const YEAR_HEADINGS = ["기준연도", "기준년도"];

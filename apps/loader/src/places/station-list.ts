@@ -10,6 +10,8 @@ import { ridersLines } from "./riders-lines.js";
 import { STATIONS } from "./stages.js";
 
 const BRACKETED = /\s*\((.*)\)\s*/;
+/** Some operators pad a name of two letters. */
+const SPACED_OUT = /^(.)\s+(.)$/;
 
 const readDegrees = (cell: string, field: string) =>
   required(readNumber(cell, field), field);
@@ -26,7 +28,12 @@ export function stationList(
       optional: { dataDate: "데이터기준일자" },
       read(row, out) {
         const name = required(
-          textOrNull(row.name.replace(BRACKETED, "").replace(/(?<=..)역$/, "")),
+          textOrNull(
+            row.name
+              .replace(BRACKETED, "")
+              .replace(/(?<=..)역$/, "")
+              .replace(SPACED_OUT, "$1$2"),
+          ),
           "the station's name",
         );
         const point = pointValue(
@@ -50,5 +57,5 @@ export function stationList(
         out.dated(edition);
       },
     }).open(head, file);
-  return { format: "table", title: layout.title, source: layout.source, open };
+  return { ...layout, format: "table", open };
 }

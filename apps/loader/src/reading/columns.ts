@@ -22,6 +22,21 @@ export function headingKey(heading: string): string {
     .toLowerCase();
 }
 
+/** Units come and go between editions: `연면적(㎡)`. */
+export function withoutUnit(heading: string): string {
+  return heading
+    .normalize("NFKC")
+    .replace(/\((?:m2?|%|세대|가구|대|원)\)\s*$/i, "");
+}
+
+/** Data tools write the code 10 as `10.0`, and guard it from spreadsheets as `="10"`. */
+function plainCell(cell = ""): string {
+  const text = cell.trim();
+  return text.endsWith(".0") || text.startsWith("=")
+    ? text.replace(/^(?:(-?\d+)\.0|="(.*)")$/, "$1$2")
+    : text;
+}
+
 /** Finds the first row of a table's head that has every required heading. */
 export function findHeader<
   Required extends string,
@@ -67,7 +82,7 @@ export function findHeader<
         }
         const picked: Record<string, string> = {};
         for (const [name, index] of positions)
-          picked[name] = index < 0 ? "" : (cells[index]?.trim() ?? "");
+          picked[name] = index < 0 ? "" : plainCell(cells[index]);
         return picked;
       },
     };
@@ -90,6 +105,8 @@ export function headedDataset<
     format: "table",
     title: layout.title,
     source: layout.source,
+    required: layout.required,
+    optional: layout.optional,
     open(head) {
       const header = findHeader(head, layout.required, layout.optional);
       return (

@@ -1,6 +1,7 @@
 import type { SourceCredit } from "@piljido/domain";
 import type { Shape, ShapeFields } from "../files/shapes.js";
 import type { SourceFile } from "../files/source-file.js";
+import type { Headings } from "./columns.js";
 import type { Output } from "./output.js";
 
 interface Named {
@@ -13,12 +14,17 @@ export interface TableReader {
   /** How many of the head's rows are titles and headers. */
   skip: number;
   read(cells: string[], out: Output): void;
+  /** The header came again, as in joined files. `titles` are the rows just above it. */
+  restart?(titles: string[][]): void;
   finish?(out: Output): void;
 }
 
 /** CSV with any separator, XLSX or XLS. */
 export interface TableDataset extends Named {
   format: "table";
+  /** Its headings, by which a file that nearly fits is told what it lacks. */
+  required?: Headings<string>;
+  optional?: Headings<string>;
   open(head: string[][], file: SourceFile): TableReader | null;
 }
 

@@ -3,6 +3,7 @@ import type { IsoDate } from "@piljido/domain";
 import type pg from "pg";
 import { from as copyFrom } from "pg-copy-streams";
 import { FileError, RowError } from "../errors.js";
+import { lotOfRow } from "./lot-of-row.js";
 import { copyFields, REJECTIONS, type Stage, type StageRow } from "./stage.js";
 
 const BATCH_CHARACTERS = 2_000_000;
@@ -26,7 +27,7 @@ export class Output {
   ) {}
 
   /** Counts one source row. If `stageRow` throws a RowError, nothing that it put is kept. */
-  row(line: number, stageRow: () => void): void {
+  row(line: number, stageRow: () => void, cells: object = []): void {
     const mark = this.pending.length;
     this.read++;
     this.line = line;
@@ -37,7 +38,7 @@ export class Output {
         throw new FileError(`line ${line}: ${error.message}`);
       if (!(error instanceof RowError)) throw error;
       this.pending.length = mark;
-      this.put(REJECTIONS, { cause: error.message });
+      this.put(REJECTIONS, { cause: error.message, pnu: lotOfRow(cells) });
     }
   }
 

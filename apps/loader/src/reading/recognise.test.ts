@@ -1,10 +1,10 @@
-import { mkdtemp, rm, truncate, writeFile } from "node:fs/promises";
+import { mkdtemp, rm, symlink, truncate, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { utils, write } from "@e965/xlsx";
 import { cp949, csv, shapefile } from "@piljido/file-writers";
 import fc from "fast-check";
-import { zipSync } from "fflate";
+import { gzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import { describe, expect, it } from "vitest";
 import { discover } from "../files/discover.js";
@@ -13,6 +13,7 @@ import { recognise } from "./recognise.js";
 
 const DATASETS = [
   headedDataset({
+    title: "buildings",
     required: { name: "건물명", area: "연면적(㎡)" },
     optional: { note: "비고" },
     read: (row, out) => out.put(row),
@@ -112,6 +113,21 @@ describe("text tables", () => {
     ).toEqual([{ name: "가", area: "1", note: "나", line: 4 }]);
   });
 
+  it.each([
+    ["a separator line", `sep=;\n${HEADER.join(";")}\n가;1;\n다;2;\n`],
+    [
+      "a second title and header",
+      `${HEADER}\n가,1,\n\ufeff둘째 현황\n\ufeff${HEADER}\n다,2,\n`,
+    ],
+    ["footers", `${HEADER}\n가,1,\n다,2,\n합 계,3,\n※ 2024년 기준`],
+    ["a data tool's numbers", `${HEADER}\n가,1.0,\n다,="2",\n`],
+  ])("give the clean rows despite %s", async (_, text) => {
+    expect(await read({ "table.csv": text })).toMatchObject([
+      { name: "가", area: "1" },
+      { name: "다", area: "2" },
+    ]);
+  });
+
   it("keep every row and line number across chunks, with line ends inside cells", async () => {
     const rows = Array.from({ length: 30_000 }, (_, index) => [
       `새빛\n${index}호`,
@@ -135,6 +151,31 @@ describe("text tables", () => {
     ["two columns named 건물명", `${HEADER},건물명\n가,1,나,다\n`],
     ["limit of 1 MB for one row", `${HEADER}\n${"가".repeat(2_000_000)}`],
     ["the file is empty", ""],
+    [
+      "2 cells but the other rows have 3",
+      `${HEADER}\n1,나\n${"가,1,나\n".repeat(10)}`,
+    ],
+    [
+      "line 3 begins a second table",
+      `${HEADER}\n가,1,나\n${HEADER.toReversed()}\n다,2,라\n`,
+    ],
+    [
+      'closest to "buildings", but has no 연면적(㎡) column',
+      "건물명,넓이,비고\n가,1,나\n",
+    ],
+    [
+      "it is a web page",
+      "\n<!DOCTYPE html><html><body>로그인이 필요합니다</body></html>",
+    ],
+    ["in UTF-16", iconv.encode("<response/>", "utf16le", { addBOM: true })],
+    ["packed with gzip", gzipSync(Buffer.from(`${HEADER}\n`))],
+    [
+      "another encoding",
+      Buffer.concat([
+        Buffer.from(`${HEADER}\n${"새빛관,1,본관\n".repeat(2000)}`),
+        cp949("누리관,2,별관\n"),
+      ]),
+    ],
   ])("are declined: %s", async (cause, text) => {
     await expect(read({ "table.csv": text })).rejects.toThrow(cause);
   });
@@ -162,6 +203,14 @@ describe("workbooks", () => {
       ]);
     },
   );
+
+  it("do not pass a rounded number off as a PNU", async () => {
+    const sheet = utils.aoa_to_sheet([HEADER, [1.19901010010037e18, 1]]);
+    const rows = await read({
+      "a.xlsx": write(utils.book_new(sheet), { type: "buffer" }),
+    });
+    expect(rows).toMatchObject([{ name: "1.19901010010037e+18" }]);
+  });
 
   it("are refused past the size limit", async () => {
     await expect(
@@ -231,4 +280,31 @@ describe("shapefiles", () => {
     zip[zip.indexOf(cp949("둘째"))]++;
     await expect(read({ "lots.zip": zip })).rejects.toThrow("checksum");
   });
+});
+
+it("reads GeoJSON with a byte order mark or in CP949", async () => {
+  const addr = "서울특별시 새빛구 가람동";
+  const text = JSON.stringify({
+    features: [{ properties: { addr }, geometry: null }],
+  });
+  for (const content of [`\ufeff${text}`, cp949(text)])
+    expect(await read({ "a.json": content })).toMatchObject([{ ADDR: addr }]);
+});
+
+it("reads a folder once, however many links lead back to it", async () => {
+  const rows = await read(
+    { "a.csv": `${HEADER}\n가,1,나\n` },
+    async (folder) => {
+      for (const name of ["left", "right"])
+        await symlink(folder, join(folder, name));
+    },
+  );
+  expect(rows).toHaveLength(1);
+});
+
+it("refuses a zip bomb, also one that understates its size", async () => {
+  const zip = Buffer.from(zipSync({ "a.csv": Buffer.alloc(40e6, "\n") }));
+  await expect(read({ "a.zip": zip })).rejects.toThrow("500 times its size");
+  zip.writeUInt32LE(100, zip.lastIndexOf("PK\x01\x02") + 24);
+  await expect(read({ "a.zip": zip })).rejects.toThrow("more than it declares");
 });

@@ -8,12 +8,15 @@ import { HEAD_ROWS, type Table } from "../files/table.js";
 import { openTextTable } from "../files/text-table.js";
 import { openSheets } from "../files/workbook.js";
 import type { Dataset, DocumentReader } from "./dataset.js";
+import { declineNearMiss } from "./near-miss.js";
+import { readTable } from "./read-table.js";
 
 export interface Recognised {
   dataset: Dataset;
   read: DocumentReader;
 }
 
+const WEB_PAGE = /<(!doctype html|html|head|script|table)[\s>]/i;
 const DOCUMENT_HEAD_BYTES = 16 * 1024;
 
 function firstMatch(
@@ -35,22 +38,11 @@ function recogniseTable(
   return firstMatch(datasets, (dataset) => {
     const reader =
       dataset.format === "table" ? dataset.open(table.head, file) : null;
-    if (!reader) return null;
-    return async (out) => {
-      let seen = 0;
-      for await (const rows of table.batches()) {
-        for (const { line, cells } of rows) {
-          if (seen++ >= reader.skip)
-            out.row(line, () => reader.read(cells, out));
-          if (out.isFull) await out.flush();
-        }
-      }
-      reader.finish?.(out);
-    };
+    return reader && ((out) => readTable(table, reader, out));
   });
 }
 
-function recogniseWorkbook(
+function recogniseSheets(
   sheets: Table[],
   file: SourceFile,
   datasets: Dataset[],
@@ -62,6 +54,8 @@ function recogniseWorkbook(
     throw new FileError(
       `it has ${known.length} sheets of data; save each as a file of its own`,
     );
+  if (known.length === 0)
+    for (const { head } of sheets) declineNearMiss(head, datasets);
   return known[0] ?? null;
 }
 
@@ -89,9 +83,10 @@ async function recogniseShapes(
           : null;
       if (!read) return null;
       return async (out) => {
-        for (const shape of head) out.row(out.read + 1, () => read(shape, out));
+        for (const shape of head)
+          out.row(out.read + 1, () => read(shape, out), shape.fields);
         for await (const shape of shapes) {
-          out.row(out.read + 1, () => read(shape, out));
+          out.row(out.read + 1, () => read(shape, out), shape.fields);
           if (out.isFull) await out.flush();
         }
       };
@@ -111,10 +106,10 @@ export async function recognise(
   const format = await formatOf(file);
   switch (format) {
     case "text":
-      return recogniseTable(await openTextTable(file), file, datasets);
+      return recogniseSheets([await openTextTable(file)], file, datasets);
     case "zip":
     case "xls":
-      return recogniseWorkbook(
+      return recogniseSheets(
         await openSheets(file, format === "zip"),
         file,
         datasets,
@@ -127,6 +122,10 @@ export async function recognise(
     case "tiff":
     case "jpeg": {
       const head = await readHead(file, DOCUMENT_HEAD_BYTES);
+      if (format === "xml" && WEB_PAGE.test(head.toString("latin1", 0, 1000)))
+        throw new FileError(
+          "it is a web page; download the file again, or save the page's table as CSV",
+        );
       return firstMatch(datasets, (dataset) =>
         dataset.format === format ? dataset.open(head, file) : null,
       );

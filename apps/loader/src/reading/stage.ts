@@ -35,7 +35,10 @@ export function defineStage<const C extends Columns>(
 }
 
 /** A step rejects a staged row by adding it here. */
-export const REJECTIONS = defineStage("rejection", { cause: "text" });
+export const REJECTIONS = defineStage("rejection", {
+  cause: "text",
+  pnu: "code",
+});
 
 const INTEGER_BOUNDS: Partial<Record<keyof ColumnValues, number>> = {
   smallint: 2 ** 15,

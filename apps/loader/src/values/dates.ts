@@ -56,3 +56,13 @@ export function parsePartialDate(cell: string | undefined): PartialDate | null {
     ) ?? year
   );
 }
+
+/** Korea's day begins before UTC's. */
+const SLACK_MS = 86_400_000;
+
+/** A future date is a slip. As an edition it would outrank every later file. */
+export function unlessFuture(date: string | null): string | null {
+  return date !== null && Date.parse(date) <= Date.now() + SLACK_MS
+    ? date
+    : null;
+}

@@ -144,6 +144,8 @@ it.each([
   "햇살케이씨씨",
   "WOOD빌",
   "예미지",
+  "서초동 햇살아파트",
+  "남양주 햇살마을",
 ])("keeps the complex name %s", (name) => {
   expect(withoutOwnerNames(name)).toBe(name);
 });

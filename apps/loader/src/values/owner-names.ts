@@ -16,6 +16,8 @@ const USE =
 const WORD_START = "(?<![가-힣]|\\d(?=[차동]))";
 const WORD_END = "(?![가-힣])";
 const NOT_ADDRESS = "(?![가-힣]+[동리로길가]\\s?산?\\s?\\d+(?![\\d종인명]))";
+/** `서초동 햇살아파트`. Hardly any dong begins with one of these surnames. */
+const NOT_DONG = `(?![^김박최홍][가-힣]동 (?!${USE}|빌[딩라]|하우스|집|외)[가-힣A-Za-z])`;
 
 const OWNER = new RegExp(
   [
@@ -24,7 +26,7 @@ const OWNER = new RegExp(
     `(?:${MASKED_NAME}|${SURNAME}${GIVEN}{0,3})\\s?(?:씨|氏|님)(?:의|네)?(?=${WORD_END}|${USE}|집|빌딩)`,
     `${WORD_START}${MASKED_NAME}`,
     `${WORD_START}${NOT_ADDRESS}${FULL_NAME}[의네]?(?=\\s?${USE})`,
-    `${WORD_START}${NOT_ADDRESS}${LIKELY_NAME}(?:의|네|\\s?외)?(?=${WORD_END}|집|빌딩|빌라|하우스)`,
+    `${WORD_START}${NOT_ADDRESS}${NOT_DONG}${LIKELY_NAME}(?:의|네|\\s?외)?(?=${WORD_END}|집|빌딩|빌라|하우스)`,
     `${WORD_START}[김박최]${GIVEN}{2}(?=빌|맨션|아파트|타운|타워)`,
     `(?:(?<=[가-힣]{2}[동리])${FULL_NAME}(?=${USE})|(?<=주택|시설)${LIKELY_NAME}${WORD_END})`,
     `${WORD_START}(?:[김박최]${GIVEN}|[김이박최정강조윤장임홍] ${GIVEN} ?${GIVEN})(?=${WORD_END}|${USE})`,

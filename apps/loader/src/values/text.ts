@@ -1,10 +1,12 @@
 import { isPnu } from "@piljido/domain";
 import { quoted, RowError } from "../errors.js";
 
-/** Sources write "nothing" as an empty cell, a space or a dash. */
+/** How sources, and the tools that their files pass through, write "nothing". */
+const NOTHING = new Set("- NULL null NaN nan NA N/A n/a #N/A".split(" "));
+
 export function textOrNull(cell: string | undefined): string | null {
   const text = cell?.trim();
-  return text && text !== "-" ? text : null;
+  return text && !NOTHING.has(text) ? text : null;
 }
 
 export function required<Value>(
@@ -16,11 +18,18 @@ export function required<Value>(
   return value;
 }
 
-export function readPnu(cell: string | undefined): string {
+/** `37-16`, or what is left of `3-5` once it was taken for a date. */
+const HAS_SUB_NUMBER =
+  /^(?:산 ?)?\d+(?:-0*[1-9]|월|-[a-z]{3}$)|^[a-z]{3}-\d+$/i;
+
+/** A spreadsheet keeps 15 digits, which turns lot 37-16 into lot 37. The row's `lot` shows that. */
+export function readPnu(cell: string | undefined, lot = ""): string {
   const text = required(textOrNull(cell), "the PNU");
-  if (isPnu(text)) return text;
-  const cause = /e\+/i.test(text)
-    ? "was turned into a number by a spreadsheet"
-    : "is not 19 digits";
+  const isRounded = text.endsWith("0000") && HAS_SUB_NUMBER.test(lot);
+  if (isPnu(text) && !isRounded) return text;
+  const cause =
+    isRounded || /e\+/i.test(text)
+      ? "was turned into a number by a spreadsheet"
+      : "is not 19 digits";
   throw new RowError(`PNU ${quoted(text)} ${cause}`);
 }

@@ -168,6 +168,23 @@ describe("layouts", () => {
     expect(rejections.map(({ line }) => line)).toEqual([2, 3, 4]);
   });
 
+  it("rejects a PNU whose last digits a spreadsheet turned to zeros", async () => {
+    const { rejections } = await db.loadFiles({
+      "a.csv": useTable(
+        "2023-01-11",
+        { 지번: "1" },
+        { 지번: "1-16" },
+        { 지번: "01월 05일" },
+      ),
+    });
+    expect(rejections).toMatchObject(
+      [3, 4].map((line) => ({
+        line,
+        cause: expect.stringContaining("spreadsheet"),
+      })),
+    );
+  });
+
   it("keeps owners out of the database and out of messages", async () => {
     const report = await db.loadFiles({
       "a.csv": useTable(
@@ -279,6 +296,45 @@ describe("editions", () => {
     }
     expect((await panel()).buildings).toMatchObject([{ id }]);
   });
+
+  it.each([
+    [
+      "a bad figure",
+      titles({}, { 0: "8", 28: 20 }),
+      titles({ 74: "20250301" }, { 0: "8", 28: "2O", 74: "20250301" }),
+    ],
+    [
+      "shifted cells",
+      titles({}, { 0: "8", 28: 20 }),
+      titles({ 74: "20250301" }, { 0: "8", 7: "가|나" }),
+    ],
+    [
+      "an undated file",
+      editions[0],
+      useTable("", {}, { ...shed, 건폐율: "?" }),
+    ],
+  ])(
+    "keeps a building whose row was rejected: %s",
+    async (_case, older, newer) => {
+      await db.loadFiles({ older });
+      expect((await db.loadFiles({ newer })).rejections).toHaveLength(1);
+      expect((await panel()).buildings).toHaveLength(2);
+    },
+  );
+
+  it.each(["2020-01-01", "2025-01-01"])(
+    "retires a rebuilt building that another source still lists on %s",
+    async (day) => {
+      await db.loadFiles({
+        "a.csv": useTable(day, {}),
+        "b.txt": titles({ 28: 900, 60: "20230601" }),
+      });
+      expect(await buildings()).toMatchObject([
+        { approval_year: 2023, retired_on: null },
+        { approval_year: 1990, retired_on: "2024-03-01" },
+      ]);
+    },
+  );
 
   it("takes a corrected file of the same edition as the same building", async () => {
     for (const area of [300, 310])

@@ -4,6 +4,7 @@ import {
   cadastre,
   codeList,
   CODES,
+  download,
   pnuOf,
   reply,
   EVERY_TYPE,
@@ -146,5 +147,22 @@ test("a deal names a unit only when one fits, and a land share only when all tha
     { unit_id: "101", land_share_m2: 20 },
     { unit_id: null, land_share_m2: 20 },
     { unit_id: null, land_share_m2: null },
+  ]);
+});
+
+test("a leased house has no lot in the API, and is one deal with its row in a download", async () => {
+  const [lease, kind] = [
+    { house: "다가구", floor: "", rent: 50 },
+    { kind: "SHRent" },
+  ];
+  await load([LOT, reply([lease], kind)]);
+  expect(await database.query("SELECT unplaced_reason FROM deal")).toEqual([
+    { unplaced_reason: "noLot" },
+  ]);
+  await load([download([lease], kind)]);
+  await load([reply([lease], kind)], { asOf: "2025-07-02" });
+  expect(await database.query("SELECT FROM deal")).toHaveLength(1);
+  expect(await markers()).toMatchObject([
+    { propertyType: "multiFamily", dealType: "monthly" },
   ]);
 });

@@ -33,6 +33,7 @@ export const agencies: TableDataset = {
   format: "table",
   title: "Entertainment agencies",
   source: AGENCY_LIST,
+  required: REQUIRED,
   open(head, file) {
     const header = findHeader(head, REQUIRED, OPTIONAL);
     if (!header) return null;

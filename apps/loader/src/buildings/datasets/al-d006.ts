@@ -1,5 +1,5 @@
 import { readPositive } from "../../values/numbers.js";
-import { readPnu } from "../../values/text.js";
+import { readPnu, textOrNull } from "../../values/text.js";
 import { derivedId } from "../../collections.js";
 import { headedTable } from "../headed-table.js";
 import { readFloorLabel } from "../labels.js";
@@ -17,6 +17,7 @@ export const landShares = headedTable({
   source: LAND_SHARES,
   required: { pnu: "고유번호", block: "동명", ho: "호명", ratio: "대지권비율" },
   optional: {
+    lot: "지번",
     serial: "대지권일련번호",
     name: "건축물명",
     floor: "층명",
@@ -32,7 +33,7 @@ export const landShares = headedTable({
     const [, top, bottom] = FRACTION.exec(row.ratio) ?? [];
     const edition = pastDate(row.edition) ?? editionInName;
     out.put(UNITS, {
-      pnu: readPnu(row.pnu),
+      pnu: readPnu(row.pnu, row.lot),
       record_key: derivedId(
         "shares",
         Number(row.serial),
@@ -44,7 +45,7 @@ export const landShares = headedTable({
       source: "shares",
       share_top: readPositive(top, "the land share"),
       share_bottom: readPositive(bottom, "the land share"),
-      is_closed: Number(row.closure) !== 0,
+      is_closed: Number(textOrNull(row.closure)) !== 0,
       edition,
       ...unit,
     });

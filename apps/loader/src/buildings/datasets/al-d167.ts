@@ -8,10 +8,11 @@ export const vworldHousingPrices = headedTable({
   source: HOUSING_PRICES,
   required: { ...PRICE_HEADINGS, pnu: "고유번호" },
   optional: {
+    lot: "지번",
     month: "기준월",
     kind: "공동주택구분코드",
     name: "공동주택명",
     floor: "층명",
   },
-  read: (row, out) => stagePricedUnit(readPnu(row.pnu), row, out),
+  read: (row, out) => stagePricedUnit(readPnu(row.pnu, row.lot), row, out),
 });

@@ -11,6 +11,7 @@ export const useTable = headedTable({
     approval_date: "사용승인일자",
   },
   optional: {
+    lot: "지번",
     record_key: "건물식별번호",
     is_strata: "집합건물구분코드",
     name: "건물명",

@@ -21,6 +21,7 @@ export const shops = headedTable({
     pnu: "지번코드",
   },
   optional: {
+    address: "지번주소",
     branch: "지점명",
     road: "도로명주소",
     block: "동정보",
@@ -36,7 +37,7 @@ export const shops = headedTable({
       );
     out.put(SHOPS, {
       id: required(textOrNull(row.id), "the shop's number"),
-      pnu: readPnu(row.pnu),
+      pnu: readPnu(row.pnu, row.address.split(" ").at(-1)),
       name: `${required(textOrNull(row.name), "the shop's name")} ${textOrNull(row.branch) ?? ""}`.trim(),
       category: required(textOrNull(row.category), "the shop's trade"),
       theme: shopTheme(code) ?? "",

@@ -110,9 +110,8 @@ export function registerDatasets(layout: RegisterLayout): Dataset[] {
   });
   return [
     {
+      ...download,
       format: "table",
-      title,
-      source,
       open: (head, file) =>
         download.open(head, file) ?? openBulk(layout, head, namedEdition(file)),
     },
@@ -126,8 +125,10 @@ export function registerDatasets(layout: RegisterLayout): Dataset[] {
           const { items, isPartial } = await readReply(file);
           const extent = isPartial ? "page" : "lots";
           for (const [index, item] of items.entries())
-            out.row(index + 1, () =>
-              readRow(layout, item, { extent, downloadedOn: null }, out),
+            out.row(
+              index + 1,
+              () => readRow(layout, item, { extent, downloadedOn: null }, out),
+              LOT_FIELDS.map((field) => item[field]),
             );
         };
       },

@@ -1,4 +1,5 @@
 import type { LoadContext, Step } from "../../pipeline/step.js";
+import { REJECTIONS } from "../../reading/stage.js";
 import { mergeNewest, mergeStage } from "../../sql/merge-newest.js";
 import { AGENCIES, RENT_DISTRICTS, RENT_FIGURES, SHOPS } from "./stages.js";
 
@@ -9,6 +10,12 @@ async function linkShops(context: LoadContext): Promise<void> {
     `SELECT DISTINCT left(shop.pnu, 10) AS dong_code FROM ${SHOPS.table} moved JOIN shop USING (id) WHERE shop.pnu <> moved.pnu`,
   );
   await mergeStage(context, SHOPS, ["id"], "shops");
+  // A rejected row may be any shop of its lot, so they all count as listed.
+  await context.db.query(
+    `UPDATE shop SET edition = file.edition
+     FROM ${REJECTIONS.table} rejected JOIN (SELECT DISTINCT file_id, edition FROM ${SHOPS.table}) file USING (file_id)
+     WHERE shop.pnu = rejected.pnu AND shop.closed_on IS NULL AND shop.edition < file.edition`,
+  );
   await context.markChangedBy(
     "shops",
     `INSERT INTO shop_listing AS known

@@ -1,21 +1,24 @@
 import type { Step } from "../../pipeline/step.js";
+import { REJECTIONS } from "../../reading/stage.js";
 import { dongsWrittenBy } from "../../sql/merge-newest.js";
 import { RECORDS } from "./stages.js";
 
 /**
  * A file is at least as new as its newest row. Only a whole region's file proves that every lot in
  * it was listed on that day; an extract proves it for the day of the lot's own row.
+ * A lot with a rejected row was not seen whole, so nothing on it counts as gone.
  * Equal rows with an id are one record drawn as several outlines. Without an id they are twins.
  */
 const STAGED = `
   SELECT pnu, source, fingerprint, facts, outline, file.edition AS listed_on,
-    CASE extent WHEN 'region' THEN file.edition WHEN 'lots' THEN record.edition END AS lot_listed_on,
-    extent <> 'page' AS has_whole_lot,
+    CASE WHEN has_rejection THEN NULL WHEN extent = 'region' THEN file.edition WHEN extent = 'lots' THEN record.edition END AS lot_listed_on,
+    extent <> 'page' AND has_rejection IS NULL AS has_whole_lot,
     CASE WHEN record_key IS NOT NULL THEN dense_rank() OVER (PARTITION BY pnu, file_id, record_key ORDER BY fingerprint)
       ELSE row_number() OVER (PARTITION BY pnu, file_id, record_key, fingerprint ORDER BY outline) END AS twin
   FROM (SELECT *, md5(facts::text)::uuid AS fingerprint, (facts ->> 'record_key') COLLATE "C" AS record_key
     FROM ${RECORDS.table}) record
-  JOIN (SELECT file_id, max(edition) AS edition FROM ${RECORDS.table} GROUP BY 1) file USING (file_id)`;
+  JOIN (SELECT file_id, max(edition) AS edition FROM ${RECORDS.table} GROUP BY 1) file USING (file_id)
+  LEFT JOIN (SELECT DISTINCT file_id, pnu, true AS has_rejection FROM ${REJECTIONS.table}) rejected USING (file_id, pnu)`;
 
 /** An undated file is an edition of the load's day, but only for the lots in which it changes something. */
 const UNDATED_LOTS = `

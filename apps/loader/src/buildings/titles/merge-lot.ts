@@ -9,6 +9,7 @@ import {
   type BuildingRecord,
   type TracedRecord,
 } from "./records.js";
+import { latestListings, retirementOf } from "./retirement.js";
 
 export interface Building extends BuildingFacts {
   id: string;
@@ -48,15 +49,15 @@ function editionsOf(records: TracedRecord[]): IsoDate[] {
 }
 
 /** The building as last listed, then each earlier state as a retired row. */
-function statesOf(id: string, records: TracedRecord[]): Building[] {
+function statesOf(
+  id: string,
+  records: TracedRecord[],
+  retired_on: IsoDate | undefined,
+): Building[] {
   const [newest, ...older] = records;
   if (!newest) return [];
   const { pnu } = newest;
   const point = records.find((record) => record.centroid)?.centroid;
-  const [retired_on] = [...groupBy(records, (record) => record.source).values()]
-    .flatMap(([latest]) => latest?.missedOn ?? [])
-    .filter((day) => day > newest.lastListedOn)
-    .sort();
   const floors_key = records.find((record) => record.source === "register")
     ?.facts.record_key;
   const states: Building[] = [
@@ -88,7 +89,9 @@ function statesOf(id: string, records: TracedRecord[]): Building[] {
  * of appearance, so it outlasts an extension, a renaming, a new register key and a second source.
  */
 export function mergeLot(pnu: string, records: BuildingRecord[]): Building[] {
-  const inOrder = matchRecords(traceRecords(records))
+  const traced = traceRecords(records);
+  const listings = latestListings(traced);
+  const inOrder = matchRecords(traced)
     .map((own) => ({
       own,
       since: editionsOf(own)[0] ?? "",
@@ -106,7 +109,7 @@ export function mergeLot(pnu: string, records: BuildingRecord[]): Building[] {
   return [...groupBy(inOrder, ({ first }) => approvalYear(first))].flatMap(
     ([year, peers]) =>
       peers.flatMap(({ own }, place) =>
-        statesOf(derivedId(pnu, year, place), own),
+        statesOf(derivedId(pnu, year, place), own, retirementOf(own, listings)),
       ),
   );
 }

@@ -11,7 +11,9 @@ import { readFacts, type FactName } from "./facts.js";
 import type { RecordSource } from "./records.js";
 import { RECORDS } from "./stages.js";
 
-type RecordCells = Partial<Record<FactName | "pnu" | "edition", string>>;
+type RecordCells = Partial<
+  Record<FactName | "pnu" | "lot" | "edition", string>
+>;
 
 /** Stages a row of one of VWorld's building files. */
 export function stageRecord(
@@ -23,7 +25,7 @@ export function stageRecord(
 ): void {
   const edition = pastDate(cells.edition) ?? editionInName;
   out.put(RECORDS, {
-    pnu: readPnu(cells.pnu),
+    pnu: readPnu(cells.pnu, cells.lot),
     source,
     facts: readFacts(cells),
     outline: shape?.geometry && outlineValue(shape.geometry, shape.srid),

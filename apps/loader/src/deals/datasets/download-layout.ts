@@ -8,9 +8,9 @@ import {
   type Family,
 } from "../kinds.js";
 
-const REQUIRED = { place: "시군구", month: "계약년월", day: "계약일" };
+export const REQUIRED = { place: "시군구", month: "계약년월", day: "계약일" };
 
-const OPTIONAL = {
+export const OPTIONAL = {
   lot: ["번지", "지번"],
   mainNumber: "본번",
   subNumber: "부번",

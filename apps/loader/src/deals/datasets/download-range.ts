@@ -74,6 +74,25 @@ export class DownloadRange {
     if (day > this.days.to) this.days.to = day;
   }
 
+  /** A header without conditions may only be a page break, which can fall within a day. */
+  overlaps(earlier: DownloadRange): boolean {
+    if (!this.days || !earlier.days) return false;
+    const sharedDays =
+      1 +
+      Math.min(
+        daysBetween(this.days.from, earlier.days.to),
+        daysBetween(earlier.days.from, this.days.to),
+      );
+    return (
+      sharedDays > (this.conditions.size > 0 ? 0 : 1) &&
+      [...this.placesByDistrict].some(([district, places]) =>
+        [...places].some((place) =>
+          earlier.placesByDistrict.get(district)?.has(place),
+        ),
+      )
+    );
+  }
+
   stage(out: Output): void {
     const { kind, conditions, days, placesByDistrict } = this;
     const put = (

@@ -1,11 +1,16 @@
 import { basename } from "node:path";
-import { quoted, RowError } from "../../errors.js";
+import { FileError, quoted, RowError } from "../../errors.js";
 import type { TableDataset } from "../../reading/dataset.js";
 import { tidyName } from "../../regions/codes.js";
 import { businessFamilyOf, kindOf, MINISTRY_SOURCE } from "../kinds.js";
 import { isDateLike } from "../reported-lot.js";
 import { stageDeal } from "../stage-deal.js";
-import { findDownloadHeader, kindOfDownload } from "./download-layout.js";
+import {
+  findDownloadHeader,
+  kindOfDownload,
+  OPTIONAL,
+  REQUIRED,
+} from "./download-layout.js";
 import { DownloadRange, readConditions } from "./download-range.js";
 
 const PLACE = /^(\S+(?: \S+){0,2}?) ((?:\S+[읍면] )?\S+)$/;
@@ -27,6 +32,8 @@ export const download: TableDataset = {
   format: "table",
   title: "deals, download",
   source: MINISTRY_SOURCE,
+  required: REQUIRED,
+  optional: OPTIONAL,
   open(head, file) {
     const header = findDownloadHeader(head);
     if (!header) return null;
@@ -38,7 +45,8 @@ export const download: TableDataset = {
       label,
       basename(file.name).normalize("NFC"),
     );
-    const range = new DownloadRange(fileKind, conditions);
+    let range = new DownloadRange(fileKind, conditions);
+    const ranges = [range];
 
     return {
       skip: header.skip,
@@ -62,7 +70,23 @@ export const download: TableDataset = {
           stageDeal(row, { kind, place, dongName }, out),
         );
       },
-      finish: (out) => range.stage(out),
+      restart(titles) {
+        const next = readConditions(titles);
+        if ((next.get("실거래구분") ?? label) !== label)
+          throw new FileError(
+            "it joins downloads of different property types; load each as a file of its own",
+          );
+        ranges.push((range = new DownloadRange(fileKind, next)));
+      },
+      finish(out) {
+        for (const [index, part] of ranges.entries()) {
+          if (ranges.slice(0, index).some((earlier) => part.overlaps(earlier)))
+            throw new FileError(
+              "it joins downloads of the same places and days, which would double deals; load each as a file of its own",
+            );
+          part.stage(out);
+        }
+      },
     };
   },
 };

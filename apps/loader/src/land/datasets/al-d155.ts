@@ -13,8 +13,9 @@ export const planTable = lotTable({
     relation: ["저촉여부코드", "저촉여부"],
   },
   optional: LOT_HEADINGS,
-  recordOf: ({ pnu, dongName, dataDate, code, name, relation }) => ({
+  recordOf: ({ pnu, label, dongName, dataDate, code, name, relation }) => ({
     pnu,
+    label,
     dongName,
     dataDate,
     plans: [
