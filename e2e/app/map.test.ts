@@ -54,10 +54,8 @@ test("a pan fetches only new cells", async () => {
   await expect.poll(() => renderedFeatures(page, /^prices$/)).not.toEqual([]);
   const before = asked.length;
 
-  await page.mouse.move(300, 250);
-  await page.mouse.down();
-  await page.mouse.move(20, 550, { steps: 3 });
-  await page.mouse.up();
+  const [lng, lat] = town.center;
+  await moveMap(page, [lng + 0.003, lat + 0.003]);
   await expect.poll(() => asked.length).toBeGreaterThan(before);
   await moveMap(page, town.center);
   await expect.poll(() => renderedFeatures(page, /^prices$/)).not.toEqual([]);

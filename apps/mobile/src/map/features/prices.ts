@@ -1,5 +1,6 @@
 import {
   daysBetween,
+  isNewDeal,
   type IsoDate,
   type MarkerProperties,
   type MarkersDto,
@@ -31,7 +32,7 @@ const PATCH = { width: 48, height: 36 };
 
 /** Lowest first where bubbles compete: today's news, then the recent, then the busy. */
 function orderOf(marker: MarkerProperties, today: IsoDate): number {
-  if (marker.confirmedAt === today) return FIRST;
+  if (isNewDeal(marker, today)) return FIRST;
   const doubt = marker.priceTag ? YEAR_DAYS : 0;
   return Math.round(
     daysBetween(marker.contractDate, today) +
@@ -57,7 +58,7 @@ export function bubbleMaker(
 
   function propertiesOf(marker: MarkerProperties): Bubble["properties"] {
     const { pnu, propertyType, priceTag, count, canceled } = marker;
-    const isNew = marker.confirmedAt === today;
+    const isNew = isNewDeal(marker, today);
     const year = format.year(marker.contractDate);
     const type = (phrases[propertyType] ??= t(
       `map.propertyType.${propertyType}`,

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow } from "../../components";
 import { useT } from "../../i18n";
 import { ZONE_COLORS } from "../../map/zoneColors";
-import { setFilters, useFilters } from "../../stores/filters";
+import { dealTypesOf, setFilters, useFilters } from "../../stores/filters";
 import { updateSettings, useSettings } from "../../stores/settings";
 import { SPACE, useTheme } from "../../theme";
 import { toggled } from "./toggled";
@@ -19,9 +19,7 @@ export function QuickFilters() {
   const redevMode = useSettings((settings) => settings.redevMode);
   const [choosesDealType, setChoosesDealType] = useState(false);
   const { projectTypes = [] } = filters;
-  const dealTypes: DealType[] = filters.dealTypes?.length
-    ? filters.dealTypes
-    : ["sale"];
+  const dealTypes = dealTypesOf(filters);
 
   function chooseDealType(type: DealType) {
     // Sales are what the map shows without a filter.
