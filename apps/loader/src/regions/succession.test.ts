@@ -105,3 +105,17 @@ test("any tangle of links leads from abolished codes to live ones, in any order"
     { seed: 20270107, numRuns: 300 },
   );
 });
+
+test("a dong that changed wards moves, and one that both wards share stays", () => {
+  expect(
+    successors(
+      gone("4812112800", "경상남도 창원시 의창구 밤골동"),
+      live("4812319900", "경상남도 창원시 성산구 밤골동"),
+      live("4812519900", "경상남도 창원시 마산합포구 밤골동"),
+      live("4812119800", "경상남도 창원시 의창구 솔재동"),
+      live("4812319800", "경상남도 창원시 성산구 솔재동"),
+      gone("4371099021", "충청북도 청원군 가람면 밤골리"),
+      live("4311499021", "충청북도 청주시 청원구 가람면 밤골리"),
+    ),
+  ).toEqual({ 4812112800: "4812319900", 4371099021: "4311499021" });
+});
