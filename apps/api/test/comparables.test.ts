@@ -159,6 +159,14 @@ test("values what stands on the lot today, or nothing", async () => {
   });
 });
 
+test("takes the land survey's word where the register gives no use", async () => {
+  await api.insert("building", { id: "bare", pnu: SUBJECT });
+  await api.query(
+    "UPDATE parcel SET building_id = 'bare', actual_use = '상업용'",
+  );
+  expect((await comparables()).subject.propertyType).toBe("commercial");
+});
+
 test("refuses an unknown lot and an empty area", async () => {
   expect((await api.get(`/parcels/${pnuOf(999)}/comparables`)).status).toBe(
     404,

@@ -18,17 +18,20 @@ test.each([
   ["Los Angeles", -7],
   ["Kathmandu", 5.75],
   ["Kiritimati", 14],
-])("NEW lasts from midnight to midnight in %s", async (_place, offset) => {
-  setClock("2026-08-31T23:59:30", offset);
-  render(<DealStatusTags deal={deal} />);
-  expect(screen.queryByText("NEW")).toBeNull();
-  await pass(30_000);
-  expect(screen.getByText("NEW")).toBeOnTheScreen();
-  await pass(86_399_000);
-  expect(screen.getByText("NEW")).toBeOnTheScreen();
-  await pass(1_000);
-  expect(screen.queryByText("NEW")).toBeNull();
-});
+])(
+  "NEW lasts until the day of confirmation ends in %s",
+  async (_place, offset) => {
+    setClock("2026-08-31T23:59:30", offset);
+    render(<DealStatusTags deal={deal} />);
+    expect(screen.getByText("NEW")).toBeOnTheScreen();
+    await pass(30_000);
+    expect(screen.getByText("NEW")).toBeOnTheScreen();
+    await pass(86_399_000);
+    expect(screen.getByText("NEW")).toBeOnTheScreen();
+    await pass(1_000);
+    expect(screen.queryByText("NEW")).toBeNull();
+  },
+);
 
 test("NEW is gone when the app resumes the next day", () => {
   setClock("2026-09-01T22:00:00", 9);

@@ -1,4 +1,4 @@
-import type { DealDto } from "@piljido/domain";
+import { isNewDeal, type DealDto } from "@piljido/domain";
 import { useToday } from "../hooks/useToday";
 import { useT } from "../i18n";
 import { Tag } from "./Tag";
@@ -13,7 +13,7 @@ export function DealStatusTags({
   const today = useToday();
   return (
     <>
-      {deal.confirmedAt === today && <Tag label={t("common.new")} tone="new" />}
+      {isNewDeal(deal, today) && <Tag label={t("common.new")} tone="new" />}
       {deal.status === "canceled" && <Tag label={t("common.canceled")} />}
     </>
   );

@@ -1,8 +1,11 @@
-import { useEffect, useRef } from "react";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
-import { SPACE, themedStyles } from "../theme";
+import { useT } from "../i18n";
+import { SPACE, themedStyles, useLayout } from "../theme";
 import type { ChoiceProps } from "./choice";
+import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -17,7 +20,14 @@ export function TabStrip<Value extends string | number>({
   onChange,
   inset = SPACE.lg,
 }: ChoiceProps<Value> & { inset?: number }) {
+  const t = useT();
   const styles = useStyles();
+  const { isWide } = useLayout();
+  const [width, setWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtStart, setAtStart] = useState(true);
+  // A side panel can end exactly between two tabs, with nothing to show that more follow.
+  const pointsOn = isWide && isAtStart && contentWidth - inset > width;
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
   useEffect(() => {
@@ -32,6 +42,10 @@ export function TabStrip<Value extends string | number>({
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(total) => setContentWidth(total)}
+        onScroll={(event) => setAtStart(event.nativeEvent.contentOffset.x < 1)}
       >
         <View
           role="tablist"
@@ -62,6 +76,15 @@ export function TabStrip<Value extends string | number>({
           })}
         </View>
       </ScrollView>
+      {pointsOn && (
+        <IconButton
+          icon={ChevronRight}
+          size={18}
+          label={t("common.moreTabs")}
+          onPress={() => scroller.current?.scrollTo({ x: width - LEAD_IN })}
+          style={styles.more}
+        />
+      )}
     </View>
   );
 }
@@ -72,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  more: { position: "absolute", right: 0, backgroundColor: colors.surface },
   tabs: { flexDirection: "row", gap: SPACE.lg },
   tab: {
     alignItems: "center",

@@ -8,6 +8,7 @@ export { DealStatusTags } from "./DealStatusTags";
 export { Dialog } from "./Dialog";
 export { EmptyState } from "./EmptyState";
 export { FactRow } from "./FactRow";
+export { Footnote } from "./Footnote";
 export { Icon, type Glyph } from "./Icon";
 export { IconButton } from "./IconButton";
 export { LedgerLine } from "./LedgerLine";

@@ -113,7 +113,7 @@ test("a lot without deals leads to its dong's unplaced ones, which can be narrow
     reportedLot: "7**",
     placement: "unplaced",
     unplacedReason: "ambiguous",
-    buildingName: null,
+    buildingName: "(712-3)",
   });
   const { backend } = await openPanel(
     { history: historyOf([]), offMapDealsInDong: 1 },

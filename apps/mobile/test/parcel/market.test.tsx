@@ -158,6 +158,12 @@ describe("Comparables", () => {
     expect(rows()).toHaveLength(3);
   });
 
+  test("asks for the type where the records give none", async () => {
+    const { backend } = await openTab("Comparables");
+    await press("Commercial building", "radio");
+    expect(backend.callsTo("comparables").at(-1).type).toBe("commercial");
+  });
+
   test("pins each lot once, for as long as the tab is open", async () => {
     const pins = () =>
       useMapSelection.getState().places.map(({ label }) => label);

@@ -5,7 +5,7 @@ import { expectTexts, openPanel, openTab, pick } from "./helpers";
 test("each tab says so where it has nothing", async () => {
   await openPanel({ assessedPrices: [] });
   for (const [tab, text] of [
-    ["Comparables", "Nothing to compare with"],
+    ["Comparables", "What stands on this lot?"],
     ["Assessed value", "No assessed value for this lot"],
     ["Land use", /Restrictions may still apply/],
     ["Building", "No building on record"],

@@ -25,7 +25,7 @@ const latestDeal = (dealType: "sale" | "jeonse") => `(
   ORDER BY d.contract_date DESC, d.id DESC LIMIT 1)`;
 
 const LOT = `
-  SELECT p.pnu, p.area_m2 AS "areaM2", p.zoning, p.land_category AS "landCategory",
+  SELECT p.pnu, p.area_m2 AS "areaM2", p.zoning, p.land_category AS "landCategory", p.actual_use AS "actualUse",
     (SELECT json_build_object('useClass', use_class, 'useName', use_name, 'isStrata', is_strata)
       FROM building WHERE id = p.building_id) AS building,
     coalesce(${latestDeal("sale")}, ${latestDeal("jeonse")}) AS deal,

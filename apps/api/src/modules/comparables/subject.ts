@@ -14,6 +14,7 @@ export interface LotFacts {
   areaM2: number;
   zoning: string | null;
   landCategory: string | null;
+  actualUse: string | null;
   building: {
     useClass: UseClass | null;
     useName: string | null;
@@ -37,16 +38,26 @@ const TYPE_BY_USE: Partial<Record<UseClass, PropertyType>> = {
   industrial: "factory",
 };
 
+/** The land survey's 이용상황, for buildings whose register gives no use. */
+const TYPE_BY_ACTUAL_USE = new Map<string | null, PropertyType>([
+  ["상업용", "commercial"],
+  ["업무용", "commercial"],
+  ["단독", "detached"],
+  ["공업용", "factory"],
+]);
+
 /** On other land, a missing building may only mean that the register is not loaded. */
 const OPEN_LAND = ["전", "답", "과수원", "목장용지", "임야", "잡종지"];
 
 function registeredType({
   building,
   landCategory,
+  actualUse,
 }: LotFacts): PropertyType | undefined {
   if (!building)
     return OPEN_LAND.includes(landCategory ?? "") ? "land" : undefined;
-  if (building.isStrata || !building.useClass) return undefined;
+  if (building.isStrata) return undefined;
+  if (!building.useClass) return TYPE_BY_ACTUAL_USE.get(actualUse);
   const type = TYPE_BY_USE[building.useClass];
   return type === "detached" && building.useName?.includes("다가구")
     ? "multiFamily"

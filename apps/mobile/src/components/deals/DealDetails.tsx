@@ -10,7 +10,7 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { LedgerLine } from "../LedgerLine";
 import { Text } from "../Text";
-import { placementStoryOf } from "./wording";
+import { buildingNameOf, placementStoryOf } from "./wording";
 
 interface Props {
   deal: DealDto;
@@ -28,7 +28,7 @@ export function DealDetails({ deal, linksToMap }: Props) {
 
   const facts = [
     ["canceledOn", deal.canceledAt && format.fullDate(deal.canceledAt)],
-    ["building", deal.buildingName],
+    ["building", buildingNameOf(deal)],
     ["block", deal.block],
     ["buildYear", deal.buildYear?.toString()],
     ["buildingUse", word(deal.buildingUse)],

@@ -14,7 +14,13 @@ import { Touchable } from "../Touchable";
 import { DealDetails } from "./DealDetails";
 import { DealTags } from "./DealTags";
 import { PricesPerPyeong } from "./PricesPerPyeong";
-import { leaseOf, placementOf, placeOf, propertyOf } from "./wording";
+import {
+  buildingNameOf,
+  leaseOf,
+  placementOf,
+  placeOf,
+  propertyOf,
+} from "./wording";
 
 const FACTS_IN_A_LINE = 2;
 
@@ -51,7 +57,11 @@ export const DealRow = memo(function DealRow({
       >
         {place ? (
           <Text variant="captionStrong" color="secondary">
-            {dotted(place !== true && place, placeOf(deal), deal.buildingName)}
+            {dotted(
+              place !== true && place,
+              placeOf(deal),
+              buildingNameOf(deal),
+            )}
           </Text>
         ) : null}
         <View style={styles.head}>

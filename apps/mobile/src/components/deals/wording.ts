@@ -14,6 +14,11 @@ export function placeOf({ pnu, dongName, reportedLot }: DealDto): string {
     : `${dongName} ${reportedLot ?? ""}`.trim();
 }
 
+/** The ministry names a nameless building by its lot in brackets. */
+export function buildingNameOf({ buildingName }: DealDto): string | null {
+  return buildingName?.replace(/^\(산?[\d-]+\)$/, "") || null;
+}
+
 /** What was sold or let: its type, areas and floor. */
 export function propertyOf(
   deal: DealDto,

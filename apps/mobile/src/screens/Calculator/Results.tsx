@@ -1,8 +1,7 @@
 import type { RenewalCost } from "@piljido/domain";
 import { View } from "react-native";
-import { FactRow, Section, Text } from "../../components";
+import { FactRow, Footnote, Section, Text } from "../../components";
 import type { TextVariant } from "../../theme";
-import { Footnote } from "../Parcel/Footnote";
 import { useWording } from "../Zones/parts/useWording";
 
 const TOTALS = ["cashNeededWon", "totalWon"] as const;

@@ -1,7 +1,6 @@
 import { latestRightsCutoff, mayBeBuiltAfter } from "@piljido/domain";
-import { Section } from "../../components";
+import { Footnote, Section } from "../../components";
 import { dotted } from "../../i18n/dotted";
-import { Footnote } from "../Parcel/Footnote";
 import { Notice } from "../Zones/parts/Notice";
 import { TransferWarning } from "../Zones/parts/TransferWarning";
 import { useWording } from "../Zones/parts/useWording";

@@ -4,6 +4,7 @@ import {
   Card,
   EmptyState,
   FactRow,
+  Footnote,
   LedgerLine,
   Section,
   Text,
@@ -11,7 +12,6 @@ import {
 } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { SPACE } from "../../theme";
-import { Footnote } from "./Footnote";
 import { Headline } from "./Headline";
 import { TabPage } from "./TabPage";
 import type { TabProps } from "./tabs";

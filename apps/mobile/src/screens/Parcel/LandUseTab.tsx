@@ -1,6 +1,7 @@
 import type { LandUsePlan } from "@piljido/domain";
 import {
   FactRow,
+  Footnote,
   ListRow,
   Section,
   Tag,
@@ -9,7 +10,6 @@ import {
 } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { useRegisterWord } from "../../i18n/registerWords";
-import { Footnote } from "./Footnote";
 import { RegisterFact } from "./RegisterFact";
 import { TabPage } from "./TabPage";
 import type { TabProps } from "./tabs";

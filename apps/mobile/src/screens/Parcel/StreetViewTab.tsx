@@ -4,12 +4,11 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import { useState } from "react";
 import { Image } from "react-native";
 import { failureOf, type Read } from "../../api";
-import { EmptyState, ReadState } from "../../components";
+import { EmptyState, Footnote, ReadState } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
 import { useParts } from "../../parts";
 import { RADIUS, SPACE, themedStyles } from "../../theme";
-import { Footnote } from "./Footnote";
 import { TabPage } from "./TabPage";
 import type { TabProps } from "./tabs";
 

@@ -5,10 +5,16 @@ import {
 } from "@piljido/domain";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { View } from "react-native";
-import { EmptyState, ListRow, Tag, TagRow, Text } from "../../components";
+import {
+  EmptyState,
+  Footnote,
+  ListRow,
+  Tag,
+  TagRow,
+  Text,
+} from "../../components";
 import { useFormat, useLanguage, useT } from "../../i18n";
 import { highlightPlaces } from "../../stores/mapSelection";
-import { Footnote } from "./Footnote";
 import { TabPage } from "./TabPage";
 import type { TabProps } from "./tabs";
 import { useFrameOnMap } from "./useFrameOnMap";

@@ -1,11 +1,10 @@
 import { View } from "react-native";
 import { usePagedRead, useRead } from "../../api";
-import { EmptyState, Screen } from "../../components";
+import { EmptyState, Footnote, Screen } from "../../components";
 import { useT } from "../../i18n";
 import type { RootScreenProps } from "../../navigation";
 import { useLayout } from "../../theme";
 import { PagedList } from "../Zones/PagedList";
-import { Footnote } from "../Parcel/Footnote";
 import { EstimateRow, ReferenceLabel } from "./EstimateRows";
 import { RateRow } from "./sections/Entitlement";
 

@@ -37,9 +37,8 @@ export const market = defineStrings({
         "For reference, not an appraisal. Age, condition and road access are not weighed.",
       tooFew: "Too few comparable sales for a figure",
       needs: "It takes {{minimum}}, and we found {{found}}.",
-      noSubject: "Nothing to compare with",
-      noSubjectAdvice:
-        "Neither a deal nor the register tells what stands on this lot. Try a lot next to it.",
+      noSubject: "What stands on this lot?",
+      noSubjectAdvice: "Our records do not say. Choose a type to compare with.",
       within: "within {{distance}}",
       away: "{{distance}} away",
       showAll: "Show them on the map",
@@ -86,9 +85,9 @@ export const market = defineStrings({
         "감정평가가 아닌 참고 자료예요. 연식, 상태, 도로 조건은 반영하지 않았어요.",
       tooFew: "유사 거래가 적어 가격 범위를 내지 않았어요",
       needs: "{{minimum}}건 이상 필요한데 {{found}}건을 찾았어요.",
-      noSubject: "비교할 기준이 없어요",
+      noSubject: "어떤 부동산과 비교할까요?",
       noSubjectAdvice:
-        "거래나 대장에서 이 필지의 부동산 유형을 알 수 없어요. 이웃 필지를 눌러 보세요.",
+        "거래나 대장에서 이 필지의 부동산 유형을 알 수 없어요. 유형을 골라 주세요.",
       within: "반경 {{distance}}",
       away: "{{distance}} 거리",
       showAll: "지도에서 위치 보기",

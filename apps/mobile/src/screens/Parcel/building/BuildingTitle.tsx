@@ -1,9 +1,8 @@
 import { ageInYears, type BuildingDto } from "@piljido/domain";
-import { FactRow, Section, Tag, TagRow } from "../../../components";
+import { FactRow, Footnote, Section, Tag, TagRow } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
-import { Footnote } from "../Footnote";
 import { RegisterFact } from "../RegisterFact";
 import { blockName } from "./blockName";
 

@@ -1,41 +1,44 @@
-import type { UnitSize } from "@piljido/domain";
-import Scale from "lucide-react-native/icons/scale";
+import type { PropertyType, UnitSize } from "@piljido/domain";
 import { useState } from "react";
 import { useRead } from "../../../api";
-import { EmptyState, ReadState } from "../../../components";
-import { useT } from "../../../i18n";
+import { ReadState } from "../../../components";
 import { TabPage } from "../TabPage";
 import type { TabProps } from "../tabs";
 import { ComparableSales } from "./ComparableSales";
 import { PriceRange } from "./PriceRange";
 import { SubjectPicker } from "./SubjectPicker";
+import { SubjectTypes } from "./SubjectTypes";
 
 export function ComparablesTab({ parcel }: TabProps) {
-  const t = useT();
-  const [size, setSize] = useState<UnitSize>();
+  const [{ type, size }, choose] = useState<{
+    type?: PropertyType;
+    size?: UnitSize;
+  }>({});
   const read = useRead("comparables", {
     pnu: parcel.pnu,
-    type: size?.propertyType,
+    type: size?.propertyType ?? type,
     areaM2: size?.areaMax,
   });
+  const asksType = type !== undefined || read.data?.subject === null;
   return (
     <TabPage>
       {parcel.hasUnits && (
-        <SubjectPicker pnu={parcel.pnu} size={size} onChange={setSize} />
+        <SubjectPicker
+          pnu={parcel.pnu}
+          size={size}
+          onChange={(next) => choose({ size: next })}
+        />
+      )}
+      {asksType && (
+        <SubjectTypes type={type} onChange={(next) => choose({ type: next })} />
       )}
       <ReadState read={read} banner={false}>
         {({ subject, ...found }) =>
-          subject ? (
+          subject && (
             <>
               <PriceRange subject={subject} {...found} />
               <ComparableSales parcel={parcel} subject={subject} {...found} />
             </>
-          ) : (
-            <EmptyState
-              icon={Scale}
-              title={t("parcel.comparables.noSubject")}
-              message={t("parcel.comparables.noSubjectAdvice")}
-            />
           )
         }
       </ReadState>

@@ -1,10 +1,9 @@
 import { toPyeong } from "@piljido/domain";
 import { StyleSheet } from "react-native";
-import { Card, LedgerLine, Text } from "../../../components";
+import { Card, Footnote, LedgerLine, Text } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";
-import { Footnote } from "../Footnote";
 import { Headline } from "../Headline";
 import { rangeOf } from "../rangeOf";
 import type { Comparison } from "./comparison";

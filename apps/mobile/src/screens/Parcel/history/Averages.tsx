@@ -1,10 +1,9 @@
 import type { ParcelHistory } from "@piljido/domain";
 import { View } from "react-native";
-import { Card, Text } from "../../../components";
+import { Card, Footnote, Text } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE, themedStyles } from "../../../theme";
-import { Footnote } from "../Footnote";
 
 export function Averages({ averages }: Pick<ParcelHistory, "averages">) {
   const t = useT();

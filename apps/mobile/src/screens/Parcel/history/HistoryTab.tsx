@@ -8,7 +8,7 @@ import { RecentDeals } from "./RecentDeals";
 import { UnplacedDealsLink } from "./UnplacedDealsLink";
 
 export function HistoryTab({ parcel, openTab }: TabProps) {
-  // What lies under the resting sheet's edge waits until the price is on screen.
+  // All else waits until the price is on screen.
   const isSettled = useDeferredValue(true, false);
   return (
     <TabPage>
@@ -17,7 +17,7 @@ export function HistoryTab({ parcel, openTab }: TabProps) {
       ) : (
         <>
           <LatestDeal parcel={parcel} />
-          <PriceSummary history={parcel.history} withChart={isSettled} />
+          {isSettled && <PriceSummary history={parcel.history} />}
           {isSettled && <RecentDeals parcel={parcel} />}
         </>
       )}

@@ -4,13 +4,8 @@ import { Chip, ChipRow, PriceTrendChart, Section } from "../../../components";
 import { useT } from "../../../i18n";
 import { Averages } from "./Averages";
 
-interface Props {
-  history: ParcelHistory;
-  withChart: boolean;
-}
-
 /** The averages and the trend of one property type at a time. */
-export function PriceSummary({ history, withChart }: Props) {
+export function PriceSummary({ history }: { history: ParcelHistory }) {
   const t = useT();
   const [chosen, choose] = useState<PropertyType>();
   const types = [
@@ -43,7 +38,7 @@ export function PriceSummary({ history, withChart }: Props) {
         </ChipRow>
       )}
       <Averages averages={averages} />
-      {withChart && trends.some(({ points }) => points.length > 1) && (
+      {trends.some(({ points }) => points.length > 1) && (
         <Section title={t("parcel.history.trend")}>
           <PriceTrendChart label={t("parcel.history.trend")} trends={trends} />
         </Section>

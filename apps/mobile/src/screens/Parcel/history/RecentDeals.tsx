@@ -1,14 +1,13 @@
 import type { DealsQuery, DealType, ParcelDto } from "@piljido/domain";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, ReadState, Section } from "../../../components";
+import { Button, Footnote, ReadState, Section } from "../../../components";
 import { DealRow, ExportDealsButton } from "../../../components/deals";
 import { DealTypeChips } from "../../../components/deals/DealTypeChips";
 import { useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
 import { SPACE } from "../../../theme";
-import { Footnote } from "../Footnote";
 import { useDealsOfType } from "./useDealsOfType";
 
 const SHOWN_DEALS = 10;

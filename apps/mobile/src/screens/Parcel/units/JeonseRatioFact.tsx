@@ -1,12 +1,17 @@
 import type { DealDto, JeonseRatio, UnitSize } from "@piljido/domain";
 import { StyleSheet } from "react-native";
 import { useRead } from "../../../api";
-import { Card, LedgerLine, ReadState, Text } from "../../../components";
+import {
+  Card,
+  Footnote,
+  LedgerLine,
+  ReadState,
+  Text,
+} from "../../../components";
 import { DealRow } from "../../../components/deals";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";
-import { Footnote } from "../Footnote";
 import { GrowingList } from "../GrowingList";
 import { FoldingFact } from "./FoldingFact";
 

@@ -1,10 +1,9 @@
 import { ZONE_FIGURES, ZONE_THRESHOLDS, type ZoneDto } from "@piljido/domain";
 import { View } from "react-native";
-import { Section, Text } from "../../../components";
+import { Footnote, Section, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import type { Wording } from "../../../map/features/wording";
 import { SPACE, themedStyles } from "../../../theme";
-import { Footnote } from "../../Parcel/Footnote";
 import { Notice } from "../../Zones/parts/Notice";
 import { useWording } from "../../Zones/parts/useWording";
 import { factLabel, readFact } from "../../Zones/parts/zoneFacts";

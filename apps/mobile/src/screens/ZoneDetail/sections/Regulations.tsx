@@ -1,8 +1,14 @@
 import { latestRightsCutoff, type Regulation } from "@piljido/domain";
-import { FactRow, ListRow, Section, Tag, Text } from "../../../components";
+import {
+  FactRow,
+  Footnote,
+  ListRow,
+  Section,
+  Tag,
+  Text,
+} from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { useOpen } from "../../../navigation";
-import { Footnote } from "../../Parcel/Footnote";
 import { TransferWarning } from "../../Zones/parts/TransferWarning";
 import { useWording } from "../../Zones/parts/useWording";
 import { ZoneFactRow, type SectionProps } from "./pieces";

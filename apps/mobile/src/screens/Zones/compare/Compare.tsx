@@ -6,13 +6,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import {
   Button,
   EmptyState,
+  Footnote,
   OfflineBanner,
   Section,
   Text,
 } from "../../../components";
 import { ExportButton } from "../../../export";
 import { SPACE, TOUCH_TARGET, useLayout } from "../../../theme";
-import { Footnote } from "../../Parcel/Footnote";
 import { Notice } from "../parts/Notice";
 import { useWording } from "../parts/useWording";
 import { ZoneTrends } from "../parts/ZoneTrends";

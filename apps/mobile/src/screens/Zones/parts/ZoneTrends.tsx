@@ -1,9 +1,13 @@
 import type { PriceGroup, ZoneDto } from "@piljido/domain";
 import { useState } from "react";
-import { Button, PriceTrendChart, Section } from "../../../components";
+import {
+  Button,
+  Footnote,
+  PriceTrendChart,
+  Section,
+} from "../../../components";
 import { useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
-import { Footnote } from "../../Parcel/Footnote";
 import { Notice } from "./Notice";
 import { PriceGroupChips } from "./PriceGroupChips";
 import { groupsOf, lastYears, trendOf } from "./trends";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { Text } from "../../components";
-import { SPACE } from "../../theme";
+import { SPACE } from "../theme";
+import { Text } from "./Text";
 
 export function Footnote({ children }: { children: string }) {
   return (
