@@ -8,7 +8,7 @@ test("acceptance 9: a zone's link opens Zone detail, and Back leads to the map c
   const zone = await getJson(
     `/zones/${await zoneIdOf(town.zoneWithEstimates)}`,
   );
-  const page = await openApp({ path: `/zone/${zone.id}` });
+  const page = await openApp({ farAway: true, path: `/zone/${zone.id}` });
   await page.getByRole("heading", { name: zone.name }).waitFor();
   await button(page, "Add to compare").waitFor();
   expect(pathOf(page)).toBe(`/zone/${zone.id}`);
@@ -19,13 +19,13 @@ test("acceptance 9: a zone's link opens Zone detail, and Back leads to the map c
 
 test("a parcel's link opens its panel over the map", async () => {
   const { pnu, lot, at } = town.complex;
-  const page = await openApp({ path: `/parcel/${pnu}` });
+  const page = await openApp({ farAway: true, path: `/parcel/${pnu}` });
   await page.getByRole("heading", { name: lot }).waitFor();
   await expectMapNear(page, at);
 });
 
 test.each(["/zone/gone", "/parcel/12"])("%s no longer exists", async (path) => {
-  const page = await openApp({ path, expectedErrors: [/404/] });
+  const page = await openApp({ farAway: true, path, expectedErrors: [/404/] });
   await shownText(page, "This item no longer exists").waitFor();
   await expect.poll(() => pathOf(page)).toBe("/");
 });

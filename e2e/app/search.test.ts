@@ -6,7 +6,7 @@ const result = (page, name) => page.getByRole("button", { name }).first();
 
 test("a lot typed without a space opens its panel on the map", async () => {
   const { lot, at } = town.shopBuilding;
-  const page = await openApp({ path: "/search" });
+  const page = await openApp({ path: "/search", farAway: true });
   await page.getByRole("searchbox").pressSequentially(lot.replace(" ", ""));
   await result(page, lot).click();
   await page.getByRole("heading", { name: lot }).waitFor();
@@ -15,7 +15,7 @@ test("a lot typed without a space opens its panel on the map", async () => {
 
 test("offline, search offers a retry, and answers by itself when the connection returns", async () => {
   const [{ name, at }] = town.stations;
-  const page = await openApp({ path: "/search" });
+  const page = await openApp({ path: "/search", farAway: true });
   await page.getByRole("searchbox").waitFor();
   await setOffline(page);
   await page.getByRole("searchbox").fill(name);

@@ -15,11 +15,21 @@ const LOCAL_HOSTS = ["localhost", "127.0.0.1", ""];
 /** What the browser itself logs for each request made while offline. */
 const OFFLINE = /net::ERR_INTERNET_DISCONNECTED/;
 
+const LEFT_FAR_AWAY = {
+  name: "piljido.store.settings",
+  value: JSON.stringify({
+    version: 1,
+    data: { lastCamera: { center: [128, 36], zoom: 12 } },
+  }),
+};
+
 interface AppOptions extends BrowserContextOptions {
   path?: string;
   language?: "en" | "ko";
   /** Starts the device's clock this many days after the town's today. */
   daysLater?: number;
+  /** The map was last left far from the town, which spares drawing it until the test goes there. */
+  farAway?: boolean;
   /** Console errors that the test brings about on purpose. */
   expectedErrors?: RegExp[];
 }
@@ -43,14 +53,22 @@ export async function openApp({
   path = "/",
   language = "en",
   daysLater,
+  farAway,
   expectedErrors = [],
   ...options
 }: AppOptions = {}): Promise<Page> {
   browser ??= launchChromium();
+  const { appUrl } = inject("addresses");
   const context = await (
     await browser
   ).newContext({
-    baseURL: inject("addresses").appUrl,
+    baseURL: appUrl,
+    storageState: farAway
+      ? {
+          cookies: [],
+          origins: [{ origin: appUrl, localStorage: [LEFT_FAR_AWAY] }],
+        }
+      : undefined,
     locale: language === "ko" ? "ko-KR" : "en-US",
     timezoneId: "Asia/Seoul",
     viewport: VIEWPORTS.phone,

@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, renderHook } from "@testing-library/react-native";
-import { usePagedRead, useRead } from "../src/api";
+import { usePagedRead, useRead, useReader } from "../src/api";
 import { createReader } from "../src/api/reader";
 import { ReaderProvider } from "../src/api/ReaderProvider";
 import { PartsContext } from "../src/parts";
@@ -95,6 +95,25 @@ test("losing the network marks what is on screen, and regaining it refreshes at 
     data: { name: "새 이름" },
     cachedAt: null,
   });
+});
+
+test("once the server is known to be out of reach, a copy shows without waiting for a timeout", async () => {
+  await readAnew("parcel", byPnu);
+  backend.delay(60_000);
+  const reader = await mount(useReader);
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });
+  await pass(10_000);
+  expect(await reader.current.read("parcel", byPnu)).toMatchObject({
+    data: parcel,
+    fromCache: true,
+  });
+});
+
+test("one server's copies never stand in for another's", async () => {
+  await readAnew("parcel", byPnu);
+  backend.urlOf = (path) => `https://other.test${path}`;
+  backend.fail();
+  expect(await readAnew("parcel", byPnu)).toBe("unreachable");
 });
 
 test("NetInfo alone never makes the app offline", async () => {

@@ -22,6 +22,7 @@ const MapView = (props) => <View testID="map" {...props} />;
 export async function renderApp({
   backend = createStandIn(),
   url = null,
+  wrapper,
   ...overrides
 } = {}) {
   getLinkingURL.mockReturnValue(url);
@@ -35,7 +36,7 @@ export async function renderApp({
     saveFile: jest.fn(async () => {}),
     ...overrides,
   };
-  const { unmount } = render(<App {...parts} />);
+  const { unmount } = render(<App {...parts} />, { wrapper });
   await pass();
   return { ...parts, unmount };
 }

@@ -70,13 +70,28 @@ test("shows what changed since the last look, until the user looks again", async
       zone: { ...zone, stage: "implementationApproved" },
     }),
   );
-  expect(screen.getByText("3 new deals")).toBeOnTheScreen();
-  expect(screen.getByText("1 canceled")).toBeOnTheScreen();
+  expect(screen.getByText("3 deals added")).toBeOnTheScreen();
+  expect(screen.getByText("1 cancellation added")).toBeOnTheScreen();
 
   await press(/^가람동 12-3/);
   await press("Saved", "tab");
   expect(screen.getByText("No change since you last looked")).toBeOnTheScreen();
   expect(screen.getByText("Association → Implementation")).toBeOnTheScreen();
+});
+
+test("coming back to the tab checks again, and a loss is a change too", async () => {
+  const { backend } = await returnToBookmarks();
+  await press("Settings", "tab");
+  const counts = { ...parcel.history.counts, total: 1 };
+  backend.reply("parcel", {
+    ...parcel,
+    zones: [],
+    history: { ...parcel.history, counts },
+  });
+  await pass(6 * 60_000);
+  await press("Saved", "tab");
+  expect(screen.getByText("1 deal removed")).toBeOnTheScreen();
+  expect(screen.getByText("Renewal zone removed")).toBeOnTheScreen();
 });
 
 test("a bookmark follows its target to a new id, and stays when its target is gone", async () => {

@@ -31,6 +31,17 @@ export function freshFor(replies: (Loaded<unknown> | undefined)[]): number {
   return replies.some((reply) => reply?.fromCache) ? 0 : FRESH_MS;
 }
 
+async function copyOf<Data>(url: string): Promise<Loaded<Data> | null> {
+  const cached = await getCached(url);
+  return (
+    cached && {
+      data: cached.data as Data,
+      fetchedAt: cached.savedAt,
+      fromCache: true,
+    }
+  );
+}
+
 /** The app's one read path: memory, then the server, then the seven-day cache. */
 export function createReader(
   backend: Backend,
@@ -48,19 +59,22 @@ export function createReader(
   });
   const refreshListeners = new Set<() => void>();
 
+  /** Asks again for whatever on screen is stale, cached or failed. */
+  function refresh(): void {
+    void queryClient.refetchQueries({
+      type: "active",
+      predicate: (query) => query.isStale() || query.state.status === "error",
+    });
+    refreshListeners.forEach((listener) => listener());
+  }
+
   const connection = createConnection(
     () =>
       backend.get("health", {}).then(
         () => true,
         (error) => failureOf(error) !== "unreachable",
       ),
-    () => {
-      void queryClient.refetchQueries({
-        type: "active",
-        predicate: (query) => query.isStale() || query.state.status === "error",
-      });
-      refreshListeners.forEach((listener) => listener());
-    },
+    refresh,
   );
 
   async function load<Name extends Route>(
@@ -69,6 +83,11 @@ export function createReader(
     signal?: AbortSignal,
   ): Promise<Loaded<Reply<Name>>> {
     const url = backend.urlOf(pathOf(route, params));
+    // On a dead connection each request would wait out its timeout. The probe notices the server's return.
+    if (connection.store.getState().isOffline) {
+      const copy = await copyOf<Reply<Name>>(url);
+      if (copy) return copy;
+    }
     try {
       const data = await backend.get(route, params, signal);
       if (!isLiveOnly(route)) setCached(url, data, { budgetBytes, worthOf });
@@ -79,13 +98,9 @@ export function createReader(
         await deleteCached(url).catch(() => undefined);
       if (failure !== "unreachable") throw error;
       connection.reportFailure();
-      const cached = await getCached(url);
-      if (!cached) throw error;
-      return {
-        data: cached.data as Reply<Name>,
-        fetchedAt: cached.savedAt,
-        fromCache: true,
-      };
+      const copy = await copyOf<Reply<Name>>(url);
+      if (!copy) throw error;
+      return copy;
     }
   }
 
@@ -103,6 +118,7 @@ export function createReader(
   return {
     queryClient,
     connection,
+    refresh,
     load,
     queryOf,
     /** Reads outside React. Equal requests share one call, and a fresh reply is reused. */
@@ -111,7 +127,7 @@ export function createReader(
       params: Params<Name>,
     ): Promise<Loaded<Reply<Name>>> =>
       queryClient.fetchQuery(queryOf(route, params)),
-    /** Tells callers of `read` when to read again: the server is back, or the app has resumed. */
+    /** Tells callers of `read` when to read again. */
     onRefresh(listener: () => void): () => void {
       refreshListeners.add(listener);
       return () => void refreshListeners.delete(listener);

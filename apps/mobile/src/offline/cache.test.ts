@@ -63,6 +63,13 @@ test("a damaged entry is a miss", async () => {
   expect(await kept("/a", "/b")).toEqual(["/b"]);
 });
 
+test("a reply kept in another format is a miss, and gives up its room", async () => {
+  await AsyncStorage.setItem(`piljido.cache v0 ${Date.now()} 9 /a`, '{"a":1}');
+  expect(await kept("/a")).toEqual([]);
+  await put("/b");
+  expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+});
+
 test("never holds more bytes than its budget", async () => {
   const writes = fc.array(fc.tuple(fc.nat(8), fc.nat(1200)), { maxLength: 20 });
   await fc.assert(

@@ -12,7 +12,10 @@ export const DEFAULT_CACHE_BYTES = 4_000_000;
 const MAX_ENTRY_BYTES = 1_500_000;
 const WRITE_DELAY_MS = 400;
 
-// A key carries its entry's date and size, so there is no index that could disagree with the entries.
+/** Raise it when the app starts to rely on something that earlier replies lack. */
+const REPLY_FORMAT = "v1";
+
+// A key carries its entry's format, date and size, so there is no index that could disagree with the entries.
 const PREFIX = "piljido.cache ";
 
 interface StoredEntry extends CacheEntry {
@@ -33,11 +36,12 @@ async function storedEntries(): Promise<StoredEntry[]> {
   return keys
     .filter((key) => key.startsWith(PREFIX))
     .map((key) => {
-      const [, savedAt, bytes, url = ""] = key.split(" ");
+      const [, format, savedAt, bytes, url = ""] = key.split(" ");
       return {
         key,
         url,
-        savedAt: Number(savedAt) || 0,
+        // Another format counts as expired.
+        savedAt: (format === REPLY_FORMAT && Number(savedAt)) || 0,
         bytes: Number(bytes) || 0,
       };
     });
@@ -51,7 +55,7 @@ async function write(
   const text = JSON.stringify(data);
   const bytes = new TextEncoder().encode(url + text).length;
   const entry = {
-    key: `${PREFIX}${savedAt} ${bytes} ${url}`,
+    key: `${PREFIX}${REPLY_FORMAT} ${savedAt} ${bytes} ${url}`,
     url,
     savedAt,
     bytes,

@@ -5,7 +5,7 @@ import type { Snapshot } from "../../storage/schemas";
 import { snapshotOf, type Target } from "../../stores/target";
 import { changesBetween } from "./changes";
 
-/** New deals, cancellations and stage changes since the user last opened a bookmark. */
+/** What has changed since the user last opened a bookmark. */
 export function BookmarkNews({
   seen,
   read,
@@ -30,7 +30,7 @@ export function BookmarkNews({
   if (read.failure || !seen) return remark(t("saved.notChecked"));
   if (!read.data) return remark(t("saved.checking"));
 
-  const { newDeals, cancellations, stages, statuses } = changesBetween(
+  const { counts, stages, statuses } = changesBetween(
     seen,
     snapshotOf(read.data),
   );
@@ -44,7 +44,7 @@ export function BookmarkNews({
         `${t(`terms.status.${from}`)} → ${t(`terms.status.${to}`)}`,
     ),
   ]);
-  if (newDeals + cancellations + moves.size === 0) {
+  if (counts.length + moves.size === 0) {
     return remark(
       t(read.cachedAt === null ? "saved.noChange" : "saved.notChecked"),
     );
@@ -54,12 +54,13 @@ export function BookmarkNews({
       <Text variant="captionStrong" color="secondary">
         {t("saved.sinceLastLook")}
       </Text>
-      {newDeals > 0 && (
-        <Tag tone="new" label={t("saved.newDeals", { count: newDeals })} />
-      )}
-      {cancellations > 0 && (
-        <Tag label={t("saved.cancellations", { count: cancellations })} />
-      )}
+      {counts.map(([change, count]) => (
+        <Tag
+          key={change}
+          tone={change === "dealsAdded" ? "primary" : "neutral"}
+          label={t(`saved.${change}`, { count })}
+        />
+      ))}
       {[...moves].map((move) => (
         <Tag key={move} tone="info" label={move} />
       ))}

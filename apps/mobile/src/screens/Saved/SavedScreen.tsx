@@ -1,5 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
-import { useIsOffline } from "../../api";
+import { useIsOffline, useReader } from "../../api";
 import { OfflineBanner, Screen, TabStrip } from "../../components";
 import { useT } from "../../i18n";
 import { useBookmarks } from "../../stores/bookmarks";
@@ -24,6 +25,9 @@ export function SavedScreen() {
     value,
     label: `${t(`saved.${value}`)} ${counts[value] || ""}`.trim(),
   }));
+
+  // A tab stays mounted, and "No change" must not rest on an old reply.
+  useFocusEffect(useReader().refresh);
 
   return (
     <Screen title={t("common.tabs.SavedTab")}>

@@ -1,18 +1,23 @@
 import type { Snapshot } from "../../storage/schemas";
 
-/** What has happened between two looks. Deals that were not loaded at either are unknown, not new. */
+/** What differs between two looks. Counts also grow when earlier years are loaded, so deals are added, not new. */
 export function changesBetween(before: Snapshot, now: Snapshot) {
   const growth = (count: "total" | "canceled") =>
-    before.deals && now.deals
-      ? Math.max(0, now.deals[count] - before.deals[count])
-      : 0;
+    before.deals && now.deals ? now.deals[count] - before.deals[count] : 0;
   const zones = now.zones.flatMap((zone) => {
     const earlier = before.zones.find((each) => each.id === zone.id);
     return earlier ? [{ earlier, zone }] : [];
   });
+  const zoneGrowth = now.zones.length - before.zones.length;
+  const counts = [
+    ["dealsAdded", growth("total")],
+    ["dealsRemoved", -growth("total")],
+    ["cancellationsAdded", growth("canceled")],
+    ["zonesAdded", zoneGrowth],
+    ["zonesRemoved", -zoneGrowth],
+  ] as const;
   return {
-    newDeals: growth("total"),
-    cancellations: growth("canceled"),
+    counts: counts.filter(([, count]) => count > 0),
     stages: zones
       .filter(({ earlier, zone }) => earlier.stage !== zone.stage)
       .map(({ earlier, zone }) => ({ from: earlier.stage, to: zone.stage })),
