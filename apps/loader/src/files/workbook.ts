@@ -37,7 +37,7 @@ export async function openSheets(
     );
   }
   return Object.values(sheets).flatMap((sheet) => {
-    const rows = ((sheet["!data"] ?? []) as CellObject[][])
+    const rows = (sheet["!data"] ?? [])
       .map((cells, index) => ({
         line: index + 1,
         cells: Array.from(cells, textOf),

@@ -176,6 +176,12 @@ test.each([
       '<!DOCTYPE r [<!ENTITY a "x">]><response>',
     ),
   ],
+  [/cut off/, reply([{}]).split("<dealYear>")[0]],
+  [/cut off before its first deal/, downloadText([{}]).split("시군구 :")[0]],
+  [
+    /has no 계약년월 column/,
+    downloadText([{}]).replace("계약년월", "계약연월"),
+  ],
   [/several replies/, reply([{}]) + reply([{}])],
   [
     /retired in 2024/,

@@ -36,7 +36,16 @@ export const download: TableDataset = {
   optional: OPTIONAL,
   open(head, file) {
     const header = findDownloadHeader(head);
-    if (!header) return null;
+    if (!header) {
+      if (
+        readConditions(head.slice(-2)).size > 0 &&
+        readConditions(head).has("계약일자")
+      )
+        throw new FileError(
+          "it is a deal download that is cut off before its first deal",
+        );
+      return null;
+    }
     const conditions = readConditions(head.slice(0, header.skip - 1));
     const label = conditions.get("실거래구분") ?? "";
     const fileKind = kindOfDownload(

@@ -101,7 +101,7 @@ export const savedReply: DocumentDataset = {
         "it comes from the deal API that was retired in 2024; fetch the month again",
       );
     const hasNoItems =
-      opening.includes("<resultCode>") && !opening.includes("<item>");
+      opening.includes("<resultCode>") && !opening.includes("</item>");
     if (!KNOWN_CONTENT.test(opening) && !hasNoItems) return null;
 
     return async (out) => {
