@@ -51,7 +51,7 @@ CREATE TABLE unit (
   land_share_m2 double precision,
   official_prices jsonb NOT NULL DEFAULT '[]' -- [{ year, won }], oldest first
 );
-CREATE INDEX unit_pnu ON unit (pnu, area_m2);
+CREATE INDEX unit_pnu ON unit (pnu, floor, area_m2);
 
 -- Derived: a lot's units of one exact area, so that no request unpacks the prices of 10,000 units.
 CREATE TABLE unit_size (

@@ -10,6 +10,7 @@ export * from "./api/zones.js";
 export * from "./rules/bands.js";
 export * from "./rules/cells.js";
 export * from "./rules/dates.js";
+export * from "./rules/land-categories.js";
 export * from "./rules/money.js";
 export * from "./rules/new-deal.js";
 export * from "./rules/pnu.js";

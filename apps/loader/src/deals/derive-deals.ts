@@ -27,8 +27,18 @@ async function listChangedDays(context: LoadContext): Promise<string[]> {
   return rows.map((row) => row.dong_code);
 }
 
-/** Ends a statement whose `touched` rows have a pnu and a dong_code. */
-const NOTE_TOUCHED = `noted AS (INSERT INTO changed_deal_parcel SELECT DISTINCT pnu FROM touched WHERE pnu IS NOT NULL ON CONFLICT DO NOTHING)
+/** What later steps need to know of a deal that came or went. A revised one does both. */
+const NOTED = [
+  "pnu",
+  "dong_code",
+  "contract_date",
+  "is_canceled",
+  "placement",
+  "on_map",
+];
+
+/** Ends a statement whose `touched` rows are a sign and the NOTED columns. */
+const NOTE_TOUCHED = `noted AS (INSERT INTO deal_change TABLE touched)
   SELECT DISTINCT dong_code FROM touched`;
 
 function removeWithdrawn(context: LoadContext): Promise<void> {
@@ -38,7 +48,7 @@ function removeWithdrawn(context: LoadContext): Promise<void> {
        DELETE FROM deal USING changed_deal
        WHERE deal.id = changed_deal.id
          AND NOT EXISTS (SELECT FROM deal_source WHERE id = changed_deal.id AND withdrawn_on IS NULL)
-       RETURNING pnu, dong_code),
+       RETURNING -1, ${NOTED.join()}),
      ${NOTE_TOUCHED}`,
   );
 }
@@ -51,7 +61,7 @@ function publishDays(context: LoadContext, dongs: string[]): Promise<void> {
   return context.markChangedBy(
     "deals",
     `WITH differing AS (
-       SELECT wanted.*, known.id IS NULL AS is_new, known.pnu AS former_pnu, known.dong_code AS former_dong
+       SELECT wanted.*, known.id IS NULL AS is_new, ${NOTED.map((name) => `known.${name} AS former_${name}`).join()}
        FROM (${publishedDeals(days)}) wanted
        LEFT JOIN LATERAL (SELECT * FROM deal WHERE id = wanted.id OFFSET 0) known ON true
        WHERE (${columnsOf("known")}) IS DISTINCT FROM (${columnsOf("wanted")})),
@@ -61,18 +71,24 @@ function publishDays(context: LoadContext, dongs: string[]): Promise<void> {
        UPDATE deal SET (${PUBLISHED_COLUMNS.join()}) = (${columnsOf("differing")})
        FROM differing WHERE NOT is_new AND deal.id = differing.id),
      touched AS (
-       SELECT pnu, dong_code FROM differing UNION SELECT former_pnu, former_dong FROM differing WHERE NOT is_new),
+       SELECT 1, ${NOTED.join()} FROM differing
+       UNION ALL SELECT -1, ${NOTED.map((name) => `former_${name}`).join()} FROM differing WHERE NOT is_new),
      ${NOTE_TOUCHED}`,
     [dongs],
   );
 }
 
-/** Leaves `changed_deal_parcel(pnu)`: the lots that gained, lost or changed a deal. */
+/**
+ * Leaves `deal_change`: the deals that came (sign 1) or went (-1); and `changed_deal_parcel(pnu, since)`:
+ * their lots, each with the earliest contract among them.
+ */
 export const deriveDeals: Step = {
   title: "Publishing deals",
   async run(context) {
-    await context.db.query(
-      "CREATE TEMPORARY TABLE changed_deal_parcel (pnu code PRIMARY KEY) ON COMMIT DROP",
+    await tempTable(
+      context.db,
+      "deal_change",
+      `SELECT 1 AS sign, ${NOTED.join()} FROM deal LIMIT 0`,
     );
     const dongs = await listChangedDays(context);
     await removeWithdrawn(context);
@@ -80,6 +96,10 @@ export const deriveDeals: Step = {
       for (const batch of inBatches(dongs, DONGS_PER_BATCH))
         await publishDays(context, batch);
     });
-    await analyseRoughly(context.db, "changed_deal_parcel");
+    await tempTable(
+      context.db,
+      "changed_deal_parcel",
+      "SELECT pnu, min(contract_date) AS since FROM deal_change WHERE pnu IS NOT NULL GROUP BY pnu",
+    );
   },
 };

@@ -11,6 +11,15 @@ const COPIED =
   is_share, is_canceled, canceled_on, confirmed_on, dong_name, lot, floor, block, building_name, build_year,
   building_use, zoning, land_category`.split(/,\s+/);
 
+/** An unknown floor fits any. Each case is an index range, which matters in a complex of 10,000 units. */
+const UNITS_OF_FLOOR = [
+  "floor = located.floor",
+  "floor IS NULL AND located.floor IS NOT NULL",
+  "located.floor IS NULL",
+]
+  .map((fits) => `(SELECT * FROM unit WHERE ${fits})`)
+  .join(" UNION ALL ");
+
 const IS_LIVE_SALE = "deal_type = 'sale' AND NOT is_canceled";
 
 const DERIVED = {
@@ -56,11 +65,11 @@ export function publishedDeals(days: string): string {
         SELECT CASE WHEN count(*) = 1 THEN min(unit.id) END AS unit_id,
           CASE WHEN count(unit.land_share_m2) = count(*) AND min(unit.land_share_m2) = max(unit.land_share_m2)
             THEN min(unit.land_share_m2) END AS land_share_m2
-        FROM unit
+        FROM (${UNITS_OF_FLOOR}) unit
         WHERE unit.pnu = located.pnu
           AND unit.area_m2 > located.area_m2 - ${UNIT_AREA_TOLERANCE_M2} + 1e-6
           AND unit.area_m2 < located.area_m2 + ${UNIT_AREA_TOLERANCE_M2} - 1e-6
-          AND (unit.floor = located.floor) IS NOT FALSE AND (unit.block = located.block) IS NOT FALSE
+          AND (unit.block = located.block) IS NOT FALSE
         OFFSET 0) units
       WHERE located.property_type >= 'apartment' AND located.pnu IS NOT NULL OFFSET 0) fitting ON true`;
 }

@@ -19,16 +19,25 @@ const PRICE = `concat(CASE WHEN is_canceled OR is_share THEN 0 ELSE 1 END,
   ',"dealType":"', deal_type, '","propertyType":"', property_type, '","priceWon":', price_won,
   ',"monthlyRentWon":' || monthly_rent_won)`;
 
+interface StaleLot {
+  pnu: string;
+  /** Its summaries of earlier years still hold. */
+  first_year: number;
+}
+
+const STALE_LOTS = "unnest($1::text[], $2::integer[]) AS lot (pnu, first_year)";
+
 const SUMMARIES = `
   SELECT lot.pnu, deal_type, property_type, year, lng, lat, ST_Point(lng, lat, 4326), zone_id,
     deal_count, newest_rank, newest_confirmed_on, ${PRICE}
-  FROM unnest($1::text[]) AS lot (pnu), ${siteOf("lot.pnu")} site, LATERAL (
+  FROM ${STALE_LOTS}, ${siteOf("lot.pnu")} site, LATERAL (
     SELECT DISTINCT ON (deal_type, property_type, year) deal_type, property_type, year,
       contract_date, price_won, monthly_rent_won, is_canceled, is_share,
       count(*) OVER same_row AS deal_count,
       max(2 * (contract_date - '1900-01-01') + (NOT is_canceled)::integer) OVER same_row AS newest_rank,
       max(confirmed_on) OVER same_row AS newest_confirmed_on
-    FROM (SELECT *, date_part('year', contract_date)::smallint AS year FROM deal WHERE pnu = lot.pnu) deal
+    FROM (SELECT *, date_part('year', contract_date)::smallint AS year FROM deal
+      WHERE pnu = lot.pnu AND contract_date >= make_date(first_year, 1, 1)) deal
     WINDOW same_row AS (PARTITION BY deal_type, property_type, year)
     ORDER BY deal_type, property_type, year, is_canceled OR is_share, contract_date DESC, is_canceled, id DESC) latest`;
 
@@ -39,8 +48,8 @@ const FEATURES = `
       marker_feature(lot.pnu, min(zone_id), min(lng), min(lat), max(price), sum(deal_count), max(newest_rank), max(confirmed_on))
     FROM marker_summary WHERE pnu = lot.pnu AND (deal_type = 'sale' OR NOT is_sales_only) HAVING count(*) > 0) made`;
 
-async function redoParcels(db: Queryable, pnus: string[]): Promise<void> {
-  const scope = "known.pnu = ANY($1::text[])";
+async function redoParcels(db: Queryable, lots: StaleLot[]): Promise<void> {
+  const pnus = lots.map(({ pnu }) => pnu);
   await syncRows(
     db,
     {
@@ -57,9 +66,9 @@ async function redoParcels(db: Queryable, pnus: string[]): Promise<void> {
         "price",
       ],
       wanted: SUMMARIES,
-      scope,
+      scope: `known.pnu = ANY($1) AND EXISTS (SELECT FROM ${STALE_LOTS} WHERE lot.pnu = known.pnu AND known.year >= first_year)`,
     },
-    [pnus],
+    [pnus, lots.map(({ first_year }) => first_year)],
   );
   await syncRows(
     db,
@@ -68,7 +77,7 @@ async function redoParcels(db: Queryable, pnus: string[]): Promise<void> {
       keys: ["pnu", "is_sales_only"],
       values: ["zone_id", "point", "lng", "lat", "feature"],
       wanted: FEATURES,
-      scope,
+      scope: "known.pnu = ANY($1::text[])",
     },
     [pnus],
   );
@@ -81,27 +90,24 @@ export const deriveMarkers: Step = {
     // PostGIS sorts points along a Hilbert curve, so neighbours are written to the same pages.
     await db.query(
       `DECLARE stale_parcels CURSOR FOR
-       SELECT pnu FROM (
-         SELECT pnu FROM changed_deal_parcel
-         UNION
-         SELECT pnu FROM unnest($1::text[]) AS dong (code), LATERAL (
+       SELECT pnu, min(first_year) AS first_year FROM (
+         SELECT pnu, date_part('year', since)::integer AS first_year FROM changed_deal_parcel
+         UNION ALL
+         SELECT pnu, 1 FROM unnest($1::text[]) AS dong (code), LATERAL (
            SELECT * FROM marker WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND NOT is_sales_only OFFSET 0) marked,
            ${siteOf("marked.pnu")} site
          WHERE (marked.lng, marked.lat, marked.zone_id) IS DISTINCT FROM (site.lng, site.lat, site.zone_id)
            OR strpos(marked.feature, marked.pnu) = 0) stale
-       ORDER BY (SELECT point FROM parcel WHERE pnu = stale.pnu)`,
+       GROUP BY pnu ORDER BY (SELECT point FROM parcel WHERE pnu = stale.pnu)`,
       [context.changedDongs("parcels", "zones")],
     );
     await byIndex(db, async () => {
       for (;;) {
-        const { rows } = await db.query<{ pnu: string }>(
+        const { rows } = await db.query<StaleLot>(
           `FETCH ${PARCELS_PER_BATCH} FROM stale_parcels`,
         );
         if (rows.length === 0) return;
-        await redoParcels(
-          db,
-          rows.map(({ pnu }) => pnu),
-        );
+        await redoParcels(db, rows);
       }
     });
     await db.query("CLOSE stale_parcels");

@@ -13,13 +13,13 @@ import {
   creditSources,
   publishVersion,
   rowsWritten,
-  summariseDongs,
 } from "./publish.js";
 import { readFiles } from "./read-files.js";
 import { accountForRejections } from "./rejections.js";
 import { unloaded, type LoadReport, type Rejection } from "./report.js";
 import { analyseStaging, createStaging, dropStaging } from "./staging.js";
 import { STEPS } from "./subjects.js";
+import { summariseDongs } from "./summarise-dongs.js";
 
 export interface LoadOptions {
   databaseUrl: string;

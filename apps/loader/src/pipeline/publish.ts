@@ -1,44 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import type { FileReport } from "./report.js";
-import type { LoadContext, Step } from "./step.js";
-
-export const summariseDongs: Step = {
-  title: "Counting by dong",
-  async run(context) {
-    const dongs = context.changedDongs(
-      "regions",
-      "parcels",
-      "buildings",
-      "deals",
-    );
-    await context.db.query(
-      "DELETE FROM dong_summary WHERE dong_code = ANY($1)",
-      [dongs],
-    );
-    await context.db.query(
-      `INSERT INTO dong_summary
-       SELECT dong.code, parcels.count, buildings.count, deals.*, marked.*
-       FROM unnest($1::text[]) AS dong (code),
-       LATERAL (SELECT count(*) FROM parcel WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND retired_on IS NULL) parcels,
-       LATERAL (SELECT count(*) FROM building WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND retired_on IS NULL) buildings,
-       LATERAL (
-         SELECT count(*) AS total,
-           count(*) FILTER (WHERE is_canceled) AS canceled,
-           count(*) FILTER (WHERE placement = 'reported') AS reported,
-           count(*) FILTER (WHERE placement = 'inferred') AS inferred,
-           count(*) FILTER (WHERE placement = 'unplaced') AS unplaced,
-           count(*) FILTER (WHERE NOT on_map) AS off_map,
-           count(DISTINCT pnu) FILTER (WHERE on_map) AS marked_parcels,
-           max(contract_date)
-         FROM deal WHERE dong_code = dong.code) deals,
-       LATERAL (
-         SELECT ST_Centroid(ST_Collect(point)) FROM parcel
-         WHERE pnu = ANY(ARRAY(SELECT DISTINCT pnu FROM deal WHERE dong_code = dong.code AND on_map))) marked
-       WHERE parcels.count + buildings.count + deals.total > 0`,
-      [dongs],
-    );
-  },
-};
+import type { LoadContext } from "./step.js";
 
 export async function creditSources(
   { db, asOf }: LoadContext,

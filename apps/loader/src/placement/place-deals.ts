@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import type { LoadContext, Step } from "../pipeline/step.js";
 import { placeGroup } from "./matcher.js";
 import { readGroups } from "./read-groups.js";
@@ -58,11 +59,15 @@ export const placeMaskedDeals: Step = {
       await staleMasks(context),
     )) {
       const outcomes = groups.flatMap((group) =>
-        placeGroup(group).map(({ deal, outcome }) => ({
-          id: deal.id,
-          prefix: group.prefix,
-          ...outcome,
-        })),
+        placeGroup(group)
+          .filter(
+            ({ deal, outcome }) => !isDeepStrictEqual(outcome, deal.previous),
+          )
+          .map(({ deal, outcome }) => ({
+            id: deal.id,
+            prefix: group.prefix,
+            ...outcome,
+          })),
       );
       await context.markChangedBy(
         "deals",

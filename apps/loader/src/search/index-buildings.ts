@@ -8,19 +8,23 @@ const NEWEST_DEALS = 127;
 const NO_NAME =
   /^[\s()]*(산?[\d\s-]*|(제?\d+|[A-Za-z가나다라마바])\s?동|주?건축물.*|(단독|다가구|다세대|공동)주택)[\s()]*$/;
 
-/** A lot's names all weigh the same: its deals count most, then its floor area. */
+/**
+ * A lot's names all weigh the same: its deals count most, then its floor area.
+ * Grouping for each prefix would clear a hash table sized for the whole country each time.
+ */
 const NAMES = `
   WITH named (pnu, title, deals, floor_area_m2) AS (
-    SELECT found.* FROM unnest($1::text[]) AS prefix,
+    SELECT pnu, title, sum(deals), sum(floor_area_m2) FROM unnest($1::text[]) AS prefix,
     LATERAL (
-      SELECT pnu, name, 0, sum(floor_area_m2) FROM building
-      WHERE in_dong(pnu, prefix) AND name IS NOT NULL AND retired_on IS NULL GROUP BY 1, 2
+      SELECT pnu, name, 0, floor_area_m2 FROM building
+      WHERE in_dong(pnu, prefix) AND name IS NOT NULL AND retired_on IS NULL
       UNION ALL
-      SELECT pnu, complex_name, 0, 0 FROM unit WHERE in_dong(pnu, prefix) AND complex_name IS NOT NULL GROUP BY 1, 2
+      SELECT pnu, complex_name, 0, 0 FROM unit WHERE in_dong(pnu, prefix) AND complex_name IS NOT NULL
       UNION ALL
-      SELECT parcel.pnu, building_name, count(*), 0 FROM parcel,
+      SELECT parcel.pnu, building_name, 1, 0 FROM parcel,
         LATERAL (SELECT building_name FROM deal WHERE pnu = parcel.pnu ORDER BY contract_date DESC, id DESC LIMIT ${NEWEST_DEALS}) newest
-      WHERE in_dong(parcel.pnu, prefix) AND building_name IS NOT NULL GROUP BY 1, 2) found)
+      WHERE in_dong(parcel.pnu, prefix) AND building_name IS NOT NULL) found (pnu, title, deals, floor_area_m2)
+    GROUP BY 1, 2)
   SELECT pnu AS target, title,
     16 * doublings(sum(deals) OVER lot) + least(15, doublings(coalesce(sum(floor_area_m2) OVER lot, 0) / 100)) AS weight
   FROM named WHERE (SELECT true FROM parcel WHERE pnu = named.pnu)

@@ -1,9 +1,11 @@
 import { promisify } from "node:util";
-import { constants, gzip } from "node:zlib";
+import { constants, gzip, gzipSync } from "node:zlib";
 import { Negotiator } from "@fastify/accept-negotiator";
 import type { FastifyRequest } from "fastify";
 
 const MIN_COMPRESSED_BYTES = 1024;
+/** Below this, the trip to the thread pool costs more than compressing does. */
+const MIN_POOLED_BYTES = 64 * 1024;
 const gzipAsync = promisify(gzip);
 const negotiator = new Negotiator({ supportedValues: ["gzip"] });
 
@@ -18,7 +20,6 @@ export function acceptsGzip(request: FastifyRequest): boolean {
   );
 }
 
-/** Compresses off the main thread. */
 export async function encodeBody(
   text: string,
   mayGzip: boolean,
@@ -31,5 +32,6 @@ export async function encodeBody(
     level: constants.Z_BEST_SPEED,
     chunkSize: Math.max(constants.Z_DEFAULT_CHUNK, bytes.length >> 2),
   };
-  return { bytes: await gzipAsync(bytes, options), isGzip: true };
+  const compress = bytes.length < MIN_POOLED_BYTES ? gzipSync : gzipAsync;
+  return { bytes: await compress(bytes, options), isGzip: true };
 }

@@ -33,12 +33,15 @@ export class DealsRepository {
     limit: number,
   ): Promise<{ total: number; rows: DealRow[] }> {
     const sql = new SqlValues();
-    const matching = `FROM deal d WHERE ${conditionsOf(query, sql).join(" AND ")}`;
-    const remaining = after
-      ? `${matching} AND (d.contract_date, d.id) < (${sql.add(after[0])}::date, ${sql.add(after[1])}::code)`
-      : matching;
+    const follows = after
+      ? `(d.contract_date, d.id) < (${sql.add(after[0])}::date, ${sql.add(after[1])}::code)`
+      : "true";
+    // No index holds a zone's deals in order, so they are read once for both the count and the page.
     return this.database.one(
-      `SELECT (SELECT count(*) ${matching}) AS total, ${newestDealsSql(remaining, sql.add(limit))} AS rows`,
+      `WITH matching AS ${query.zoneId ? "" : "NOT"} MATERIALIZED (
+         SELECT id, contract_date FROM deal d WHERE ${conditionsOf(query, sql).join(" AND ")})
+       SELECT (SELECT count(*) FROM matching) AS total,
+         ${newestDealsSql(`FROM matching d WHERE ${follows}`, sql.add(limit))} AS rows`,
       sql.values,
     );
   }

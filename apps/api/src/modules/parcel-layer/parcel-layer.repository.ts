@@ -1,6 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import {
   ageBandOf,
+  LAND_CATEGORIES,
   type AgeBand,
   type Bbox,
   type IsoDate,
@@ -18,10 +19,18 @@ const AGE_BAND = `CASE
   ${BAND_STARTS_IN_YEARS.map((years, at) => `WHEN approval_date COLLATE "C" <= $${5 + at} THEN ${band(ageBandOf(years))}`).join(" ")}
   WHEN approval_date IS NOT NULL THEN ${band(ageBandOf(0))} END`;
 
+const escaped = (word: string) =>
+  word.replace(/./g, (letter) => `\\u${letter.charCodeAt(0).toString(16)}`);
+
+// Node passes a body on many times faster if all of it is ASCII. The two commonest categories are tried first.
+const CATEGORY = `CASE land_category
+  ${[...new Set(["대", "도로", ...LAND_CATEGORIES])].map((name) => `WHEN '${name}' THEN '"${escaped(name)}"'`).join(" ")}
+  ELSE to_json(land_category)::text END`;
+
 // || gives null for an unknown value, which concat() then leaves out with its key.
 const PROPERTIES = `concat(
   '{"pnu":"', pnu, '"',
-  ',"landCategory":' || to_json(land_category)::text,
+  ',"landCategory":' || ${CATEGORY},
   ',"wonPerM2":' || won_per_m2::text,
   ',"approvalYear":' || left(approval_date, 4),
   ${AGE_BAND},

@@ -21,43 +21,15 @@ export interface PriceGroupRow extends Pick<
 }
 
 export interface HistoryRow {
-  counts: DealCounts;
-  priceGroups: PriceGroupRow[];
+  totals: {
+    counts: DealCounts;
+    hasUnitDeals: boolean;
+    priceGroups: PriceGroupRow[];
+  };
   newestDeals: DealRow[];
 }
 
-/** A subquery with the columns of `HistoryRow`, and `has_unit_deals`, for a parcel named `p`. */
+/** The columns of `HistoryRow`, for a parcel named `p`. */
 export const HISTORY = `
-  SELECT
-    json_build_object(
-      'total', coalesce(sum(deals), 0),
-      'sale', coalesce(sum(deals) FILTER (WHERE deal_type = 'sale'), 0),
-      'jeonse', coalesce(sum(deals) FILTER (WHERE deal_type = 'jeonse'), 0),
-      'monthly', coalesce(sum(deals) FILTER (WHERE deal_type = 'monthly'), 0),
-      'canceled', coalesce(sum(deals) FILTER (WHERE is_canceled), 0)) AS counts,
-    coalesce(bool_or(property_type >= 'apartment'), false) AS has_unit_deals,
-    ${newestDealsSql("FROM deal d WHERE d.pnu = p.pnu", DEFAULT_PAGE_SIZE + 1)} AS "newestDeals",
-    (SELECT coalesce(json_agg(json_build_object(
-        'propertyType', g.property_type, 'dealType', g.deal_type, 'basis', last_year.basis, 'isMain', g.is_main,
-        'months', g.months, 'lastYear', last_year.means) ORDER BY g.property_type), '[]')
-      FROM (
-        SELECT property_type, deal_type, is_main, max(newest) AS newest,
-          json_agg(json_build_array(month::date, deals, won_per_m2) ORDER BY month) AS months
-        FROM (
-          SELECT d.property_type, d.deal_type, priced.is_main, date_trunc('month', d.contract_date::timestamp) AS month,
-            max(d.contract_date) AS newest, count(*) AS deals, sum(d.price_won / priced.area_m2) AS won_per_m2
-          FROM deal d, priced_areas(d) priced
-          WHERE d.pnu = p.pnu AND NOT d.is_canceled
-          GROUP BY 1, 2, 3, 4) monthly
-        GROUP BY 1, 2, 3) g,
-      LATERAL (
-        SELECT min(priced.basis) AS basis, json_build_object(
-          'count', count(*), 'wonPerM2', avg(d.price_won / priced.area_m2), 'priceWon', round(avg(d.price_won)),
-          'period', json_build_object('from', min(d.contract_date), 'to', g.newest)) AS means
-        FROM deal d, priced_areas(d) priced
-        WHERE d.pnu = p.pnu AND NOT d.is_canceled
-          AND d.contract_date > (g.newest - interval '12 months')::date AND d.contract_date <= g.newest
-          AND (d.property_type, d.deal_type, priced.is_main) = (g.property_type, g.deal_type, g.is_main)) last_year
-    ) AS "priceGroups"
-  FROM (
-    SELECT property_type, deal_type, is_canceled, count(*) AS deals FROM deal WHERE pnu = p.pnu GROUP BY 1, 2, 3) kinds`;
+  coalesce((SELECT totals::json FROM busy_lot WHERE pnu = p.pnu), (SELECT totals FROM lot_totals(p.pnu))) AS totals,
+  ${newestDealsSql("FROM deal d WHERE d.pnu = p.pnu", DEFAULT_PAGE_SIZE + 1)} AS "newestDeals"`;

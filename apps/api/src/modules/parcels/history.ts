@@ -38,8 +38,7 @@ function inLeadingOrder(groups: PriceGroupRow[]): PriceGroupRow[] {
 }
 
 export function toHistory({
-  counts,
-  priceGroups,
+  totals: { counts, priceGroups },
   newestDeals,
 }: HistoryRow): ParcelHistory {
   const groups = inLeadingOrder(priceGroups);

@@ -70,15 +70,14 @@ const PARCEL = `
     (${PLANS}) AS plans, (${ASSESSED_PRICES}) AS "assessedPrices", (${STATIONS}) AS "nearestStations",
     p.building_id AS "buildingId", parcel_buildings(p.pnu) AS register,
     zones.label AS "zoneId", zones.links AS zones,
-    history.has_unit_deals OR first_unit.id IS NOT NULL AS "hasUnits",
-    history.counts, history."priceGroups", history."newestDeals",
+    first_unit.id IS NOT NULL AS "hasUnits",
+    ${HISTORY},
     coalesce((SELECT off_map FROM dong_summary WHERE dong_code = left(p.pnu, 10)), 0) AS "offMapDealsInDong"
   FROM parcel p
   LEFT JOIN region r ON r.code = left(p.pnu, 10)
   LEFT JOIN building largest ON largest.id = p.building_id
-  LEFT JOIN LATERAL (SELECT id, complex_name FROM unit WHERE pnu = p.pnu ORDER BY area_m2, id LIMIT 1) first_unit ON true
+  LEFT JOIN LATERAL (SELECT id, complex_name FROM unit WHERE pnu = p.pnu ORDER BY floor, area_m2, id LIMIT 1) first_unit ON true
   CROSS JOIN LATERAL (${ZONES}) zones
-  CROSS JOIN LATERAL (${HISTORY}) history
   WHERE p.pnu = (SELECT current_code($1))`;
 
 @Injectable()

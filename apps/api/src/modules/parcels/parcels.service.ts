@@ -36,8 +36,7 @@ export class ParcelsService {
       regionName,
       roadFrontageCode,
       register,
-      counts,
-      priceGroups,
+      totals,
       newestDeals,
       ...parcel
     } = row;
@@ -47,8 +46,9 @@ export class ParcelsService {
       lotLabel: lotLabelOf(parcel.dongName, parcel.pnu),
       address: lotLabelOf(regionName, parcel.pnu),
       roadFrontage: frontageOf(roadFrontageCode),
-      hasUnits: parcel.hasUnits && isMetropolitan(parcel.pnu),
-      history: toHistory({ counts, priceGroups, newestDeals }),
+      hasUnits:
+        (parcel.hasUnits || totals.hasUnitDeals) && isMetropolitan(parcel.pnu),
+      history: toHistory({ totals, newestDeals }),
     };
   }
 }

@@ -11,7 +11,11 @@ import {
 import { listScopes, resolvePlaces, warnOfUnknownPlaces } from "./places.js";
 import { listPulls, recallHistory, recordCoverage } from "./pulls.js";
 import { withdrawMissingDeals } from "./withdraw.js";
-import { addNewDeals, reviseKnownDeals } from "./write-deals.js";
+import {
+  addNewDeals,
+  classifyIdentified,
+  reviseKnownDeals,
+} from "./write-deals.js";
 
 /** Leaves `changed_deal(id)` for the steps that derive from deals. An id may repeat in it. */
 export const linkDeals: Step = {
@@ -38,6 +42,7 @@ export const linkDeals: Step = {
       await listScopes(db);
       await recallHistory(context);
       if (context.complete) await withdrawMissingDeals(context);
+      await classifyIdentified(context);
       await reviseKnownDeals(context);
       await addNewDeals(context);
       await recordCoverage(context);

@@ -1,4 +1,5 @@
 import type { LoadContext } from "../../pipeline/step.js";
+import { analyseRoughly, byHashing } from "../../sql/temp-table.js";
 import { DEALS, type StatedColumn } from "../stages.js";
 import {
   greatestOf,
@@ -8,17 +9,27 @@ import {
   typed,
 } from "./merged-columns.js";
 
+/** Adds `is_repeated` and `is_known` to `identified`. As subqueries, the planner would take them to leave one row, and loop. */
+export async function classifyIdentified({ db }: LoadContext): Promise<void> {
+  await db.query(
+    `ALTER TABLE identified ADD is_repeated boolean DEFAULT false, ADD is_known boolean DEFAULT false;
+     UPDATE identified SET is_known = true WHERE id IN (SELECT id FROM deal_source)`,
+  );
+  await byHashing(db, async () => {
+    await db.query(
+      "UPDATE identified SET is_repeated = true WHERE id IN (SELECT id FROM identified WHERE round > 1)",
+    );
+  });
+  await analyseRoughly(db, "identified");
+}
+
 /** One row for each identified deal that passes the test, however many files list it. */
 function statedDeals(test: string): string {
   const rows = `identified JOIN ${DEALS.table} USING (file_id, line) WHERE ${test}`;
-  const isRepeated =
-    "EXISTS (SELECT FROM identified again WHERE again.round > 1 AND again.id = identified.id)";
-  return `SELECT id, place_key, ${STATED.map(typed).join()} FROM ${rows} AND NOT ${isRepeated}
+  return `SELECT id, place_key, ${STATED.map(typed).join()} FROM ${rows} AND NOT is_repeated
     UNION ALL
-    SELECT id, max(place_key), ${STATED.map(greatestOf).join()} FROM ${rows} AND ${isRepeated} GROUP BY id`;
+    SELECT id, max(place_key), ${STATED.map(greatestOf).join()} FROM ${rows} AND is_repeated GROUP BY id`;
 }
-
-const IS_KNOWN = "EXISTS (SELECT FROM deal_source WHERE id = identified.id)";
 
 /** Runs a statement on `deal_source` and notes the deals and dongs that it wrote. */
 export function writeDeals(
@@ -62,7 +73,7 @@ export async function reviseKnownDeals(context: LoadContext): Promise<void> {
   await writeDeals(
     context,
     `UPDATE deal_source known SET (${names.join()}) = ${values}
-     FROM (${statedDeals("EXISTS (SELECT FROM deal_source)")}) stated LEFT JOIN history USING (place_key, kind, contract_date)
+     FROM (${statedDeals("is_known")}) stated LEFT JOIN history USING (place_key, kind, contract_date)
      WHERE known.id = stated.id AND ROW(${names.map((name) => `known.${name}`).join()}) IS DISTINCT FROM ${values}`,
     [context.asOf, context.complete],
   );
@@ -75,7 +86,7 @@ export async function addNewDeals(context: LoadContext): Promise<void> {
      SELECT stated.*, dong_code, $1::date,
        CASE WHEN history.is_watched THEN $1 ELSE contract_date END,
        CASE WHEN history.complete_on > $1 THEN history.complete_on END
-     FROM (${statedDeals(`NOT ${IS_KNOWN}`)}) stated
+     FROM (${statedDeals("NOT is_known")}) stated
      JOIN place USING (place_key) LEFT JOIN history USING (place_key, kind, contract_date)
      ORDER BY place_group, stated.contract_date`,
     [context.asOf],
