@@ -14,7 +14,8 @@ test("each headline figure carries its basis, count and period", async () => {
   await open(fullZone);
   expectTexts(
     "₩61,230,000",
-    "Villa · Land share · Median of 12",
+    "Villa · Land share",
+    "Median of 12",
     "Sep 2025 – Aug 2026",
     "₩520,000,000",
     /not the cash needed/,

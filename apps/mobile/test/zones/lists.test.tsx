@@ -100,7 +100,7 @@ test("an empty day offers the last day with deals, whose rows open their zone", 
   });
   expectTexts("No new deals today");
   await press("Show Aug 22, 2026");
-  expectTexts("New deals on Aug 22, 2026 · 1 deal", "Back to today");
+  expectTexts("Aug 22, 2026 · 1 deal", "Back to today");
   await press(/₩330,580,000/);
   expect(screen.getByRole("heading", { name: "가람1구역" })).toBeOnTheScreen();
 });

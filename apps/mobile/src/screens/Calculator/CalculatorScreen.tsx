@@ -1,6 +1,6 @@
 import { renewalCost } from "@piljido/domain";
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useRead } from "../../api";
 import {
   Button,
@@ -13,7 +13,7 @@ import { useToday } from "../../hooks/useToday";
 import { useLanguage } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
 import type { RootScreenProps } from "../../navigation";
-import { SPACE } from "../../theme";
+import { SPACE, useLayout } from "../../theme";
 import { Notice } from "../Zones/parts/Notice";
 import { useWording } from "../Zones/parts/useWording";
 import { FIELDS, readFields, type Edits } from "./fields";
@@ -29,6 +29,7 @@ export function CalculatorScreen({
   const wording = useWording();
   const { t } = wording;
   const language = useLanguage();
+  const { isWide } = useLayout();
   const today = useToday();
   const [edits, setEdits] = useState<Edits>({});
   // Choosing a parcel asks for its estimate; the other figures stay as typed.
@@ -73,34 +74,42 @@ export function CalculatorScreen({
               <Notice warning message={t("calculator.parcelFailed")} />
             )}
             <Warnings zone={loaded} parcel={parcel} />
-            <Section title={t("calculator.inputs")}>
-              {FIELDS.map((name) => (
-                <TextField
-                  key={name}
-                  label={t(`calculator.field.${name}`)}
-                  inputMode="decimal"
-                  returnKeyType="done"
-                  selectTextOnFocus
-                  value={fields[name].text}
-                  suffix={fields[name].suffix}
-                  hint={fields[name].hint}
-                  error={fields[name].error}
-                  onChangeText={(text) =>
-                    setEdits((earlier) => ({ ...earlier, [name]: text }))
-                  }
-                  style={styles.field}
-                />
-              ))}
-              {loaded.entitlement && !pnu && (
-                <Button
-                  variant="secondary"
-                  label={t("calculator.pickParcel")}
-                  onPress={() => navigation.navigate("ZoneEstimates", { id })}
-                />
-              )}
-            </Section>
-            <Results cost={cost} />
-            <FlatAdvice zone={loaded} parcel={parcel} />
+            <View style={isWide && styles.columns}>
+              <View style={isWide && styles.column}>
+                <Section title={t("calculator.inputs")}>
+                  {FIELDS.map((name) => (
+                    <TextField
+                      key={name}
+                      label={t(`calculator.field.${name}`)}
+                      inputMode="decimal"
+                      returnKeyType="done"
+                      selectTextOnFocus
+                      value={fields[name].text}
+                      suffix={fields[name].suffix}
+                      hint={fields[name].hint}
+                      error={fields[name].error}
+                      onChangeText={(text) =>
+                        setEdits((earlier) => ({ ...earlier, [name]: text }))
+                      }
+                      style={styles.field}
+                    />
+                  ))}
+                  {loaded.entitlement && !pnu && (
+                    <Button
+                      variant="secondary"
+                      label={t("calculator.pickParcel")}
+                      onPress={() =>
+                        navigation.navigate("ZoneEstimates", { id })
+                      }
+                    />
+                  )}
+                </Section>
+              </View>
+              <View style={isWide && styles.column}>
+                <Results cost={cost} />
+                <FlatAdvice zone={loaded} parcel={parcel} />
+              </View>
+            </View>
           </>
         )}
       </ReadState>
@@ -108,4 +117,8 @@ export function CalculatorScreen({
   );
 }
 
-const styles = StyleSheet.create({ field: { marginBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", gap: SPACE.xxl },
+  column: { flex: 1 },
+  field: { marginBottom: SPACE.md },
+});

@@ -64,9 +64,7 @@ function DealsOfDay({
         onPress: () => setDate(previousDate),
       }
     : undefined;
-  const title = date
-    ? t("zones.newDeals.on", { date: format.fullDate(date) })
-    : t("zones.newDeals.today");
+  const title = date ? format.fullDate(date) : t("zones.newDeals.today");
 
   return (
     <PagedList

@@ -44,7 +44,6 @@ export const lists = defineStrings({
     },
     newDeals: {
       today: "New deals today",
-      on: "New deals on {{date}}",
       note: {
         redevelopment:
           "By the day first published. Includes Moa Town, Street Housing and other renewal projects.",
@@ -104,7 +103,6 @@ export const lists = defineStrings({
     },
     newDeals: {
       today: "오늘의 신규 거래",
-      on: "{{date}} 신규 거래",
       note: {
         redevelopment:
           "처음 공개된 날 기준이에요. 모아타운, 가로주택 등도 포함해요.",

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, ListRow, Tag, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
-import { SPACE } from "../../../theme";
+import { SPACE, useLayout } from "../../../theme";
 import { Notice } from "../../Zones/parts/Notice";
 import { StageMeter } from "../../Zones/parts/StageMeter";
 import { useWording } from "../../Zones/parts/useWording";
@@ -81,7 +81,9 @@ export function Summary({ zone }: SectionProps) {
 function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
   const wording = useWording();
   const { text, notes, period, isBlank } = readFact(name, zone, wording);
-  const size = text.length > MAX_LARGE_LENGTH ? "bodyStrong" : "heading";
+  const { isRoomy } = useLayout();
+  const size =
+    !isRoomy && text.length > MAX_LARGE_LENGTH ? "bodyStrong" : "heading";
   const lines = [dotted(...notes.slice(0, -1)), notes.at(-1), period];
   return (
     <View style={styles.fact}>
