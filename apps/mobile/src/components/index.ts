@@ -12,6 +12,7 @@ export { Footnote } from "./Footnote";
 export { Icon, type Glyph } from "./Icon";
 export { IconButton } from "./IconButton";
 export { LedgerLine } from "./LedgerLine";
+export { ListEnd } from "./ListEnd";
 export { ListRow } from "./ListRow";
 export { NameDialog } from "./NameDialog";
 export { OfflineBanner } from "./OfflineBanner";

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from "react";
 import type { PagedRead } from "../../api";
 import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
-import { PagingFooter, ReadState } from "../ReadState";
+import { ListEnd } from "../ListEnd";
 import { DealRow } from "./DealRow";
 
 interface Props extends Pick<FlashListProps<DealDto>, "renderScrollComponent"> {
@@ -47,17 +47,13 @@ export function DealList({
       }}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <ReadState
+        <ListEnd
           read={read}
-          banner={false}
           empty={{
-            when: ({ total }) => total === 0,
             title: t("parcel.deal.none"),
             message: t("parcel.deal.noneAdvice"),
           }}
-        >
-          {() => <PagingFooter paging={read} />}
-        </ReadState>
+        />
       }
     />
   );

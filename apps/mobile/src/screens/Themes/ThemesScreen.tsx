@@ -3,9 +3,8 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { usePagedRead } from "../../api";
 import {
+  ListEnd,
   OfflineBanner,
-  PagingFooter,
-  ReadState,
   Screen,
   Section,
   Text,
@@ -81,17 +80,10 @@ export function ThemesScreen() {
           </>
         }
         ListFooterComponent={
-          <ReadState
+          <ListEnd
             read={read}
-            banner={false}
-            empty={{
-              when: ({ total }) => total === 0,
-              title: t("themes.none"),
-              message: t("themes.noneAdvice"),
-            }}
-          >
-            {() => <PagingFooter paging={read} />}
-          </ReadState>
+            empty={{ title: t("themes.none"), message: t("themes.noneAdvice") }}
+          />
         }
       />
     </Screen>
