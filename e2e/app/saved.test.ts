@@ -39,9 +39,13 @@ test("acceptance 1: a fresh install has no bookmarks, and no markers at zoom 12"
 test("acceptance 7: Undo restores a deleted bookmark", async () => {
   const page = await bookmarkParcel();
   await openTab(page, "Saved");
+  await savedRow(page).waitFor();
+  // Undo lasts five seconds, which a busy machine can spend on one click.
+  await page.clock.pauseAt(`${town.today}T13:00:00+09:00`);
   await button(page, `Delete ${parcel.lot}`).click();
   await shownText(page, "No bookmarks yet").waitFor();
   await button(page, "Undo").click();
+  await page.clock.resume();
   await savedRow(page).waitFor();
 
   await page.reload();

@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { Images, MapView, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { NativeModules, Platform } from "react-native";
+import { AppState, NativeModules, Platform } from "react-native";
 import { pass, press, renderApp } from "../../test/renderApp";
 import { fixtures } from "../../test/standIn";
 import { useMapSelection } from "../stores/mapSelection";
@@ -124,6 +124,14 @@ test.each([
   },
 );
 
+test("a style that was only slow is tried again when the app resumes", async () => {
+  await openMap();
+  await pass(5000);
+  expect(map().props.styleURL).toBeUndefined();
+  act(() => AppState.addEventListener.mock.lastCall[1]("active"));
+  expect(map().props.styleURL).toMatch(/light/);
+});
+
 test("a loaded style outlives a failed tile", async () => {
   await openMap();
   await send("onDidFinishLoadingStyle");
@@ -151,6 +159,19 @@ test("the camera's view loads its cell, and a button moves the camera", async ()
   expect(nativeCamera.updateCameraStop.mock.lastCall[1]).toMatchObject({
     zoom: 17,
   });
+});
+
+test("a view of the whole world, or without bounds, loads nothing", async () => {
+  const { backend } = await openMap();
+  await send("onCameraChanged", {
+    properties: {
+      center: [0, 0],
+      zoom: 0,
+      bounds: { sw: [-180, -85], ne: [180, 85] },
+    },
+  });
+  await send("onMapIdle", { properties: { center: [127, 37.5], zoom: 16 } });
+  expect(backend.callsTo("zoneLayer")).toEqual([]);
 });
 
 test("a press opens the parcel that is drawn under it", async () => {

@@ -74,6 +74,8 @@ function PreparedMap({
   // A new callback would subscribe to the native events again.
   const reportView = useCallback(
     ({ properties: { center, zoom, bounds } }: MapState) => {
+      // The native map starts on the whole world until our camera is applied, and Android can leave the bounds out.
+      if (!bounds || Math.round(zoom) < ZOOM_RANGE.min) return;
       onViewChange({
         center: lngLat(center),
         zoom,

@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { Paths } from "expo-file-system";
 import { useEffect, useMemo, useState } from "react";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import type { BaseStyle, Scene } from "../map/mapView";
 
 const STYLE_TIMEOUT_MS = 5000;
@@ -54,10 +54,18 @@ export function useBaseMap(
   useEffect(() => {
     if (status !== "failed") return;
     let wasOffline = false;
-    return NetInfo.addEventListener(({ isConnected }) => {
+    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected && wasOffline) setStatus("loading");
       wasOffline = isConnected === false;
     });
+    // A connection that was only slow never drops, so it never returns either.
+    const resume = AppState.addEventListener("change", (state) => {
+      if (state === "active" && !wasOffline) setStatus("loading");
+    });
+    return () => {
+      stopNetInfo();
+      resume.remove();
+    };
   }, [status]);
 
   const styleProps = useMemo(() => {
