@@ -1,4 +1,11 @@
-import { addDays, koreanDate } from "@piljido/domain";
+import {
+  addDays,
+  closePolygon,
+  koreanDate,
+  polygonFault,
+} from "@piljido/domain";
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startTestApi } from "./harness.js";
 import { pnuOf, point } from "./rows.js";
@@ -79,4 +86,37 @@ test.each([
   "127,37.5;127.1,37.5;127.1,37.6",
 ])("refuses the polygon %j", async (polygon) => {
   expect((await api.get(`/layers/age?polygon=${polygon}`)).status).toBe(400);
+});
+
+test("any shape counts the centroids that Turf finds inside it", async () => {
+  const offset = fc.noBias(fc.nat(99_999));
+  const place = fc
+    .tuple(offset, offset)
+    .map((steps) =>
+      steps.map((step, axis) =>
+        Number(([129, 36][axis] + step / 1e7).toFixed(7)),
+      ),
+    );
+  const centroids = fc.sample(place, { seed: 1, numRuns: 40 });
+  await api.insert(
+    "building",
+    ...centroids.map(([lng, lat]) =>
+      building(lng, "2000", { point: point(lng, lat) }),
+    ),
+  );
+  const shape = fc
+    .array(place, { minLength: 3, maxLength: 7 })
+    .filter((vertices) => !polygonFault(vertices));
+  await fc.assert(
+    fc.asyncProperty(shape, async (vertices) => {
+      const inside = centroids.filter((centroid) =>
+        booleanPointInPolygon(centroid, closePolygon(vertices)),
+      );
+      const { body } = await api.get(
+        `/layers/age?polygon=${vertices.join(";")}`,
+      );
+      expect(body.total).toBe(inside.length);
+    }),
+    { seed: 2, numRuns: 25 },
+  );
 });

@@ -26,4 +26,3 @@ export const USE_CLASSES = [
 export type UseClass = (typeof USE_CLASSES)[number];
 
 export const SLOPE_BAND_DEG = 5;
-export const MAX_SLOPE_DEG = 40;
