@@ -7,19 +7,29 @@ import { showToast } from "./toast";
 
 /** The latest value of each entry that has not reached the device yet. */
 const unsaved = new Map<string, object | null>();
+const failed = new Set<string>();
 const warnedAsNewer = new Set<string>();
+
+function retryFailed(): void {
+  for (const [name, data] of unsaved)
+    if (failed.delete(name)) void save(name, data);
+}
 
 async function save(name: string, data: object | null): Promise<void> {
   unsaved.set(name, data);
   const result = await writeEntry(name, data);
   if (result === "failed") {
+    failed.add(name);
     showToast(i18n.t("common.saveFailed"), {
       label: i18n.t("common.retry"),
-      onPress: () => unsaved.forEach((value, key) => void save(key, value)),
+      onPress: retryFailed,
     });
     return;
   }
   if (unsaved.get(name) === data) unsaved.delete(name);
+  failed.delete(name);
+  // The device has room again.
+  if (result === "saved") retryFailed();
   if (result === "newer" && !warnedAsNewer.has(name)) {
     warnedAsNewer.add(name);
     showToast(i18n.t("common.savedByNewerApp"));
