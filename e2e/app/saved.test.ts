@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import {
+  mapReady,
   moveMap,
   openApp,
   renderedFeatures,
@@ -62,8 +63,8 @@ test("acceptance 10: offline, a bookmarked parcel viewed yesterday opens with th
 
   // A browser needs the network to load the app itself, so it restarts where no parcel is read.
   await setDaysLater(page, 1);
-  await page.goto("/settings");
-  await shownText(page, "Last data update").waitFor();
+  await page.goto("/");
+  await mapReady(page);
   await setOffline(page);
 
   await openTab(page, "Saved");

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openApp, setOffline, town } from "../harness/index.js";
+import { mapReady, openApp, setOffline, town } from "../harness/index.js";
 import { button, expectMapNear } from "./controls.js";
 
 const result = (page, name) => page.getByRole("button", { name }).first();
@@ -16,7 +16,7 @@ test("a lot typed without a space opens its panel on the map", async () => {
 test("offline, search offers a retry, and answers by itself when the connection returns", async () => {
   const [{ name, at }] = town.stations;
   const page = await openApp({ path: "/search", farAway: true });
-  await page.getByRole("searchbox").waitFor();
+  await mapReady(page);
   await setOffline(page);
   await page.getByRole("searchbox").fill(name);
   await button(page, "Retry").waitFor();

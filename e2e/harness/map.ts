@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 
-const mapReady = (page: Page) =>
+/** Wait for it before going offline: a browser fetches the map's images, which a phone has bundled. */
+export const mapReady = (page: Page) =>
   page.waitForFunction(
     () => window.previewMap?.loaded() && !window.previewMap.isMoving(),
   );
