@@ -27,6 +27,20 @@ test("groups results, asking once for a burst of decomposed Hangul", async () =>
   }
 });
 
+test("a long group folds, unless it is the last", async () => {
+  const { backend } = await renderApp({ url });
+  const groupOf = (kind) => ({
+    kind,
+    items: [1, 2, 3, 4, 5].map((id) => ({ id, kind, title: `${kind} ${id}` })),
+  });
+  const rows = (name) => screen.getAllByRole("button", { name }).length;
+  backend.reply("search", { groups: ["address", "zone"].map(groupOf) });
+  await type("가람");
+  expect([rows(/^address/), rows(/^zone/)]).toEqual([3, 5]);
+  await press("Show 2 more");
+  expect(rows(/^address/)).toBe(5);
+});
+
 test("a late reply never replaces a newer one", async () => {
   const { backend } = await renderApp({ url });
   backend.delay(3000, "search");

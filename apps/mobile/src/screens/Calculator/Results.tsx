@@ -1,7 +1,7 @@
 import type { RenewalCost } from "@piljido/domain";
 import { View } from "react-native";
 import { FactRow, Footnote, Section, Text } from "../../components";
-import type { TextVariant } from "../../theme";
+import { useLayout, type TextVariant } from "../../theme";
 import { useWording } from "../Zones/parts/useWording";
 
 const TOTALS = ["cashNeededWon", "totalWon"] as const;
@@ -55,12 +55,14 @@ export function Results({ cost }: Props) {
 /** The two answers that stay in sight above the keyboard. */
 export function Totals({ cost }: Props) {
   const { t } = useWording();
-  return TOTALS.map((name) => (
-    <View key={name} aria-live="polite" style={{ flex: 1 }}>
+  const { isCramped } = useLayout();
+  const totals = TOTALS.map((name) => (
+    <View key={name} aria-live="polite" style={!isCramped && { flex: 1 }}>
       <Text variant="caption" color="secondary">
         {t(`calculator.result.${name}`)}
       </Text>
       <Amount cost={cost} name={name} variant="heading" />
     </View>
   ));
+  return isCramped ? <View style={{ flex: 1 }}>{totals}</View> : totals;
 }

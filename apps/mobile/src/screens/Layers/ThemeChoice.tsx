@@ -4,13 +4,14 @@ import { View } from "react-native";
 import { Icon, Text, Touchable } from "../../components";
 import { useT } from "../../i18n";
 import { updateSettings, useSettings } from "../../stores/settings";
-import { RADIUS, SPACE, themedStyles } from "../../theme";
+import { RADIUS, SPACE, themedStyles, useLayout } from "../../theme";
 import { toggled } from "../Map/toggled";
 import { ThemePin } from "./ThemePin";
 
 export function ThemeChoice() {
   const t = useT();
   const styles = useStyles();
+  const flexBasis = useLayout().isCramped ? "100%" : "45%";
   const chosen = useSettings((settings) => settings.themeOverlays);
   return (
     <View role="group" aria-label={t("layers.themes")} style={styles.grid}>
@@ -21,7 +22,7 @@ export function ThemeChoice() {
             key={theme}
             role="checkbox"
             aria-checked={isOn}
-            style={[styles.option, isOn && styles.on]}
+            style={[styles.option, { flexBasis }, isOn && styles.on]}
             onPress={() =>
               updateSettings({ themeOverlays: toggled(THEMES, chosen, theme) })
             }
@@ -46,7 +47,6 @@ const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   option: {
     flexGrow: 1,
-    flexBasis: "45%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,

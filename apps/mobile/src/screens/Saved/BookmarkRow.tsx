@@ -54,9 +54,10 @@ export function BookmarkRow({
 function LatestDeal({ parcel }: { parcel: ParcelDto }) {
   const t = useT();
   const format = useFormat();
-  const deal = parcel.history.deals.items.find(
+  const live = parcel.history.deals.items.filter(
     (each) => each.status === "active" && !each.isShare,
   );
+  const deal = live.find((each) => each.dealType === "sale") ?? live[0];
   if (!deal)
     return (
       <Text variant="caption" color="secondary">

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../components";
+import { Text, Touchable } from "../../components";
 import { SPACE } from "../../theme";
 
 interface Props {
   title: string;
-  trailing?: ReactNode;
+  action?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
-export function ResultGroup({ title, trailing, children }: Props) {
+export function ResultGroup({ title, action, children }: Props) {
   return (
     <View style={styles.group}>
       <View style={styles.head}>
@@ -21,7 +21,13 @@ export function ResultGroup({ title, trailing, children }: Props) {
         >
           {title}
         </Text>
-        {trailing}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="captionStrong" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
       {children}
     </View>
@@ -30,6 +36,7 @@ export function ResultGroup({ title, trailing, children }: Props) {
 
 const styles = StyleSheet.create({
   group: { marginBottom: SPACE.md },
+  action: { justifyContent: "center", alignItems: "flex-end" },
   head: {
     flexDirection: "row",
     alignItems: "center",

@@ -5,8 +5,7 @@ import { useRead } from "../../api";
 import { ReadState, Screen } from "../../components";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useT } from "../../i18n";
-import { ResultGroup } from "./ResultGroup";
-import { ResultRow } from "./ResultRow";
+import { FoundGroup } from "./FoundGroup";
 import { SearchBox } from "./SearchBox";
 import { SearchStart } from "./SearchStart";
 import { useChooseResult } from "./useChooseResult";
@@ -62,17 +61,14 @@ export function SearchScreen() {
           }}
         >
           {({ groups }) =>
-            groups.map(({ kind, items }) => (
-              <ResultGroup key={kind} title={t(`search.kind.${kind}`)}>
-                {items.map((item) => (
-                  <ResultRow
-                    key={item.id}
-                    item={item}
-                    query={query}
-                    onPress={() => choose(item)}
-                  />
-                ))}
-              </ResultGroup>
+            groups.map((group, index) => (
+              <FoundGroup
+                key={group.kind}
+                group={group}
+                query={query}
+                folds={index < groups.length - 1}
+                onChoose={choose}
+              />
             ))
           }
         </ReadState>

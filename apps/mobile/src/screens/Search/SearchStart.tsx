@@ -1,6 +1,6 @@
 import type { SearchItem } from "@piljido/domain";
 import X from "lucide-react-native/icons/x";
-import { FactRow, IconButton, Text, Touchable } from "../../components";
+import { FactRow, IconButton } from "../../components";
 import { useT } from "../../i18n";
 import {
   forgetAllSearches,
@@ -43,16 +43,7 @@ export function SearchStart({
   return (
     <ResultGroup
       title={t("search.recent")}
-      trailing={
-        <Touchable
-          onPress={forgetAllSearches}
-          style={{ justifyContent: "center" }}
-        >
-          <Text variant="captionStrong" color="accent">
-            {t("search.clearRecent")}
-          </Text>
-        </Touchable>
-      }
+      action={{ label: t("search.clearRecent"), onPress: forgetAllSearches }}
     >
       {recent.map((item) => (
         <ResultRow

@@ -26,6 +26,7 @@ const KEY_FACTS: FactName[][] = [
 export function Summary({ zone }: SectionProps) {
   const { t, format } = useWording();
   const navigation = useRootNavigation();
+  const { isCramped } = useLayout();
   return (
     <View style={styles.summary}>
       <ZoneTags zone={zone}>
@@ -54,7 +55,10 @@ export function Summary({ zone }: SectionProps) {
       {zone.lat === null && <Notice message={t("zones.summary.unplaced")} />}
       <Card style={styles.card}>
         {KEY_FACTS.map((names) => (
-          <View key={names.join()} style={styles.pair}>
+          <View
+            key={names.join()}
+            style={isCramped ? styles.stacked : styles.pair}
+          >
             {names.map((name) => (
               <KeyFact key={name} zone={zone} name={name} />
             ))}
@@ -81,12 +85,12 @@ export function Summary({ zone }: SectionProps) {
 function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
   const wording = useWording();
   const { text, notes, period, isBlank } = readFact(name, zone, wording);
-  const { isRoomy } = useLayout();
+  const { isRoomy, isCramped } = useLayout();
   const size =
     !isRoomy && text.length > MAX_LARGE_LENGTH ? "bodyStrong" : "heading";
   const lines = [dotted(...notes.slice(0, -1)), notes.at(-1), period];
   return (
-    <View style={styles.fact}>
+    <View style={[styles.fact, !isCramped && styles.half]}>
       <Text variant="captionStrong" color="secondary">
         {factLabel(name, wording)}
       </Text>
@@ -118,5 +122,7 @@ const styles = StyleSheet.create({
   },
   card: { gap: SPACE.lg, marginTop: SPACE.sm },
   pair: { flexDirection: "row", gap: SPACE.md },
-  fact: { flex: 1, gap: 1 },
+  stacked: { gap: SPACE.lg },
+  fact: { gap: 1 },
+  half: { flex: 1 },
 });

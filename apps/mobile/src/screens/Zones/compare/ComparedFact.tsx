@@ -73,6 +73,10 @@ export function ComparedFact({
                 variant={isBlank ? "caption" : variant}
                 color={isBlank ? "muted" : "text"}
                 align="center"
+                // A figure that broke across lines would be misread.
+                numberOfLines={measure?.unit === "won" ? 1 : undefined}
+                adjustsFontSizeToFit={measure?.unit === "won"}
+                maxFontSizeMultiplier={isNarrow ? 1.2 : 2}
                 style={isBlank && variant === "tag" && styles.small}
               >
                 {isShortened ? wording.format.shortMoney(measure.value) : text}
