@@ -49,6 +49,8 @@ describe.each(Object.entries(starts))("a link %s", (_name, open) => {
     "app://zone/",
     "app://zone/%E0%A4%A",
     "app://zone/..%2Fmeta",
+    "app://deals/x/null",
+    'app://deals/x/{"from":-1e9}',
     "app://nothing",
   ])("says that %s no longer exists", async (url) => {
     await open(url);
@@ -101,4 +103,12 @@ describe("Share", () => {
     await pass();
     expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
   });
+});
+
+test("a deal list's address opens that list", async () => {
+  const query = { pnu: parcel.pnu, from: 2020 };
+  const { backend } = await renderApp({
+    url: `app://deals/Lot/${JSON.stringify(query)}`,
+  });
+  expect(backend.callsTo("deals")).toEqual([query]);
 });

@@ -1,13 +1,25 @@
-import type { DealsQuery } from "@piljido/domain";
+import { DEAL_TYPES, PROPERTY_TYPES, type DealsQuery } from "@piljido/domain";
 import {
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
 import * as Linking from "expo-linking";
+import { z } from "zod";
 import { APP_PREFIX } from "./links";
 import type { RootParamList } from "./routes";
 
 type Options = LinkingOptions<RootParamList>;
+
+const year = z.int().min(1000).max(2100);
+/** Checks what the screen itself reads. The server judges the rest. */
+const dealsQuerySchema = z
+  .looseObject({
+    types: z.array(z.enum(PROPERTY_TYPES)),
+    dealTypes: z.array(z.enum(DEAL_TYPES)),
+    from: year,
+    to: year,
+  })
+  .partial();
 
 const config: Options["config"] = {
   initialRouteName: "Tabs",
@@ -28,7 +40,9 @@ const config: Options["config"] = {
     Calculator: "zone/:zoneId/calculator",
     Deals: {
       path: "deals/:title/:query",
-      parse: { query: (text: string) => JSON.parse(text) as DealsQuery },
+      parse: {
+        query: (text: string) => dealsQuerySchema.parse(JSON.parse(text)),
+      },
       stringify: { query: (query: DealsQuery) => JSON.stringify(query) },
     },
   },
