@@ -11,7 +11,7 @@ import {
   SPRITE_SCALE,
   type BubbleTone,
 } from "@piljido/mobile/src/map/spriteFrames";
-import { ZONE_COLORS } from "@piljido/mobile/src/map/zoneColors";
+import { ZONE_COLORS } from "@piljido/mobile/src/theme/zoneColors";
 import {
   BedDouble,
   Cross,

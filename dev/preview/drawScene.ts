@@ -31,20 +31,24 @@ export function emptyStyle({ background }: Scene): StyleSpecification {
   };
 }
 
+/** Fetched at launch, as a phone has them bundled: the map may first open while offline. */
+const sprites = Promise.all(
+  Object.entries({ ...STRETCHED_SPRITES, ...FIXED_SPRITES }).map(
+    async ([name, asset]) => {
+      const reply = await fetch(Asset.fromModule(asset).uri);
+      return { name, image: await createImageBitmap(await reply.blob()) };
+    },
+  ),
+);
+
 export async function addSprites(map: MapLibre): Promise<void> {
-  const styleLoaded = map.once("style.load");
-  await Promise.all(
-    Object.entries({ ...STRETCHED_SPRITES, ...FIXED_SPRITES }).map(
-      async ([name, asset]) => {
-        const { data } = await map.loadImage(Asset.fromModule(asset).uri);
-        await styleLoaded;
-        map.addImage(name, data, {
-          pixelRatio: SPRITE_SCALE,
-          ...(name in STRETCHED_SPRITES && bubbleFrame(SPRITE_SCALE)),
-        });
-      },
-    ),
-  );
+  await map.once("style.load");
+  for (const { name, image } of await sprites) {
+    map.addImage(name, image, {
+      pixelRatio: SPRITE_SCALE,
+      ...(name in STRETCHED_SPRITES && bubbleFrame(SPRITE_SCALE)),
+    });
+  }
 }
 
 function restyle(

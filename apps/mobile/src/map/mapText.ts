@@ -39,3 +39,7 @@ export function withFont(layer: SceneLayer, font: string[]): SceneLayer {
     ? { ...layer, layout: { ...layer.layout, "text-font": font } }
     : layer;
 }
+
+export function onNewLine(text: string): string {
+  return text && `\n${text}`;
+}

@@ -3,7 +3,6 @@ import { feature, featureCollection, point } from "@turf/helpers";
 import { useMemo, useRef } from "react";
 import { useRead } from "../api";
 import { useToday } from "../hooks/useToday";
-import { useFormat, useT } from "../i18n";
 import { useMapSelection } from "../stores/mapSelection";
 import { useSettings } from "../stores/settings";
 import { mergeCells, shardParcels } from "./data/merge";
@@ -17,7 +16,7 @@ import {
   themeSources,
 } from "./features/places";
 import { bubbleMaker, isInZone, priceSources } from "./features/prices";
-import type { Wording } from "./features/wording";
+import { useWording, type Wording } from "../i18n/wording";
 import { zoneSources } from "./features/zones";
 import { sceneLayers } from "./layers";
 import { LOT_NUMBER_ZOOM } from "./layers/parcels";
@@ -100,9 +99,8 @@ export function useScene(
   data: MapData,
   { zoom, hasTiles, drawing, ownPlace }: SceneState,
 ): Scene {
-  const t = useT();
-  const format = useFormat();
-  const wording = useMemo(() => ({ t, format }), [t, format]);
+  const wording = useWording();
+  const { format } = wording;
   const baseStyle = useSettings((settings) => settings.mapStyle);
   const colorLayer = useSettings(({ activeLayer }) =>
     activeLayer === "none" ? null : activeLayer,

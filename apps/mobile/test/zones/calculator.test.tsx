@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { typedNumber } from "../../src/screens/Zones/parts/typedNumber";
+import { typedNumber } from "../../src/utils/typedNumber";
 import { updateSettings } from "../../src/stores/settings";
 import { pass, renderApp } from "../renderApp";
 import { fixtures, pageOf } from "../standIn";

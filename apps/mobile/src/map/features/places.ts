@@ -9,7 +9,9 @@ import { feature, featureCollection, point } from "@turf/helpers";
 import type { HighlightedPlace } from "../../stores/mapSelection";
 import type { ParcelFeature } from "../data/merge";
 import { mapName } from "../mapText";
-import { dotted, onNewLine, type Wording } from "./wording";
+import type { Wording } from "../../i18n/wording";
+import { dotted } from "../../i18n/dotted";
+import { onNewLine } from "../mapText";
 
 export function baseSources(features: BaseLayerDto["features"]) {
   const points = features.filter(({ geometry }) => geometry.type === "Point");

@@ -9,7 +9,9 @@ import { featureCollection, feature } from "@turf/helpers";
 import type { Feature, Point } from "geojson";
 import { project } from "../camera";
 import type { BubbleTone } from "../spriteFrames";
-import { dotted, onNewLine, type Wording } from "./wording";
+import type { Wording } from "../../i18n/wording";
+import { dotted } from "../../i18n/dotted";
+import { onNewLine } from "../mapText";
 
 type Marker = MarkersDto["features"][number];
 

@@ -1,7 +1,9 @@
 import type { ZoneBadge, ZoneLayerDto } from "@piljido/domain";
 import { feature, featureCollection, point } from "@turf/helpers";
 import { mapName } from "../mapText";
-import { dotted, onNewLine, type Wording } from "./wording";
+import type { Wording } from "../../i18n/wording";
+import { dotted } from "../../i18n/dotted";
+import { onNewLine } from "../mapText";
 
 type Zone = ZoneLayerDto["features"][number];
 

@@ -1,6 +1,6 @@
 import type { SceneLayer, StyleValue } from "../mapView";
 import type { Palette } from "../palette";
-import { ZONE_COLORS } from "../zoneColors";
+import { ZONE_COLORS } from "../../theme/zoneColors";
 import {
   bubbleLayout,
   byProperty,

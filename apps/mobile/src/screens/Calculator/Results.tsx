@@ -2,7 +2,7 @@ import type { RenewalCost } from "@piljido/domain";
 import { View } from "react-native";
 import { FactRow, Footnote, Section, Text } from "../../components";
 import { useLayout, type TextVariant } from "../../theme";
-import { useWording } from "../Zones/parts/useWording";
+import { useWording } from "../../i18n/wording";
 
 const TOTALS = ["cashNeededWon", "totalWon"] as const;
 const RESULTS = [

@@ -1,9 +1,9 @@
 import { latestRightsCutoff, mayBeBuiltAfter } from "@piljido/domain";
 import { Footnote, Section } from "../../components";
 import { dotted } from "../../i18n/dotted";
-import { Notice } from "../Zones/parts/Notice";
-import { TransferWarning } from "../Zones/parts/TransferWarning";
-import { useWording } from "../Zones/parts/useWording";
+import { Notice } from "../../components/Notice";
+import { TransferWarning } from "../../components/zones/TransferWarning";
+import { useWording } from "../../i18n/wording";
 import type { Known } from "./prefill";
 
 function lateBuilding({ zone, parcel }: Known) {

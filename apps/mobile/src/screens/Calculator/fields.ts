@@ -1,8 +1,8 @@
 import type { CostInputs } from "@piljido/domain";
 import type { Language } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
-import type { Wording } from "../../map/features/wording";
-import { typedNumber } from "../Zones/parts/typedNumber";
+import type { Wording } from "../../i18n/wording";
+import { typedNumber } from "../../utils/typedNumber";
 import type { Prefill } from "./prefill";
 
 export const FIELDS = [

@@ -10,8 +10,8 @@ import {
   type ZoneDto,
 } from "@piljido/domain";
 import { dotted } from "../../i18n/dotted";
-import type { Wording } from "../../map/features/wording";
-import { sampleOf, typicalPrice } from "../Zones/parts/zoneWords";
+import type { Wording } from "../../i18n/wording";
+import { sampleOf, typicalPrice } from "../../components/zones/zoneWords";
 
 export interface Known {
   zone: ZoneDto;

@@ -1,5 +1,5 @@
 import { Chip, ChipRow, Section } from "../../components";
-import { toggled } from "../Map/toggled";
+import { toggled } from "../../utils/toggled";
 
 interface Props<Value> {
   title: string;

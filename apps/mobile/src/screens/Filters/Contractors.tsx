@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useRead } from "../../api";
 import { Chip, ChipRow, ReadState, Section } from "../../components";
 import { useT } from "../../i18n";
-import { toggled } from "../Map/toggled";
+import { toggled } from "../../utils/toggled";
 
 const FIRST_CONTRACTORS = 8;
 

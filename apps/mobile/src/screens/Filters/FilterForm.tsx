@@ -8,7 +8,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { Section, TextField } from "../../components";
 import { useT } from "../../i18n";
-import { ZONE_COLORS } from "../../map/zoneColors";
+import { ZONE_COLORS } from "../../theme/zoneColors";
 import { dealTypesOf } from "../../stores/filters";
 import { SPACE, useTheme } from "../../theme";
 import { ChoiceSection } from "./ChoiceSection";

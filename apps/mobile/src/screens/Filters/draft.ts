@@ -1,5 +1,5 @@
 import { dealTypesOf, type Filters } from "../../stores/filters";
-import { typedNumber } from "../Zones/parts/typedNumber";
+import { typedNumber } from "../../utils/typedNumber";
 
 export const COUNT_RANGES = [
   ["householdsMin", "householdsMax"],

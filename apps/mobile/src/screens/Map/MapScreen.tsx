@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { selectParcel, useMapSelection } from "../../stores/mapSelection";
 import { useLayout } from "../../theme";
-import { LayersSheet } from "../Layers/LayersSheet";
+import { LayersSheet } from "./layers/LayersSheet";
 import { ParcelPanel } from "../Parcel/ParcelPanel";
 import { MapCanvas } from "./MapCanvas";
 import { MapControls } from "./MapControls";

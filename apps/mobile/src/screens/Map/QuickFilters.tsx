@@ -6,11 +6,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow } from "../../components";
 import { useT } from "../../i18n";
-import { ZONE_COLORS } from "../../map/zoneColors";
+import { ZONE_COLORS } from "../../theme/zoneColors";
 import { dealTypesOf, setFilters, useFilters } from "../../stores/filters";
 import { updateSettings, useSettings } from "../../stores/settings";
 import { SPACE, useTheme } from "../../theme";
-import { toggled } from "./toggled";
+import { toggled } from "../../utils/toggled";
 
 export function QuickFilters() {
   const t = useT();

@@ -3,7 +3,7 @@ import Calculator from "lucide-react-native/icons/calculator";
 import { Chip, ChipRow } from "../../components";
 import { useT } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
-import { ZONE_COLORS } from "../../map/zoneColors";
+import { ZONE_COLORS } from "../../theme/zoneColors";
 import { useOpen, useRootNavigation } from "../../navigation";
 import { useTheme } from "../../theme";
 import { PANEL_INSET } from "./panelContext";

@@ -6,7 +6,7 @@ import type { FilterPreset } from "../../storage/schemas";
 import { setFilters, useFilters } from "../../stores/filters";
 import { deletePreset, updatePreset, usePresets } from "../../stores/presets";
 import { showToast } from "../../stores/toast";
-import { describeFilters } from "./describeFilters";
+import { describeFilters } from "../../i18n/describeFilters";
 import { SavedList } from "./SavedList";
 
 export function PresetList() {

@@ -4,9 +4,9 @@ import { IconButton, ListRow, Text } from "../../components";
 import type { Formatter } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
 import { useOpen, useRootNavigation } from "../../navigation";
-import { Notice } from "../Zones/parts/Notice";
-import { Rank } from "../Zones/parts/Rank";
-import { useWording } from "../Zones/parts/useWording";
+import { Notice } from "../../components/Notice";
+import { Rank } from "../../components/zones/Rank";
+import { useWording } from "../../i18n/wording";
 
 /** Three digits at most, since more would claim a precision that an estimate lacks. */
 function roughGain(won: number, format: Formatter): string {

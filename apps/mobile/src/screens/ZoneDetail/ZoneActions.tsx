@@ -6,7 +6,7 @@ import { BookmarkButton, Button, ShareButton } from "../../components";
 import { useT } from "../../i18n";
 import { useOpen } from "../../navigation";
 import { SPACE } from "../../theme";
-import { useCompareToggle } from "../Zones/parts/useCompareToggle";
+import { useCompareToggle } from "../../components/zones/useCompareToggle";
 
 export function KeepActions({ zone }: { zone: ZoneDto }) {
   return (

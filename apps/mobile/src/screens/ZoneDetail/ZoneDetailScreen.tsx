@@ -2,7 +2,7 @@ import { useRead } from "../../api";
 import { ReadState, Screen } from "../../components";
 import { useT } from "../../i18n";
 import type { RootScreenProps } from "../../navigation";
-import { addressOf } from "../Zones/parts/zoneWords";
+import { addressOf } from "../../components/zones/zoneWords";
 import { KeepActions, MainActions } from "./ZoneActions";
 import { ZoneSections } from "./ZoneSections";
 

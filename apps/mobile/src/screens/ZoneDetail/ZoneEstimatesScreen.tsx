@@ -4,7 +4,7 @@ import { EmptyState, Footnote, Screen } from "../../components";
 import { useT } from "../../i18n";
 import type { RootScreenProps } from "../../navigation";
 import { useLayout } from "../../theme";
-import { PagedList } from "../Zones/PagedList";
+import { PagedList } from "../../components/PagedList";
 import { EstimateRow, ReferenceLabel } from "./EstimateRows";
 import { RateRow } from "./sections/Entitlement";
 

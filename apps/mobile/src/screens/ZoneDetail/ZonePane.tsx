@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useRead } from "../../api";
 import { ReadState, Text } from "../../components";
 import { SPACE, themedStyles } from "../../theme";
-import { addressOf } from "../Zones/parts/zoneWords";
+import { addressOf } from "../../components/zones/zoneWords";
 import { KeepActions, MainActions } from "./ZoneActions";
 import { ZoneSections } from "./ZoneSections";
 

@@ -12,9 +12,9 @@ import { DealRow } from "../../components/deals";
 import { dotted } from "../../i18n/dotted";
 import { dealTypesOf, useFilters } from "../../stores/filters";
 import { SPACE, TOUCH_TARGET, useLayout } from "../../theme";
-import { PagedList } from "./PagedList";
-import { ActiveFilters } from "./parts/ActiveFilters";
-import { useWording } from "./parts/useWording";
+import { PagedList } from "../../components/PagedList";
+import { ActiveFilters } from "../../components/zones/ActiveFilters";
+import { useWording } from "../../i18n/wording";
 import type { ZoneChoice } from "./ZoneSplit";
 
 export function NewDeals({ choice }: { choice: ZoneChoice }) {

@@ -6,9 +6,9 @@ import { IconButton, Tag, Text, Touchable } from "../../components";
 import { useT } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
 import { SPACE, themedStyles, useLayout } from "../../theme";
-import { Rank } from "./parts/Rank";
-import { useCompareToggle } from "./parts/useCompareToggle";
-import { ZoneTags } from "./parts/ZoneTags";
+import { Rank } from "../../components/zones/Rank";
+import { useCompareToggle } from "../../components/zones/useCompareToggle";
+import { ZoneTags } from "../../components/zones/ZoneTags";
 import type { ZoneChoice } from "./ZoneSplit";
 
 export interface RowFigure {

@@ -1,6 +1,6 @@
 import type { RankingTab, ZoneSummaryDto } from "@piljido/domain";
 import { dotted } from "../../i18n/dotted";
-import type { Wording } from "../../map/features/wording";
+import type { Wording } from "../../i18n/wording";
 import type { RowFigure } from "./ZoneRow";
 
 /** The figure that each ranking orders by. */

@@ -2,9 +2,9 @@ import { PROJECT_TYPES } from "@piljido/domain";
 import { Text } from "../../../components";
 import { useT } from "../../../i18n";
 import { PALETTES } from "../../../map/palette";
-import { ZONE_COLORS } from "../../../map/zoneColors";
+import { ZONE_COLORS } from "../../../theme/zoneColors";
 import { useSettings } from "../../../stores/settings";
-import { ThemePin } from "../../Layers/ThemePin";
+import { ThemePin } from "../layers/ThemePin";
 import { useMapState } from "../mapState";
 import { KeyList, Swatch } from "./KeyList";
 

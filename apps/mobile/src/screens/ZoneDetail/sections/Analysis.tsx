@@ -2,11 +2,11 @@ import { ZONE_FIGURES, ZONE_THRESHOLDS, type ZoneDto } from "@piljido/domain";
 import { View } from "react-native";
 import { Footnote, Section, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
-import type { Wording } from "../../../map/features/wording";
+import type { Wording } from "../../../i18n/wording";
 import { SPACE, themedStyles } from "../../../theme";
-import { Notice } from "../../Zones/parts/Notice";
-import { useWording } from "../../Zones/parts/useWording";
-import { factLabel, readFact } from "../../Zones/parts/zoneFacts";
+import { Notice } from "../../../components/Notice";
+import { useWording } from "../../../i18n/wording";
+import { factLabel, readFact } from "../../../components/zones/zoneFacts";
 import { Bar, ZoneFactRow, type SectionProps } from "./pieces";
 import { thresholdsOf, type Threshold } from "./thresholds";
 

@@ -11,8 +11,8 @@ import {
   useFilters,
   zoneFilterOf,
 } from "../../../stores/filters";
-import { ActiveFilters } from "../../Zones/parts/ActiveFilters";
-import { Notice } from "../../Zones/parts/Notice";
+import { ActiveFilters } from "../../../components/zones/ActiveFilters";
+import { Notice } from "../../../components/Notice";
 import { MoreButton, type SectionProps } from "./pieces";
 
 const FIRST_DEALS = 5;

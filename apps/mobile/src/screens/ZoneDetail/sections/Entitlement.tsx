@@ -3,7 +3,7 @@ import { useState } from "react";
 import { FactRow, Section } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
-import { useWording } from "../../Zones/parts/useWording";
+import { useWording } from "../../../i18n/wording";
 import { EstimateRow, PremiumRows, ReferenceLabel } from "../EstimateRows";
 import { MoreButton, Subheading, type SectionProps } from "./pieces";
 

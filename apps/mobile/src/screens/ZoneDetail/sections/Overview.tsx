@@ -1,6 +1,6 @@
 import { Section } from "../../../components";
 import { useT } from "../../../i18n";
-import type { FactName } from "../../Zones/parts/zoneFacts";
+import type { FactName } from "../../../components/zones/zoneFacts";
 import { ZoneFactRow, type SectionProps } from "./pieces";
 
 const FACTS: FactName[] = [

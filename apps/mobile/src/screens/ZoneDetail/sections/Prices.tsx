@@ -1,4 +1,4 @@
-import { ZoneTrends } from "../../Zones/parts/ZoneTrends";
+import { ZoneTrends } from "../../../components/zones/ZoneTrends";
 import type { SectionProps } from "./pieces";
 
 export function Prices({ zone }: SectionProps) {

@@ -2,7 +2,7 @@ import { hasReached, STAGES, type Stage } from "@piljido/domain";
 import { View } from "react-native";
 import { Section, Tag, Text } from "../../../components";
 import { SPACE, themedStyles } from "../../../theme";
-import { useWording } from "../../Zones/parts/useWording";
+import { useWording } from "../../../i18n/wording";
 import type { SectionProps } from "./pieces";
 import { StageTime } from "./StageTime";
 

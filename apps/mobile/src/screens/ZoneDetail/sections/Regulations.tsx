@@ -9,8 +9,8 @@ import {
 } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { useOpen } from "../../../navigation";
-import { TransferWarning } from "../../Zones/parts/TransferWarning";
-import { useWording } from "../../Zones/parts/useWording";
+import { TransferWarning } from "../../../components/zones/TransferWarning";
+import { useWording } from "../../../i18n/wording";
 import { ZoneFactRow, type SectionProps } from "./pieces";
 
 const LATEST_PERMITS = 3;

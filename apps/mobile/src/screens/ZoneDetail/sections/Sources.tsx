@@ -1,6 +1,6 @@
 import { Section, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
-import { useWording } from "../../Zones/parts/useWording";
+import { useWording } from "../../../i18n/wording";
 import type { SectionProps } from "./pieces";
 
 export function Sources({ zone }: SectionProps) {

@@ -1,6 +1,6 @@
 import { Card, Text } from "../../../components";
-import { useWording } from "../../Zones/parts/useWording";
-import { monthsIn } from "../../Zones/parts/zoneWords";
+import { useWording } from "../../../i18n/wording";
+import { monthsIn } from "../../../components/zones/zoneWords";
 import { LabelledBar, type SectionProps } from "./pieces";
 
 /** How long the zone has stood in its stage, against the zones that have left it. */

@@ -4,15 +4,15 @@ import { Card, ListRow, Tag, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
 import { SPACE, useLayout } from "../../../theme";
-import { Notice } from "../../Zones/parts/Notice";
-import { StageMeter } from "../../Zones/parts/StageMeter";
-import { useWording } from "../../Zones/parts/useWording";
+import { Notice } from "../../../components/Notice";
+import { StageMeter } from "../../../components/zones/StageMeter";
+import { useWording } from "../../../i18n/wording";
 import {
   factLabel,
   readFact,
   type FactName,
-} from "../../Zones/parts/zoneFacts";
-import { ZoneTags } from "../../Zones/parts/ZoneTags";
+} from "../../../components/zones/zoneFacts";
+import { ZoneTags } from "../../../components/zones/ZoneTags";
 import type { SectionProps } from "./pieces";
 
 /** A longer amount in large type would overrun half of a small phone. */

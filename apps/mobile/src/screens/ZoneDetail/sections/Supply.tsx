@@ -1,8 +1,8 @@
 import type { ZoneDto } from "@piljido/domain";
 import { Section } from "../../../components";
-import type { Wording } from "../../../map/features/wording";
-import { useWording } from "../../Zones/parts/useWording";
-import type { FactName } from "../../Zones/parts/zoneFacts";
+import type { Wording } from "../../../i18n/wording";
+import { useWording } from "../../../i18n/wording";
+import type { FactName } from "../../../components/zones/zoneFacts";
 import {
   LabelledBar,
   Subheading,

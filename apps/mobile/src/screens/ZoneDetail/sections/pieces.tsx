@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Button, FactRow, Text } from "../../../components";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE, themedStyles } from "../../../theme";
-import { useWording } from "../../Zones/parts/useWording";
+import { useWording } from "../../../i18n/wording";
 import {
   factLabel,
   readFact,
   type FactName,
-} from "../../Zones/parts/zoneFacts";
+} from "../../../components/zones/zoneFacts";
 
 export interface SectionProps {
   zone: ZoneDto;

@@ -1,5 +1,5 @@
 import { ZONE_THRESHOLDS, type ZoneLink } from "@piljido/domain";
-import type { Wording } from "../../../map/features/wording";
+import type { Wording } from "../../../i18n/wording";
 
 export interface Threshold {
   pct: number;

@@ -13,10 +13,10 @@ import {
 } from "../../../components";
 import { ExportButton } from "../../../export";
 import { SPACE, TOUCH_TARGET, useLayout } from "../../../theme";
-import { Notice } from "../parts/Notice";
-import { useWording } from "../parts/useWording";
-import { ZoneTrends } from "../parts/ZoneTrends";
-import { groupKey } from "../parts/zoneWords";
+import { Notice } from "../../../components/Notice";
+import { useWording } from "../../../i18n/wording";
+import { ZoneTrends } from "../../../components/zones/ZoneTrends";
+import { groupKey } from "../../../components/zones/zoneWords";
 import { ColumnNames, RemoveButtons } from "./ColumnHeads";
 import { ComparedFact } from "./ComparedFact";
 import { COMPARED, comparisonTable } from "./comparison";

@@ -9,9 +9,13 @@ import {
   useLayout,
   type TextVariant,
 } from "../../../theme";
-import { StageMeter } from "../parts/StageMeter";
-import { useWording } from "../parts/useWording";
-import { factLabel, readFact, type FactName } from "../parts/zoneFacts";
+import { StageMeter } from "../../../components/zones/StageMeter";
+import { useWording } from "../../../i18n/wording";
+import {
+  factLabel,
+  readFact,
+  type FactName,
+} from "../../../components/zones/zoneFacts";
 import { Cells } from "./Cells";
 import type { Column } from "./useColumns";
 

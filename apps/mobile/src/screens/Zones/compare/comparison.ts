@@ -1,7 +1,11 @@
 import type { ZoneDto } from "@piljido/domain";
 import { dotted } from "../../../i18n/dotted";
-import type { Wording } from "../../../map/features/wording";
-import { factLabel, readFact, type FactName } from "../parts/zoneFacts";
+import type { Wording } from "../../../i18n/wording";
+import {
+  factLabel,
+  readFact,
+  type FactName,
+} from "../../../components/zones/zoneFacts";
 
 /** What is compared, under the headings of the zone detail. */
 export const COMPARED = [

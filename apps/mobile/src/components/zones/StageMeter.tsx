@@ -1,7 +1,7 @@
 import { hasReached, STAGES, type Stage } from "@piljido/domain";
 import { View } from "react-native";
-import { useT } from "../../../i18n";
-import { themedStyles } from "../../../theme";
+import { useT } from "../../i18n";
+import { themedStyles } from "../../theme";
 
 const STEPS = STAGES.filter((stage) => stage !== "candidate");
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Tag, TagRow } from "../../../components";
-import { useT } from "../../../i18n";
-import { ZONE_COLORS } from "../../../map/zoneColors";
-import { useTheme } from "../../../theme";
+import { Tag, TagRow } from "..";
+import { useT } from "../../i18n";
+import { ZONE_COLORS } from "../../theme/zoneColors";
+import { useTheme } from "../../theme";
 import { statusOf, typesOf, type ListedZone } from "./zoneWords";
 
 export function ZoneTags({

@@ -1,6 +1,6 @@
 import type { ZoneDto } from "@piljido/domain";
-import { useT } from "../../../i18n";
-import { Notice } from "./Notice";
+import { useT } from "../../i18n";
+import { Notice } from "../Notice";
 
 export function TransferWarning({ zone }: { zone: ZoneDto }) {
   const t = useT();

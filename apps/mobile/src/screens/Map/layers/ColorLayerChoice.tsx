@@ -1,19 +1,19 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Text, Touchable } from "../../components";
-import { useT } from "../../i18n";
+import { Text, Touchable } from "../../../components";
+import { useT } from "../../../i18n";
 import {
   AGE_COLORS,
   LAND_PRICE_RAMP,
   SLOPE_RAMP,
   USE_COLORS,
-} from "../../map/ramps";
+} from "../../../map/ramps";
 import {
   updateSettings,
   useSettings,
   type Settings,
-} from "../../stores/settings";
-import { RADIUS, SPACE, themedStyles, useTheme } from "../../theme";
+} from "../../../stores/settings";
+import { RADIUS, SPACE, themedStyles, useTheme } from "../../../theme";
 
 const SAMPLES: [layer: Settings["activeLayer"], colors: string[]][] = [
   ["none", []],

@@ -1,8 +1,9 @@
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
-import { Icon, Text } from "../../../components";
-import { RADIUS, SPACE, themedStyles } from "../../../theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { RADIUS, SPACE, themedStyles } from "../theme";
 
 interface Props {
   message: string;

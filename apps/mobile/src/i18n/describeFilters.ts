@@ -7,7 +7,7 @@ import {
   ZONE_STATUSES,
 } from "@piljido/domain";
 import type { TFunction } from "i18next";
-import type { Filters } from "../../stores/filters";
+import type { Filters } from "../stores/filters";
 
 /** Every criterion in words. Filters that match the same things read the same. */
 export function describeFilters(filters: Filters, t: TFunction): string {

@@ -4,8 +4,8 @@ import {
   ZONE_FIGURES,
   type ZoneDto,
 } from "@piljido/domain";
-import { dotted } from "../../../i18n/dotted";
-import type { Wording } from "../../../map/features/wording";
+import { dotted } from "../../i18n/dotted";
+import type { Wording } from "../../i18n/wording";
 import {
   figure,
   measured,

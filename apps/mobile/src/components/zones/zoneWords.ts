@@ -7,8 +7,8 @@ import type {
   ZoneSummaryDto,
 } from "@piljido/domain";
 import type { TFunction } from "i18next";
-import { dotted } from "../../../i18n/dotted";
-import type { Wording } from "../../../map/features/wording";
+import { dotted } from "../../i18n/dotted";
+import type { Wording } from "../../i18n/wording";
 
 export type ListedZone = ZoneLink & Pick<ZoneDto, "unlistedSince">;
 

@@ -1,6 +1,6 @@
 import type { Theme } from "@piljido/domain";
 import { Image } from "react-native";
-import { FIXED_SPRITES } from "../../../assets/map";
+import { FIXED_SPRITES } from "../../../../assets/map";
 
 /** The very image that the map draws. */
 export function ThemePin({ theme, size }: { theme: Theme; size: number }) {

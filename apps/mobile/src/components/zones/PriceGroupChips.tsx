@@ -1,8 +1,8 @@
 import type { PriceGroup } from "@piljido/domain";
 import { View } from "react-native";
-import { Chip, ChipRow } from "../../../components";
-import { useT } from "../../../i18n";
-import { useLayout } from "../../../theme";
+import { Chip, ChipRow } from "..";
+import { useT } from "../../i18n";
+import { useLayout } from "../../theme";
 import { groupKey, groupName } from "./zoneWords";
 
 interface Props {

@@ -3,9 +3,9 @@ import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton, SwitchRow, Text } from "../../components";
-import { useT } from "../../i18n";
-import { updateSettings, useSettings } from "../../stores/settings";
+import { IconButton, SwitchRow, Text } from "../../../components";
+import { useT } from "../../../i18n";
+import { updateSettings, useSettings } from "../../../stores/settings";
 import {
   MOTION_MS,
   RADIUS,
@@ -13,10 +13,10 @@ import {
   themedStyles,
   TOUCH_TARGET,
   useLayout,
-} from "../../theme";
+} from "../../../theme";
 import { ColorLayerChoice } from "./ColorLayerChoice";
 import { ThemeChoice } from "./ThemeChoice";
-import { RAISED } from "../Map/raised";
+import { RAISED } from "../raised";
 
 interface Props {
   onClose: () => void;

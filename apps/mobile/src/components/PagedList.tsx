@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import type { Paging, Read } from "../../api";
-import { OfflineBanner, PagingFooter, ReadState } from "../../components";
-import { SPACE, useLayout } from "../../theme";
+import type { Paging, Read } from "../api";
+import { OfflineBanner } from "./OfflineBanner";
+import { PagingFooter, ReadState } from "./ReadState";
+import { SPACE, useLayout } from "../theme";
 
 interface Props<Item> {
   read: Read<unknown> & Paging & { items: Item[] };

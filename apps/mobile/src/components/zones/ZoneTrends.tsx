@@ -1,14 +1,9 @@
 import type { PriceGroup, ZoneDto } from "@piljido/domain";
 import { useState } from "react";
-import {
-  Button,
-  Footnote,
-  PriceTrendChart,
-  Section,
-} from "../../../components";
-import { useT } from "../../../i18n";
-import { dotted } from "../../../i18n/dotted";
-import { Notice } from "./Notice";
+import { Button, Footnote, PriceTrendChart, Section } from "..";
+import { useT } from "../../i18n";
+import { dotted } from "../../i18n/dotted";
+import { Notice } from "../Notice";
 import { PriceGroupChips } from "./PriceGroupChips";
 import { groupsOf, lastYears, trendOf } from "./trends";
 import { groupKey, groupName } from "./zoneWords";

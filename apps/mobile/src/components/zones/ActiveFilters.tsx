@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Button, Text, Touchable } from "../../../components";
-import { useT } from "../../../i18n";
-import { useRootNavigation } from "../../../navigation";
-import { setFilters, type Filters } from "../../../stores/filters";
-import { RADIUS, SPACE, themedStyles } from "../../../theme";
-import { describeFilters } from "../../Saved/describeFilters";
+import { Button, Text, Touchable } from "..";
+import { useT } from "../../i18n";
+import { useRootNavigation } from "../../navigation";
+import { setFilters, type Filters } from "../../stores/filters";
+import { RADIUS, SPACE, themedStyles } from "../../theme";
+import { describeFilters } from "../../i18n/describeFilters";
 
 interface Props {
   /** The criteria that narrow what follows. */

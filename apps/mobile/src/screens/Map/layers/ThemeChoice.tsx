@@ -1,11 +1,11 @@
 import { THEMES } from "@piljido/domain";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
-import { Icon, Text, Touchable } from "../../components";
-import { useT } from "../../i18n";
-import { updateSettings, useSettings } from "../../stores/settings";
-import { RADIUS, SPACE, themedStyles, useLayout } from "../../theme";
-import { toggled } from "../Map/toggled";
+import { Icon, Text, Touchable } from "../../../components";
+import { useT } from "../../../i18n";
+import { updateSettings, useSettings } from "../../../stores/settings";
+import { RADIUS, SPACE, themedStyles, useLayout } from "../../../theme";
+import { toggled } from "../../../utils/toggled";
 import { ThemePin } from "./ThemePin";
 
 export function ThemeChoice() {

@@ -1,12 +1,12 @@
 import { MAX_COMPARED_ZONES } from "@piljido/domain";
-import { useT } from "../../../i18n";
-import { useOpen } from "../../../navigation";
+import { useT } from "../../i18n";
+import { useOpen } from "../../navigation";
 import {
   addToCompare,
   removeFromCompare,
   useCompare,
-} from "../../../stores/compare";
-import { showToast } from "../../../stores/toast";
+} from "../../stores/compare";
+import { showToast } from "../../stores/toast";
 
 export function useCompareToggle(zoneId: string) {
   const t = useT();

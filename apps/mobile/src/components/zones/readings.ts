@@ -6,7 +6,7 @@ import {
   type PriceFigure,
   type ZoneDto,
 } from "@piljido/domain";
-import type { Wording } from "../../../map/features/wording";
+import type { Wording } from "../../i18n/wording";
 import { sampleOf } from "./zoneWords";
 
 type Unit =
