@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { RADIUS, SPACE, themedStyles } from "../theme";
+import { RADIUS, SPACE, themedStyles, useLayout } from "../theme";
 import type { ChoiceProps } from "./choice";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -11,6 +11,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const { isCramped } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -21,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCramped && styles.equal]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
               <Text
@@ -42,10 +43,12 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     borderRadius: RADIUS.card,
     backgroundColor: colors.neutralTint,
   },
-  target: { flex: 1, padding: 3 },
+  target: { flexGrow: 1, padding: 3 },
+  equal: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -25,7 +25,8 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // A headline is large already, and any larger its figure would break across lines.
+      maxFontSizeMultiplier={variant === "headline" ? 1.2 : 2}
       lineBreakStrategyIOS="hangul-word"
       style={[
         TYPE_SCALE[variant],

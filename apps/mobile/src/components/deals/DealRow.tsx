@@ -7,7 +7,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { useFormat, useT } from "../../i18n";
 import { dotted } from "../../i18n/dotted";
-import { SPACE, themedStyles } from "../../theme";
+import { SPACE, themedStyles, useLayout } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -43,6 +43,7 @@ export const DealRow = memo(function DealRow({
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
+  const { isCramped } = useLayout();
   const [isOpen, setOpen] = useRecyclingState(false, [deal.id]);
   const isCanceled = deal.status === "canceled";
   const lease = leaseOf(deal, t, format);
@@ -64,8 +65,8 @@ export const DealRow = memo(function DealRow({
             )}
           </Text>
         ) : null}
-        <View style={styles.head}>
-          <View style={styles.price}>
+        <View style={!isCramped && styles.head}>
+          <View style={[styles.price, !isCramped && styles.beside]}>
             <Text variant="heading" struck={isCanceled} style={styles.amount}>
               {format.dealPrice(deal)}
             </Text>
@@ -111,8 +112,8 @@ const useStyles = themedStyles((colors) => ({
   row: { borderBottomWidth: 1, borderColor: colors.hairline },
   summary: { gap: 2, paddingVertical: SPACE.md },
   head: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.sm },
+  beside: { flex: 1 },
   price: {
-    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
