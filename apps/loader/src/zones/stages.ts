@@ -21,11 +21,17 @@ export const LAND_PERMITS = defineStage("land_permit", {
   granted_on: "date",
 });
 
-const DATE_IN_NAME = /(?<![\da-z])(20\d\d)(?:[-._]?(0[1-9]|1[0-2])(?:[-._]?(0[1-9]|[12]\d|3[01]))?)?(?![\da-z])/i;
+const DATE_IN_NAME =
+  /(?<![\da-z])(20\d\d)(?:[-._]?(0[1-9]|1[0-2])(?:[-._]?(0[1-9]|[12]\d|3[01]))?)?(?![\da-z])/i;
 
 /** Several tables carry no date but the one that the portal puts in the file's name. */
 function dateInName(file: SourceFile): PartialDate | null {
-  return DATE_IN_NAME.exec(basename(file.name))?.slice(1).filter(Boolean).join("-") ?? null;
+  return (
+    DATE_IN_NAME.exec(basename(file.name))
+      ?.slice(1)
+      .filter(Boolean)
+      .join("-") ?? null
+  );
 }
 
 export interface ReadRow extends RowFields {
@@ -34,12 +40,27 @@ export interface ReadRow extends RowFields {
   geom?: string;
 }
 
-export function stageZoneRow(out: Output, file: SourceFile, source: SourceId, { dated, geom, ...fields }: ReadRow): void {
+export function stageZoneRow(
+  out: Output,
+  file: SourceFile,
+  source: SourceId,
+  { dated, geom, ...fields }: ReadRow,
+): void {
   const newest =
-    [dated, fields.record?.noticedOn, ...Object.values(fields.project?.dates ?? {})]
+    [
+      dated,
+      fields.record?.noticedOn,
+      ...Object.values(fields.project?.dates ?? {}),
+    ]
       .filter(Boolean)
       .sort()
       .at(-1) ?? null;
-  out.put(ZONE_ROWS, { source, named_date: dateInName(file), newest_date: newest, fields, geom });
+  out.put(ZONE_ROWS, {
+    source,
+    named_date: dateInName(file),
+    newest_date: newest,
+    fields,
+    geom,
+  });
   out.dated(newest);
 }

@@ -1,6 +1,13 @@
 import { readDate } from "../../values/dates.js";
 import { GYEONGGI } from "../sources.js";
-import { parseRatio, readArea, readIdentity, readSizeBands, readSupply, readUnits } from "./cells.js";
+import {
+  parseRatio,
+  readArea,
+  readIdentity,
+  readSizeBands,
+  readSupply,
+  readUnits,
+} from "./cells.js";
 import { readKindAndStage } from "./words.js";
 import { zoneTable } from "./zone-dataset.js";
 
@@ -50,14 +57,25 @@ export const gyeonggiProgress = zoneTable("gyeonggi-progress", {
       memberCount: readUnits(row.members, "members"),
       floorAreaRatioPct: parseRatio(row.ratio),
       supplyBySize: [
-        ...readSizeBands("sale", [40, 60, 85, 135], [row.sale40, row.sale60, row.sale85, row.sale135, row.saleLarger]),
-        ...readSizeBands("rental", [40, 60, 85], [row.rental40, row.rental60, row.rental85]),
+        ...readSizeBands(
+          "sale",
+          [40, 60, 85, 135],
+          [row.sale40, row.sale60, row.sale85, row.sale135, row.saleLarger],
+        ),
+        ...readSizeBands(
+          "rental",
+          [40, 60, 85],
+          [row.rental40, row.rental60, row.rental85],
+        ),
       ],
       dates: {
         candidate: readDate(row.candidate, "candidate date"),
         designated: readDate(row.designated, "designation date"),
         association: readDate(row.association, "association date"),
-        implementationApproved: readDate(row.implementation, "implementation date"),
+        implementationApproved: readDate(
+          row.implementation,
+          "implementation date",
+        ),
         dispositionApproved: readDate(row.disposition, "disposition date"),
         construction: readDate(row.construction, "construction date"),
         completed: readDate(row.completed, "completion date"),

@@ -5,7 +5,12 @@ import { readKindAndStage } from "./words.js";
 import { zoneTable } from "./zone-dataset.js";
 
 export const seoulPlans = zoneTable("seoul-plans", {
-  required: { name: "사업명", kind: "사업세부분류", district: "자치구", stage: "추진단계" },
+  required: {
+    name: "사업명",
+    kind: "사업세부분류",
+    district: "자치구",
+    stage: "추진단계",
+  },
   optional: {
     address: "위치",
     area: "면적",
@@ -25,7 +30,11 @@ export const seoulPlans = zoneTable("seoul-plans", {
       areaM2: readArea(row.area),
       floorAreaRatioPct: parseRatio(row.ratio),
       // A later stage's date may be that of an amendment.
-      dates: { candidate: row.stage.startsWith("대상지") ? parseDate(row.stageDate) : null },
+      dates: {
+        candidate: row.stage.startsWith("대상지")
+          ? parseDate(row.stageDate)
+          : null,
+      },
     },
   }),
 });

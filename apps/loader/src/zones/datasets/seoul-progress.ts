@@ -34,7 +34,10 @@ const flat = zoneTable("seoul-progress", {
       dates: {
         designated: readDate(row.designated, "designation date"),
         association: readDate(row.association, "association date"),
-        implementationApproved: readDate(row.implementation, "implementation date"),
+        implementationApproved: readDate(
+          row.implementation,
+          "implementation date",
+        ),
         dispositionApproved: readDate(row.disposition, "disposition date"),
         construction: readDate(row.construction, "construction date"),
       },
@@ -44,16 +47,25 @@ const flat = zoneTable("seoul-progress", {
 
 /** The workbook stacks three header rows. A column is named by its lowest heading, and 최초 by the one above too. */
 function withFlatHeader(head: string[][]): string[][] {
-  const rowOf = (heading: string) => head.findIndex((row) => row.map(headingKey).includes(heading));
+  const rowOf = (heading: string) =>
+    head.findIndex((row) => row.map(headingKey).includes(heading));
   const [top, bottom] = [rowOf("사업추진단계"), rowOf("최초")];
   if (top < 0 || bottom <= top) return head;
   const stack = head.slice(top, bottom + 1);
-  const header = Array.from({ length: Math.max(...stack.map((row) => row.length)) }, (_, column) => {
-    const headings = stack.map((row) => headingKey(row[column] ?? "").replace(/\(.*\)/, "")).filter(Boolean);
-    return headings.slice(headings.at(-1) === "최초" ? -2 : -1).join("");
-  });
+  const header = Array.from(
+    { length: Math.max(...stack.map((row) => row.length)) },
+    (_, column) => {
+      const headings = stack
+        .map((row) => headingKey(row[column] ?? "").replace(/\(.*\)/, ""))
+        .filter(Boolean);
+      return headings.slice(headings.at(-1) === "최초" ? -2 : -1).join("");
+    },
+  );
   return [...head.slice(0, bottom).map(() => []), header];
 }
 
 /** OA-22856, as the quarterly workbook or under its API field names. */
-export const seoulProgress: TableDataset = { ...flat, open: (head, file) => flat.open(withFlatHeader(head), file) };
+export const seoulProgress: TableDataset = {
+  ...flat,
+  open: (head, file) => flat.open(withFlatHeader(head), file),
+};

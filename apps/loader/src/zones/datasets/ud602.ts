@@ -13,21 +13,32 @@ export const ud602 = zoneLayer("ud602", {
   matches: (fields) => MNUM.test(fields.MNUM ?? ""),
   read({ MNUM: ref = "", ALIAS, REMARK, NTFDATE, COL_ADM_SE = "" }) {
     const [, district, year = "", number, zoneClass] = MNUM.exec(ref) ?? [];
-    if (!district) throw new RowError(`MNUM ${quoted(ref)} is not a renewal zone's`);
+    if (!district)
+      throw new RowError(`MNUM ${quoted(ref)} is not a renewal zone's`);
     const names = [ALIAS ?? "", REMARK ?? ""].filter(Boolean);
     const date = parseDate(NTFDATE);
-    const isNumbered = /^(19|20)\d\d$/.test(year) && Number(number) > 0 && (date?.startsWith(year) ?? true);
+    const isNumbered =
+      /^(19|20)\d\d$/.test(year) &&
+      Number(number) > 0 &&
+      (date?.startsWith(year) ?? true);
     return {
       dated: date,
       outline: {
         ref,
         names,
-        districtCode: /^\d\d(?!000)\d{3}$/.test(COL_ADM_SE) ? COL_ADM_SE : district,
-        notice: isNumbered ? { date, ref: `고시 제${year}-${Number(number)}호` } : null,
+        districtCode: /^\d\d(?!000)\d{3}$/.test(COL_ADM_SE)
+          ? COL_ADM_SE
+          : district,
+        notice: isNumbered
+          ? { date, ref: `고시 제${year}-${Number(number)}호` }
+          : null,
         noticedOn: date ?? (isNumbered ? `${year}-12-31` : null),
         sido: PROVINCES[district.slice(0, 2)] ?? district,
         method: readKind(names.join()).method,
-        ...((zoneClass === BUILDING_FREEZE || /주거환경(개선|관리)|해제/.test(names.join())) && { isOutOfScope: true }),
+        ...((zoneClass === BUILDING_FREEZE ||
+          /주거환경(개선|관리)|해제/.test(names.join())) && {
+          isOutOfScope: true,
+        }),
       },
     };
   },

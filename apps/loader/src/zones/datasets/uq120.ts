@@ -29,19 +29,28 @@ const LAST_STEPS: Partial<Record<string, (number | null)[]>> = {
   PP12: [2, 4, null, 5, null, 6, 8],
 };
 const MOA_TOWN_DESIGNATED_EARLY = "PP0403";
-const STATUSES: Partial<Record<string, ZoneStatus>> = { PP0104: "suspended", PP1209: "canceled" };
+const STATUSES: Partial<Record<string, ZoneStatus>> = {
+  PP0104: "suspended",
+  PP1209: "canceled",
+};
 
 /** The layer uses codes that its own code book lacks. Those say nothing of the stage. */
 function stageOf(code: string): Stage | undefined {
   if (code === MOA_TOWN_DESIGNATED_EARLY) return "designated";
   const [, procedure = "", step] = /^(PP\d\d)(\d\d)$/.exec(code) ?? [];
-  return STAGES[LAST_STEPS[procedure]?.findIndex((last) => last !== null && Number(step) <= last) ?? -1];
+  return STAGES[
+    LAST_STEPS[procedure]?.findIndex(
+      (last) => last !== null && Number(step) <= last,
+    ) ?? -1
+  ];
 }
 
 export const uq120 = zoneLayer("uq120", {
   matches: (fields) => "PROPEL_CD" in fields && "SCLAS_CL" in fields,
   read(fields) {
-    const kind = KINDS[fields.SCLAS_CL?.toUpperCase() ?? ""] ?? { isOutOfScope: true };
+    const kind = KINDS[fields.SCLAS_CL?.toUpperCase() ?? ""] ?? {
+      isOutOfScope: true,
+    };
     const progress = fields.PROPEL_CD?.toUpperCase() ?? "";
     const outline = { ...readSeoulOutline(fields), ...kind };
     return {

@@ -10,7 +10,10 @@ function named(id: SourceId) {
   return { title: source.name.en, source };
 }
 
-export function zoneTable<Required extends string, Optional extends string = never>(
+export function zoneTable<
+  Required extends string,
+  Optional extends string = never,
+>(
   id: SourceId,
   layout: {
     required: Headings<Required>;
@@ -33,7 +36,10 @@ export function zoneTable<Required extends string, Optional extends string = nev
 
 export function zoneLayer(
   id: SourceId,
-  layout: { matches(fields: ShapeFields): boolean; read(fields: ShapeFields): ReadRow },
+  layout: {
+    matches(fields: ShapeFields): boolean;
+    read(fields: ShapeFields): ReadRow;
+  },
 ): ShapeDataset {
   return {
     format: "shapes",
@@ -41,7 +47,10 @@ export function zoneLayer(
     open(head, file) {
       if (!head.some((fields) => layout.matches(fields))) return null;
       return ({ fields, geometry, srid }, out) =>
-        stageZoneRow(out, file, id, { ...layout.read(fields), geom: outlineValue(geometry, srid) });
+        stageZoneRow(out, file, id, {
+          ...layout.read(fields),
+          geom: outlineValue(geometry, srid),
+        });
     },
   };
 }

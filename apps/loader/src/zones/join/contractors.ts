@@ -20,7 +20,10 @@ const SPELLINGS = Object.entries({
   금호건설: "금호(건설|산업)",
   두산건설: "두산건설",
   동부건설: "동부건설",
-}).map(([company, spelling]) => ({ company, pattern: new RegExp(`^(${spelling})`) }));
+}).map(([company, spelling]) => ({
+  company,
+  pattern: new RegExp(`^(${spelling})`),
+}));
 
 const SEPARATORS = /\(.*?\)|주식회사|건설부문|컨소시엄|[,/·+;]|\s및\s/;
 const REMARK = /\d.*(선정|총회|공사|의결)|^선정$/;
@@ -38,5 +41,7 @@ function companiesIn(part: string): string[] {
 
 export function foldContractors(text: string): string[] {
   const parts = text.normalize("NFKC").toUpperCase().split(SEPARATORS);
-  return [...new Set(parts.flatMap((part) => companiesIn(part.replace(/\s/g, ""))))];
+  return [
+    ...new Set(parts.flatMap((part) => companiesIn(part.replace(/\s/g, "")))),
+  ];
 }
