@@ -147,6 +147,19 @@ describe("a zone's deals", () => {
       count: 4,
       wonPerPyeong: expect.closeTo(pricePerPyeong(350e6, 50)),
     });
+
+    await load({
+      "later.csv": villaSales([{ main: 9, manwon: 1000, date: "2025-11-15" }]),
+    });
+    const { trends } = await only("zone_history");
+    expect(trends.find(({ basis }) => basis === trend.basis).points).toEqual([
+      ...trend.points.slice(0, -1),
+      {
+        date: "2025-10-01",
+        count: 5,
+        wonPerPyeong: expect.closeTo(pricePerPyeong(300e6, 50)),
+      },
+    ]);
   });
 });
 

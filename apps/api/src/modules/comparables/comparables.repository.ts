@@ -33,28 +33,30 @@ const LOT = `
   FROM parcel p
   WHERE p.pnu = (SELECT current_code($1))`;
 
-// Most lots were never sold, so the search starts from the markers.
+// Most lots were never sold, so the search starts from the markers. Taken nearest first, it ends once it has enough.
 const salesWithin = (radiusM: number) => `
-  SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(chosen.point) AS lat, ST_X(chosen.point) AS lng, chosen.meters
+  SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(lot.point) AS lat, ST_X(lot.point) AS lng, chosen.meters
   FROM (
-    SELECT sale.*, near.point
-    FROM parcel subject
-    JOIN marker sold ON sold.is_sales_only AND sold.point && ${boxAroundSql("subject.point", radiusM)}
-    JOIN parcel near ON near.pnu = sold.pnu,
+    SELECT sale.*, near.meters
+    FROM (
+      SELECT sold.pnu, ${metersBetweenSql("subject.point", "sold.point")} AS meters
+      FROM parcel subject JOIN marker sold ON sold.is_sales_only AND sold.point && ${boxAroundSql("subject.point", radiusM)}
+      WHERE subject.pnu = $1 ORDER BY meters OFFSET 0) near,
     LATERAL (
-      SELECT d.id, d.contract_date, priced.area_m2, ${metersBetweenSql("subject.point", "near.point")} AS meters
+      SELECT d.id, d.contract_date, priced.area_m2
       FROM deal d, priced_areas(d) priced
       WHERE d.pnu = near.pnu AND d.contract_date BETWEEN $2 AND $3
         AND d.property_type = $4 AND d.deal_type = 'sale' AND NOT d.is_canceled AND NOT d.is_bulk
         AND priced.is_main AND abs(priced.area_m2 - $5) * 100 <= $5 * ${RULE.sizeTolerancePct}
-        AND ($6::text IS NULL OR coalesce(d.zoning, near.zoning) = $6)
-        AND (near.pnu <> subject.pnu OR priced.basis = 'exclusiveArea')
-        AND (d.property_type <> 'land' OR coalesce(d.land_category, near.land_category) = subject.land_category)
+        AND ($6::text IS NULL OR coalesce(d.zoning, (SELECT zoning FROM parcel WHERE pnu = d.pnu)) = $6)
+        AND (near.pnu <> $1 OR priced.basis = 'exclusiveArea')
+        AND (d.property_type <> 'land' OR coalesce(d.land_category, (SELECT land_category FROM parcel WHERE pnu = d.pnu))
+          = (SELECT land_category FROM parcel WHERE pnu = $1))
       ORDER BY d.contract_date DESC, d.id DESC
-      LIMIT CASE WHEN near.pnu = subject.pnu THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
-    WHERE subject.pnu = $1 AND sale.meters <= ${radiusM}
-    ORDER BY sale.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
-  JOIN deal d USING (id)
+      LIMIT CASE WHEN near.pnu = $1 THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
+    WHERE near.meters <= ${radiusM}
+    ORDER BY near.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
+  JOIN deal d USING (id) JOIN parcel lot ON lot.pnu = d.pnu
   ORDER BY chosen.meters, d.contract_date DESC, d.id`;
 
 @Injectable()

@@ -8,6 +8,24 @@ export const IS_PRICED_SALE =
 
 export const MEDIAN_PER_PYEONG = `percentile_cont(0.5) WITHIN GROUP (ORDER BY d.price_won / (priced.area_m2 / ${M2_PER_PYEONG}))`;
 
+/** Each zone to redo, with the first quarter that may have changed. */
+const STALE_ZONES = `
+  SELECT zone_id, date_trunc('quarter', min(since)::timestamp)::date AS since FROM (
+    SELECT zone_id, since FROM changed_deal_parcel JOIN parcel_zone USING (pnu)
+    UNION ALL
+    SELECT zone_id, '-infinity' FROM zone_market m
+    WHERE zone_id IN (TABLE changed_zone) OR NOT EXISTS (SELECT FROM zone_history WHERE zone_id = m.zone_id)) change
+  GROUP BY zone_id`;
+
+const POINTS = `
+  SELECT (series ->> 'propertyType')::property_type AS property_type, series ->> 'basis' AS basis, kept.*
+  FROM zone_history, jsonb_array_elements(trends) series,
+    jsonb_to_recordset(series -> 'points') AS kept (date date, count bigint, "wonPerPyeong" float8)
+  WHERE zone_id = m.zone_id AND date < since
+  UNION ALL
+  SELECT property_type, basis, date_trunc('quarter', contract_date::timestamp)::date, count(*), ${MEDIAN_PER_PYEONG}
+  FROM deal d, priced_areas(d) priced WHERE pnu = ANY(pnus) AND contract_date >= since AND ${IS_PRICED_SALE} GROUP BY 1, 2, 3`;
+
 const HISTORY = `
   SELECT m.zone_id,
     (SELECT jsonb_build_object(
@@ -16,19 +34,14 @@ const HISTORY = `
      FROM deal WHERE pnu = ANY(pnus)),
     (SELECT coalesce(jsonb_agg(jsonb_build_object(
        'propertyType', property_type, 'dealType', 'sale', 'basis', basis, 'interval', 'quarter', 'points', points)
-       ORDER BY sales DESC, property_type, is_main DESC), '[]')
+       ORDER BY sales DESC, property_type, basis IN ('landShare', 'floorArea')), '[]')
      FROM (
-       SELECT property_type, basis, is_main, sum(count) AS sales,
-         jsonb_agg(jsonb_build_object('date', quarter, 'wonPerPyeong', won, 'count', count) ORDER BY quarter) AS points
-       FROM (
-         SELECT property_type, basis, is_main, date_trunc('quarter', contract_date::timestamp)::date AS quarter, count(*), ${MEDIAN_PER_PYEONG} AS won
-         FROM deal d, priced_areas(d) priced WHERE pnu = ANY(pnus) AND ${IS_PRICED_SALE} GROUP BY 1, 2, 3, 4) point
-       GROUP BY 1, 2, 3) series)
-  FROM zone_market m, LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = m.zone_id) AS pnus OFFSET 0) members
-  WHERE m.zone_id IN (TABLE changed_zone UNION SELECT zone_id FROM changed_deal_parcel JOIN parcel_zone USING (pnu))
-    OR NOT EXISTS (SELECT FROM zone_history WHERE zone_id = m.zone_id)`;
+       SELECT property_type, basis, sum(count) AS sales,
+         jsonb_agg(jsonb_build_object('date', date, 'wonPerPyeong', "wonPerPyeong", 'count', count) ORDER BY date) AS points
+       FROM (${POINTS}) point GROUP BY 1, 2) series)
+  FROM zone_market m JOIN (${STALE_ZONES}) stale USING (zone_id),
+    LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = m.zone_id) AS pnus OFFSET 0) members`;
 
-/** Counts and trends read a zone's every deal, so only zones with a changed deal or parcel are redone. */
 export async function writeHistory(db: Queryable): Promise<void> {
   await syncRows(db, {
     table: "zone_history",
