@@ -1,5 +1,6 @@
 export * from "./api/common.js";
 export * from "./api/deals.js";
+export * from "./api/entitlement.js";
 export * from "./api/map.js";
 export * from "./api/meta.js";
 export * from "./api/parcels.js";

@@ -24,7 +24,7 @@ test.each(["09월 13일", "Jan-43", "5-Mar", "2024-03-05", "BL-3-1", "가-238"])
   },
 );
 
-test("a lot keeps its identity as any date that a spreadsheet makes of it", () => {
+test("a lot keeps its identity as whichever date that a spreadsheet makes of it", () => {
   const property = fc.property(
     fc.integer({ min: 1, max: 12 }),
     fc.integer({ min: 2, max: 99 }),

@@ -9,6 +9,7 @@ import type {
   PropertyType,
   TrendSeries,
 } from "./deals.js";
+import type { Entitlement } from "./entitlement.js";
 import type { Deterioration, Outline } from "./map.js";
 
 export const PROJECT_TYPES = [
@@ -149,52 +150,6 @@ export interface Regulation {
   until: IsoDate | null;
   source: string;
   checkedOn: IsoDate;
-}
-
-export interface EntitlementEstimateDto {
-  zoneId: string;
-  pnu: string;
-  lotLabel: string;
-  propertyType: PropertyType;
-  /** True for villas, whose figures are for one typical unit. */
-  perUnit: boolean;
-  rank: number;
-  appraisalWon: number;
-  /** The appraisal times the 비례율, between `lowWon` and `highWon`. */
-  estimatedWon: number;
-  lowWon: number;
-  highWon: number;
-  premiumWon: number | null;
-  asOf: IsoDate;
-}
-
-export interface SalePremium {
-  dealId: string;
-  pnu: string;
-  lotLabel: string;
-  propertyType: PropertyType;
-  contractDate: IsoDate;
-  priceWon: number;
-  estimatedWon: number;
-  premiumWon: number;
-}
-
-export interface Entitlement {
-  asOf: IsoDate;
-  proportionalRatePct: number;
-  /** No 비례율 is published, so 100% was taken. */
-  rateIsAssumed: boolean;
-  /** The first page of `GET /zones/{id}/estimates`, which also takes `pnu`. */
-  estimates: Page<EntitlementEstimateDto>;
-  /** The past year's, for the types that pass the accuracy test. */
-  premiums: SalePremium[];
-  accuracy: {
-    propertyType: PropertyType;
-    medianErrorPct: number;
-    baselineErrorPct: number;
-    testedSales: number;
-    passes: boolean;
-  }[];
 }
 
 /** `GET /zones/{id}`. An earlier id answers with today's. */

@@ -46,7 +46,7 @@ function couldBe(record: UnitRecord, unit: Unit): boolean {
   );
 }
 
-/** Narrows the units of one number by each fact in turn, for as long as any is left. */
+/** Narrows the units of one number by each fact in turn, while some are left. */
 function bestFits(record: UnitRecord, namesakes: Unit[]): Unit[] {
   const tests: ((unit: Unit) => boolean)[] = [
     (unit) => known(unit, "block") === record.block,
