@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // With no account, the device's backup is how bookmarks reach a new phone.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
@@ -43,10 +45,12 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: "#1e3a8a",
     },
-    // Exports go through the share sheet, which needs neither.
+    // Expo's template asks for these, and the app needs none of them.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
     ],
   },
   plugins: [

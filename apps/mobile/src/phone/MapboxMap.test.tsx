@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { Images, MapView, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, NativeModules, Platform } from "react-native";
+import { AppState, Image, NativeModules, Platform } from "react-native";
 import { pass, press, renderApp } from "../../test/renderApp";
 import { fixtures } from "../../test/standIn";
 import { useMapSelection } from "../stores/mapSelection";
@@ -12,6 +12,7 @@ import { MapboxMap } from "./MapboxMap";
 jest.mock("./config");
 jest.mock("expo-file-system", () => ({
   Paths: { bundle: { uri: "file:///Piljido.app/" } },
+  File: jest.fn((uri) => ({ base64Sync: () => btoa(uri) })),
 }));
 
 const {
@@ -55,7 +56,13 @@ const VIEW = {
   },
 };
 
-beforeEach(() => jest.clearAllMocks());
+const serveImagesFrom = (uri) =>
+  jest.spyOn(Image, "resolveAssetSource").mockReturnValue({ uri });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  serveImagesFrom("assets_map_bubble");
+});
 
 test("the library accepts every layer of the whole scene", async () => {
   const complaints = [
@@ -209,4 +216,14 @@ test.each([
     screen.UNSAFE_getByType(Images).props.images["bubble-light-price"],
   ).toMatchObject({ scale: 2, content });
   platform.restore();
+});
+
+test("an image in an iOS release's bundle is handed over as data, which keeps its scale", async () => {
+  const uri = "file:///Piljido.app/assets/map/station.png";
+  serveImagesFrom(uri);
+  await openMap();
+  expect(screen.UNSAFE_getByType(Images).props.images.station).toEqual({
+    url: `data:image/png;base64,${btoa(uri)}`,
+    scale: 2,
+  });
 });

@@ -1,27 +1,12 @@
 import { Images, Style } from "@rnmapbox/maps";
 import { useMemo, type ComponentProps } from "react";
-import { Platform } from "react-native";
-import { FIXED_SPRITES, STRETCHED_SPRITES } from "../../assets/map";
 import { withFont } from "../map/mapText";
 import type { Scene } from "../map/mapView";
-import { bubbleFrame, SPRITE_SCALE } from "../map/spriteFrames";
+import { spriteImages } from "./spriteImages";
 
 interface Props {
   scene: Scene;
   font: string[];
-}
-
-function spriteImages() {
-  // iOS takes stretch areas in points, Android in image pixels.
-  const frame = bubbleFrame(Platform.OS === "ios" ? 1 : SPRITE_SCALE);
-  return Object.fromEntries(
-    Object.entries({ ...STRETCHED_SPRITES, ...FIXED_SPRITES }).map(
-      ([name, image]) => [
-        name,
-        { image, scale: SPRITE_SCALE, ...(name in STRETCHED_SPRITES && frame) },
-      ],
-    ),
-  );
 }
 
 export function MapboxScene({ scene, font }: Props) {
