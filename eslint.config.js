@@ -25,12 +25,56 @@ const SERVER = {
   message: "This code also runs on the phone.",
 };
 
+const SHIPPED = [TOOLING, APPS];
+const ON_THE_PHONE = [...SHIPPED, SERVER, MAPBOX];
+
 function forbidImports(files, patterns) {
   return {
     files,
     ignores: TESTS,
     rules: { "no-restricted-imports": ["error", { patterns }] },
   };
+}
+
+/** Bottom to top. A folder imports only from its own layer and those below. */
+const MOBILE_LAYERS = [
+  ["utils"],
+  ["storage", "offline", "stores", "i18n", "theme"],
+  ["api"],
+  ["hooks", "map"],
+  ["components", "export", "navigation"],
+  ["screens"],
+  ["phone"],
+];
+const API_LAYERS = [["infra", "common"], ["modules"]];
+const LOADER_LAYERS = [
+  ["files", "values"],
+  ["reading", "sql", "audit"],
+  ["regions", "land", "buildings"],
+  ["deals", "places"],
+  ["placement", "markers", "zones", "cases", "search"],
+  ["pipeline"],
+  ["sync"],
+  ["commands"],
+];
+
+function layered(root, layers, patterns) {
+  return layers.slice(0, -1).flatMap((folders, level) => {
+    const above = layers.slice(level + 1).flat();
+    return [1, 2, 3].map((depth) =>
+      forbidImports(
+        folders.map((folder) => `${root}/${folder}${"/*".repeat(depth)}`),
+        [
+          ...patterns,
+          {
+            // pipeline/step.ts is the contract that the loader's subjects implement.
+            regex: `^(\\.\\./){${depth}}(${above.join("|")})(/(?!step\\.js)|$)`,
+            message: "Imports point down the layers of eslint.config.js.",
+          },
+        ],
+      ),
+    );
+  });
 }
 
 export default defineConfig(
@@ -72,14 +116,19 @@ export default defineConfig(
       "react-hooks/exhaustive-deps": "error",
     },
   },
-  forbidImports(["apps/*/src/**", "packages/*/src/**"], [TOOLING, APPS]),
+  forbidImports(["apps/*/src/**", "packages/*/src/**"], SHIPPED),
+  layered("apps/api/src", API_LAYERS, SHIPPED),
+  layered("apps/loader/src", LOADER_LAYERS, SHIPPED),
   forbidImports(
     ["apps/mobile/App.tsx", "apps/mobile/src/**", "packages/domain/src/**"],
-    [TOOLING, APPS, SERVER, MAPBOX],
+    ON_THE_PHONE,
   ),
+  layered("apps/mobile/src", MOBILE_LAYERS, ON_THE_PHONE),
+  // The navigator lists the screens, so it alone stands above them.
+  forbidImports(["apps/mobile/src/navigation/AppNavigator.tsx"], ON_THE_PHONE),
   forbidImports(
     ["apps/mobile/index.ts", "apps/mobile/src/phone/**"],
-    [TOOLING, APPS, SERVER],
+    [...SHIPPED, SERVER],
   ),
   {
     files: UNTYPED,
