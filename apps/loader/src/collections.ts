@@ -27,6 +27,17 @@ export function onlyOne<Item>(items: Item[] | undefined): Item | undefined {
   return items?.length === 1 ? items[0] : undefined;
 }
 
+/** Neighbouring rows mostly repeat a column's value, which then is not read again. */
+export function rememberingLast<Cell, Value>(
+  read: (cell: Cell) => Value,
+): (cell: Cell) => Value {
+  let last: { cell: Cell; value: Value } | undefined;
+  return (cell) => {
+    if (!last || last.cell !== cell) last = { cell, value: read(cell) };
+    return last.value;
+  };
+}
+
 /** The same parts give the same id in every database. */
 export function derivedId(...parts: unknown[]): string {
   return createHash("sha256")

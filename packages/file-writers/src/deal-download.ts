@@ -38,6 +38,11 @@ export interface DownloadSearch {
   district?: string;
 }
 
+/** The columns after the row's number. */
+export function downloadHeadings(kind: DownloadKind): string[] {
+  return ["시군구", ...HEADERS[kind].split(",")];
+}
+
 /** A CSV from rt.molit.go.kr in the layout used since 2024, with its header on line 16. */
 export function dealDownload(
   search: DownloadSearch,
@@ -57,7 +62,7 @@ export function dealDownload(
     "면적 : 전체",
     "금액선택 : 전체",
   ];
-  const headings = ["시군구", ...HEADERS[search.kind].split(",")];
+  const headings = downloadHeadings(search.kind);
   const body = rows.map((row: Record<string, Cell>, index) => [
     index + 1,
     ...headings.map((heading) => row[heading] ?? ""),

@@ -1,4 +1,5 @@
 import { FileError, RowError } from "../errors.js";
+import { headedDataset } from "../reading/columns.js";
 
 const QUOTED = / "(?:[^"\\]|\\.)*"/g;
 const NAME_LETTER = /[\p{Script=Hangul}\p{Script=Han}]|[A-Za-z]{3}/u;
@@ -15,3 +16,12 @@ export function discreetly(readRow: () => void): void {
     throw error;
   }
 }
+
+/** A table of buildings, units or shops, whose rows can name people. */
+export const discreetTable: typeof headedDataset = (layout) =>
+  headedDataset({
+    ...layout,
+    ignoresUnits: true,
+    read: (row, out, edition) =>
+      discreetly(() => layout.read(row, out, edition)),
+  });

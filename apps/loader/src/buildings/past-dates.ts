@@ -1,6 +1,4 @@
 import type { IsoDate, PartialDate } from "@piljido/domain";
-import type { SourceFile } from "../files/source-file.js";
-import { editionInName } from "../land/edition.js";
 import {
   parseDate,
   parsePartialDate,
@@ -25,9 +23,4 @@ export function pastDate(cell: string | undefined): IsoDate | null {
 export function pastPartialDate(cell: string | undefined): PartialDate | null {
   refuseRespelt(cell);
   return unlessFuture(parsePartialDate(cell));
-}
-
-/** The date in a file's name. 건축HUB follows it with the time of day. */
-export function namedEdition({ name }: SourceFile): IsoDate | null {
-  return editionInName(name.replace(/(20\d{6})\d{6}/, "$1"));
 }

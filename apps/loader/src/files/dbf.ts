@@ -1,50 +1,29 @@
 import iconv from "iconv-lite";
+import { rememberingLast } from "../collections.js";
 import { FileError } from "../errors.js";
 import { parseDate } from "../values/dates.js";
+import { ByteCursor } from "./byte-cursor.js";
 import { encodingOfWords, WORDS_SAMPLE_BYTES } from "./encoding.js";
 import type { ShapeFields } from "./shapes.js";
-import { openBytes, readHead, type SourceFile } from "./source-file.js";
+import { readHead, type SourceFile } from "./source-file.js";
 
 interface Column {
   name: string;
-  type: string;
   start: number;
   end: number;
-  /** Neighbouring rows mostly repeat a column's value, which then needs no decoding. */
-  lastRaw?: string;
-  lastText?: string;
+  /** From the cell's bytes, one to a character. */
+  textOf: (raw: string) => string;
 }
 
 const DESCRIPTOR_BYTES = 32;
 const END_OF_HEADER = 0x0d;
 const DELETED = "*";
+const CUT_OFF = "its .dbf is cut off";
 
-function columnsOf(head: Buffer, encoding: string): Column[] {
-  const columns: Column[] = [];
-  for (
-    let at = DESCRIPTOR_BYTES;
-    head.readUInt8(at) !== END_OF_HEADER;
-    at += DESCRIPTOR_BYTES
-  ) {
-    const [name = ""] = iconv
-      .decode(head.subarray(at, at + 11), encoding)
-      .split("\0");
-    const start = columns.at(-1)?.end ?? DELETED.length;
-    columns.push({
-      name: name.toUpperCase(),
-      type: head.toString("latin1", at + 11, at + 12),
-      start,
-      end: start + head.readUInt8(at + 16),
-    });
-  }
-  return columns;
-}
-
-function textOf(raw: string, type: string, encoding: string): string {
-  const decoded = /[\x80-\xff]/.test(raw)
-    ? iconv.decode(Buffer.from(raw, "latin1"), encoding)
-    : raw;
-  const text = decoded.replaceAll("\0", "").trim();
+function cellText(decoded: string, type: string): string {
+  const text = (
+    decoded.includes("\0") ? decoded.replaceAll("\0", "") : decoded
+  ).trim();
   if (type === "D") return parseDate(text) ?? "";
   if (type !== "N" && type !== "F") return text;
   // Asterisks stand for no number. Whole numbers stay text, as a PNU has more digits than a double.
@@ -52,44 +31,72 @@ function textOf(raw: string, type: string, encoding: string): string {
   return /^-?\d*\.\d+$/.test(text) ? text.replace(/\.?0*$/, "") || "0" : text;
 }
 
-/**
- * A shapefile's attribute rows in batches, with null for a deleted row.
- * The shapefile library's own reader decodes text several times slower, and returns deleted rows.
- */
-export async function* readDbf(
-  dbf: SourceFile,
-): AsyncGenerator<(ShapeFields | null)[]> {
+function columnsOf(head: Buffer, encoding: string): Column[] {
+  const decode = (raw: string) =>
+    /[\x80-\xff]/.test(raw)
+      ? iconv.decode(Buffer.from(raw, "latin1"), encoding)
+      : raw;
+  const columns: Column[] = [];
+  for (
+    let at = DESCRIPTOR_BYTES;
+    head.readUInt8(at) !== END_OF_HEADER;
+    at += DESCRIPTOR_BYTES
+  ) {
+    const [name = ""] = decode(head.toString("latin1", at, at + 11)).split(
+      "\0",
+    );
+    const type = head.toString("latin1", at + 11, at + 12);
+    const start = columns.at(-1)?.end ?? DELETED.length;
+    columns.push({
+      name: name.toUpperCase(),
+      start,
+      end: start + head.readUInt8(at + 16),
+      textOf: rememberingLast((raw) => cellText(decode(raw), type)),
+    });
+  }
+  return columns;
+}
+
+/** A shapefile's attributes. */
+export async function openDbf(dbf: SourceFile) {
   const head = await readHead(dbf, WORDS_SAMPLE_BYTES);
   const rowBytes = head.readUInt16LE(10);
-  let rowsLeft = head.readUInt32LE(4);
-  let at = head.readUInt16LE(8);
-  if (rowBytes === 0 || dbf.size < at + rowsLeft * rowBytes)
-    throw new FileError("its .dbf is cut off");
+  const rowCount = head.readUInt32LE(4);
+  const rowsAt = head.readUInt16LE(8);
+  if (rowBytes === 0 || dbf.size < rowsAt + rowCount * rowBytes)
+    throw new FileError(CUT_OFF);
   const encoding = encodingOfWords(head.subarray(DESCRIPTOR_BYTES));
   const columns = columnsOf(head, encoding);
 
   function fieldsOf(row: string): ShapeFields {
     const fields: ShapeFields = {};
-    for (const column of columns) {
-      const raw = row.slice(column.start, column.end);
-      if (raw !== column.lastRaw)
-        column.lastText = textOf(raw, column.type, encoding);
-      column.lastRaw = raw;
-      fields[column.name] = column.lastText;
-    }
+    for (const { name, start, end, textOf } of columns)
+      fields[name] = textOf(row.slice(start, end));
     return fields;
   }
 
-  let rest: Buffer = Buffer.alloc(0);
-  for await (const chunk of openBytes(dbf) as AsyncIterable<Buffer>) {
-    const bytes = Buffer.concat([rest, chunk]);
-    const rows: (ShapeFields | null)[] = [];
-    for (; rowsLeft > 0 && at + rowBytes <= bytes.length; rowsLeft--) {
-      const row = bytes.toString("latin1", at, (at += rowBytes));
-      rows.push(row.startsWith(DELETED) ? null : fieldsOf(row));
+  /** Null stands for a deleted row. */
+  async function* rows(
+    from: number,
+    to: number,
+  ): AsyncGenerator<ShapeFields | null> {
+    const cursor = new ByteCursor(dbf, rowsAt + from * rowBytes);
+    try {
+      for (let index = from; index < to; index++) {
+        if (!cursor.has(rowBytes) && !(await cursor.fetch(rowBytes)))
+          throw new FileError(CUT_OFF);
+        const row = cursor.bytes.toString(
+          "latin1",
+          cursor.at,
+          (cursor.at += rowBytes),
+        );
+        yield row.startsWith(DELETED) ? null : fieldsOf(row);
+      }
+      if (to === rowCount) await cursor.readToEnd();
+    } finally {
+      await cursor.close();
     }
-    rest = bytes.subarray(at);
-    at = Math.max(0, at - bytes.length);
-    yield rows;
   }
+
+  return { rowCount, rows };
 }

@@ -17,11 +17,12 @@ function textOf(value: unknown): string {
 function shapeOf(
   { properties, geometry }: Feature<Geometry | null>,
   srid: number,
+  number: number,
 ): Shape {
   const fields: ShapeFields = {};
   for (const name in properties)
     fields[name.toUpperCase()] = textOf(properties[name]);
-  return { fields, geometry, srid };
+  return { number, fields, geometry, srid };
 }
 
 /** Reads a feature collection, bare or inside a VWorld reply. */
@@ -42,6 +43,7 @@ export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {
     streamArray.asStream(),
     () => undefined,
   );
+  let number = 0;
   for await (const { value } of features as AsyncIterable<{ value: Feature }>)
-    yield shapeOf(value, srid);
+    yield shapeOf(value, srid, ++number);
 }

@@ -3,7 +3,7 @@ import { FileError } from "../errors.js";
 const MB = 1024 * 1024;
 
 /** For what must be held in memory whole. Text tables, shapefiles and GeoJSON stream at any size. */
-export const SIZE_LIMITS = {
+const SIZE_LIMITS = {
   workbook: 20 * MB,
   "unpacked workbook": 150 * MB,
   "XML reply": 32 * MB,

@@ -1,3 +1,4 @@
+import { rememberingLast } from "../collections.js";
 import { FileError } from "../errors.js";
 
 export const WGS84 = 4326;
@@ -56,16 +57,21 @@ export function knownSrid(code: number): number {
   throw new FileError(UNKNOWN_SYSTEM);
 }
 
+const koreaIn = rememberingLast((srid: number) => {
+  if (srid === WGS84) return { west: 124, east: 132, south: 33, north: 39 };
+  if (srid === WEB_MERCATOR)
+    return { west: 13.8e6, east: 14.7e6, south: 3.8e6, north: 4.8e6 };
+  const [, , , x = NaN, y = NaN] = BELTS.find(([code]) => code === srid) ?? [];
+  return {
+    west: x - 650e3,
+    east: x + 650e3,
+    south: y - 560e3,
+    north: y + 120e3,
+  };
+});
+
 /** Whether a coordinate can lie in Korea, which catches a file that names the wrong system. */
 export function isPlausible(srid: number, x: number, y: number): boolean {
-  if (srid === WGS84) return x > 124 && x < 132 && y > 33 && y < 39;
-  if (srid === WEB_MERCATOR)
-    return x > 13.8e6 && x < 14.7e6 && y > 3.8e6 && y < 4.8e6;
-  const [, , , easting = NaN, northing = NaN] =
-    BELTS.find(([code]) => code === srid) ?? [];
-  return (
-    Math.abs(x - easting) < 650_000 &&
-    y - northing > -560_000 &&
-    y - northing < 120_000
-  );
+  const { west, east, south, north } = koreaIn(srid);
+  return x > west && x < east && y > south && y < north;
 }

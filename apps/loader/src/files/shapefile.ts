@@ -1,24 +1,12 @@
-import { PassThrough, type Readable } from "node:stream";
-import { finished } from "node:stream/promises";
 import { FileError } from "../errors.js";
-import { readDbf } from "./dbf.js";
+import { openDbf } from "./dbf.js";
 import { sridOfPrj } from "./projection.js";
 import type { Shape } from "./shapes.js";
-import {
-  openBytes,
-  readHead,
-  readWhole,
-  type SourceFile,
-} from "./source-file.js";
-
-/** The library waits for ever on a stream that failed between two reads, so it gets one that ends instead. */
-function endingOnError(bytes: Readable): Readable {
-  const passed = new PassThrough();
-  return bytes.on("error", () => passed.end()).pipe(passed);
-}
+import { readShp } from "./shp.js";
+import { readWhole, type SourceFile } from "./source-file.js";
 
 export async function* readShapefile(shp: SourceFile): AsyncGenerator<Shape> {
-  const { dbf, prj } = shp;
+  const { dbf, prj, share = { index: 0, of: 1 } } = shp;
   if (!dbf)
     throw new FileError(
       "its .dbf is missing, so the shapes have no attributes",
@@ -29,26 +17,21 @@ export async function* readShapefile(shp: SourceFile): AsyncGenerator<Shape> {
     );
   const srid = sridOfPrj((await readWhole(prj, "projection file")).toString());
 
-  if (shp.size < (await readHead(shp, 28)).readUInt32BE(24) * 2)
-    throw new FileError("the file is cut off");
-
-  const { openShp } = await import("shapefile");
-  const bytes = openBytes(shp);
+  const { rowCount, rows } = await openDbf(dbf);
+  const startOf = (index: number) => Math.floor((rowCount * index) / share.of);
+  let number = startOf(share.index);
+  const outlines = readShp(shp, number);
   try {
-    const shapes = await openShp(endingOnError(bytes));
-    for await (const rows of readDbf(dbf)) {
-      for (const fields of rows) {
-        const { done, value } = await shapes.read();
-        if (done)
-          throw new FileError("it has fewer shapes than its .dbf has rows");
-        if (fields) yield { fields, geometry: value, srid };
-      }
+    for await (const fields of rows(number, startOf(share.index + 1))) {
+      const { done, value } = await outlines.next();
+      if (done)
+        throw new FileError("it has fewer shapes than its .dbf has rows");
+      number++;
+      if (fields) yield { number, fields, geometry: value, srid };
     }
-    if (!(await shapes.read()).done)
+    if (number === rowCount && !(await outlines.next()).done)
       throw new FileError("it has more shapes than its .dbf has rows");
-    // A zip member's checksum is only known at its end.
-    await finished(bytes.resume());
   } finally {
-    bytes.destroy();
+    await outlines.return();
   }
 }

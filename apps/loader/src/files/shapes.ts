@@ -4,6 +4,8 @@ import type { Geometry } from "geojson";
 export type ShapeFields = Partial<Record<string, string>>;
 
 export interface Shape {
+  /** Its place in the file, from 1. */
+  number: number;
   fields: ShapeFields;
   geometry: Geometry | null;
   srid: number;

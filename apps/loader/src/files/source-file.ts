@@ -22,9 +22,12 @@ export interface SourceFile {
   /** A `.shp` file's other parts. */
   dbf?: SourceFile;
   prj?: SourceFile;
+  /** Where threads share a large shapefile, the run of its shapes to read. */
+  share?: { index: number; of: number };
 }
 
-const CHUNK_BYTES = 256 * 1024;
+/** Small enough that a chunk's rows are done with before the next garbage collection. */
+const CHUNK_BYTES = 64 * 1024;
 
 function verifying(checksum: number, size: number): Transform {
   let running = 0;

@@ -1,39 +1,37 @@
-import { DONG_CODE_PATTERN } from "@piljido/domain";
+import { DONG_CODE_PATTERN, type IsoDate } from "@piljido/domain";
+import { rememberingLast } from "../collections.js";
+import { editionInName } from "../files/edition.js";
 import type { ShapeFields } from "../files/shapes.js";
-import type { SourceFile } from "../files/source-file.js";
-import { headedDataset, type Headings } from "../reading/columns.js";
-import type {
-  Dataset,
-  ShapeDataset,
-  TableDataset,
-} from "../reading/dataset.js";
+import type { ShapeDataset } from "../reading/dataset.js";
 import type { Output } from "../reading/output.js";
-import { nameLearner } from "../regions/learn-names.js";
+import { learnName } from "../regions/learn-names.js";
 import { readDate, unlessFuture } from "../values/dates.js";
 import { outlineValue } from "../values/geometry.js";
 import { readPnu } from "../values/text.js";
-import { editionInName } from "./edition.js";
 import { stageRecord, type LotRecord } from "./lot-record.js";
 import { OUTLINES } from "./stages.js";
 
-type Named = Pick<Dataset, "title" | "source">;
+const readEdition = rememberingLast((cell: string | undefined) =>
+  unlessFuture(readDate(cell, "the data date")),
+);
 
-function lotReader(file: SourceFile) {
-  const fileEdition = editionInName(file.name);
-  const learnName = nameLearner();
-  return (record: LotRecord, out: Output, geom?: string) => {
-    const pnu = readPnu(record.pnu, record.label);
-    const edition =
-      unlessFuture(readDate(record.dataDate, "the data date")) ?? fileEdition;
-    if (geom) out.put(OUTLINES, { pnu, edition, geom });
-    stageRecord(record, { pnu, edition }, out);
-    learnName(pnu, record.dongName, out);
-  };
+/** Stages a row of any land layout. */
+export function stageLot(
+  record: LotRecord,
+  out: Output,
+  editionInName: IsoDate | null,
+  geom?: string,
+): void {
+  const pnu = readPnu(record.pnu, record.label);
+  const edition = readEdition(record.dataDate) ?? editionInName;
+  if (geom) out.put(OUTLINES, { pnu, edition, geom });
+  stageRecord(record, { pnu, edition }, out);
+  learnName(pnu, record.dongName, out);
 }
 
 /** A layout in which each shape is a lot's outline. */
 export function lotShapes(
-  layout: Named & {
+  layout: Pick<ShapeDataset, "title" | "source"> & {
     fits(fields: ShapeFields): boolean;
     recordOf(fields: ShapeFields): LotRecord;
   },
@@ -44,33 +42,14 @@ export function lotShapes(
     source: layout.source,
     open(head, file) {
       if (!head.some((fields) => layout.fits(fields))) return null;
-      const read = lotReader(file);
+      const edition = editionInName(file.name);
       return ({ fields, geometry, srid }, out) =>
-        read(layout.recordOf(fields), out, outlineValue(geometry, srid));
-    },
-  };
-}
-
-/** A table in which each row tells of one lot. */
-export function lotTable<Required extends string, Optional extends string>(
-  layout: Named & {
-    required: Headings<Required>;
-    optional: Headings<Optional>;
-    recordOf(row: Record<Required | Optional, string>): LotRecord;
-  },
-): TableDataset {
-  return {
-    format: "table",
-    title: layout.title,
-    source: layout.source,
-    required: layout.required,
-    optional: layout.optional,
-    open(head, file) {
-      const read = lotReader(file);
-      return headedDataset<Required, Optional>({
-        ...layout,
-        read: (row, out) => read(layout.recordOf(row), out),
-      }).open(head, file);
+        stageLot(
+          layout.recordOf(fields),
+          out,
+          edition,
+          outlineValue(geometry, srid),
+        );
     },
   };
 }

@@ -1,4 +1,5 @@
 import { isoDate, type IsoDate } from "@piljido/domain";
+import { rememberingLast } from "../collections.js";
 import { RowError } from "../errors.js";
 import type { Output } from "../reading/output.js";
 import { readInteger, readPositive } from "../values/numbers.js";
@@ -66,9 +67,13 @@ function readFrontage(cell: string | undefined): number | "" | null {
   return code === null || (code >= 1 && code <= LAST_FRONTAGE_CODE) ? code : "";
 }
 
+const digitsOf = rememberingLast(
+  (edition: IsoDate | null) => edition?.replaceAll("-", "") ?? "00000000",
+);
+
 /** The month that the facts describe, then the edition that states them: one file can hold many years. */
 function stampOf(survey: Survey | null, edition: IsoDate | null): string {
-  const stated = edition?.replaceAll("-", "") ?? "00000000";
+  const stated = digitsOf(edition);
   return `${survey ? survey.year * 100 + survey.month : stated.slice(0, 6)}${stated}`;
 }
 
@@ -82,6 +87,7 @@ function stageFacts(
   const stamped = (value: string | number | null) =>
     value === null ? null : `${stamp}${value}`;
   const facts = {
+    pnu,
     land_category: stamped(
       readTrait(record.category) ?? categoryInLabel(record.label),
     ),
@@ -93,8 +99,8 @@ function stageFacts(
     shape: stamped(readTrait(record.shape)),
     road_frontage_code: stamped(readFrontage(record.frontageCode)),
   };
-  if (Object.values(facts).some((fact) => fact !== null))
-    out.put(FACTS, { pnu, ...facts });
+  if (Object.values(facts).some((fact) => fact !== null && fact !== pnu))
+    out.put(FACTS, facts);
 }
 
 function stagePrices(

@@ -17,7 +17,12 @@ import {
 import { readFiles } from "./read-files.js";
 import { accountForRejections } from "./rejections.js";
 import { unloaded, type LoadReport, type Rejection } from "./report.js";
-import { analyseStaging, createStaging, dropStaging } from "./staging.js";
+import {
+  analyseStaging,
+  createStaging,
+  dropStaging,
+  joinShares,
+} from "./staging.js";
 import { STEPS } from "./subjects.js";
 import { summariseDongs } from "./summarise-dongs.js";
 
@@ -96,8 +101,11 @@ export async function load(options: LoadOptions): Promise<LoadReport> {
 
     const found = await discover(options.paths);
     await createStaging(db);
-    const files = await timed("Reading files", () =>
-      readFiles(databaseUrl, found.files, threads, onProgress),
+    const files = await timed("Reading files", async () =>
+      joinShares(
+        db,
+        await readFiles(databaseUrl, found.files, threads, onProgress),
+      ),
     );
     const context = createContext(
       { db, asOf, complete, warn: (message) => warnings.push(message) },

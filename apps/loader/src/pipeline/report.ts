@@ -35,3 +35,12 @@ export function unloaded(
 ): FileReport {
   return { name, outcome, cause, read: 0, kept: 0, rejected: 0 };
 }
+
+/** Two shares of one file as one. */
+export function addedUp(a: FileReport, b: FileReport): FileReport {
+  return {
+    ...((a.dataDate ?? "") < (b.dataDate ?? "") ? b : a),
+    read: a.read + b.read,
+    kept: a.kept + b.kept,
+  };
+}

@@ -10,7 +10,7 @@ import { DATASETS } from "./subjects.js";
 
 export interface ReadProgress {
   fileId: number;
-  rows: number;
+  newRows: number;
 }
 
 export interface StagingJob {
@@ -69,14 +69,14 @@ export function stageFiles({
   databaseUrl,
   files,
   progress,
-}: StagingJob): Promise<FileReport[]> {
+}: StagingJob): Promise<Map<number, FileReport>> {
   return withConnection(databaseUrl, async (client) => {
-    const reports: FileReport[] = [];
+    const reports = new Map<number, FileReport>();
     for (const { fileId, file } of files) {
-      const out = new Output(client, fileId, (rows) =>
-        progress.postMessage({ fileId, rows } satisfies ReadProgress),
+      const out = new Output(client, fileId, (newRows) =>
+        progress.postMessage({ fileId, newRows } satisfies ReadProgress),
       );
-      reports.push(await stageFile(client, file, out));
+      reports.set(fileId, await stageFile(client, file, out));
     }
     return reports;
   });

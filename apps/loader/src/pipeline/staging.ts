@@ -1,5 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import { REJECTIONS } from "../reading/stage.js";
+import { addedUp, type FileReport } from "./report.js";
 import { STAGES } from "./subjects.js";
 
 export async function dropStaging(db: Queryable): Promise<void> {
@@ -16,6 +17,22 @@ export async function createStaging(db: Queryable): Promise<void> {
     return `CREATE UNLOGGED TABLE ${table} (file_id integer, line integer, ${definitions.join(", ")}) WITH (autovacuum_enabled = false)`;
   });
   await db.query(["CREATE SCHEMA staging", ...tables].join(";"));
+}
+
+/** One report for each file. Where one share of a file failed, the rows of the others go too. */
+export async function joinShares(
+  db: Queryable,
+  sharesByFile: FileReport[][],
+): Promise<FileReport[]> {
+  const reports: FileReport[] = [];
+  for (const [fileId, shares] of sharesByFile.entries()) {
+    const failed = shares.find(({ outcome }) => outcome !== "loaded");
+    if (failed && shares.length > 1)
+      for (const { table } of [REJECTIONS, ...STAGES])
+        await db.query(`DELETE FROM ${table} WHERE file_id = $1`, [fileId]);
+    reports.push(failed ?? shares.reduce(addedUp));
+  }
+  return reports;
 }
 
 /** The staging tables that got rows, analysed for the steps that read them. */

@@ -1,5 +1,4 @@
 import { WGS84 } from "../files/projection.js";
-import { editionInName } from "../land/edition.js";
 import { headedDataset, type Headings } from "../reading/columns.js";
 import type { TableDataset } from "../reading/dataset.js";
 import { parseDate } from "../values/dates.js";
@@ -22,40 +21,38 @@ export function stationList(
     required: Headings<"name" | "track" | "lat" | "lng">;
   },
 ): TableDataset {
-  const open: TableDataset["open"] = (head, file) =>
-    headedDataset({
-      ...layout,
-      optional: { dataDate: "데이터기준일자" },
-      read(row, out) {
-        const name = required(
-          textOrNull(
-            row.name
-              .replace(BRACKETED, "")
-              .replace(/(?<=..)역$/, "")
-              .replace(SPACED_OUT, "$1$2"),
-          ),
-          "the station's name",
-        );
-        const point = pointValue(
-          readDegrees(row.lng, "the longitude"),
-          readDegrees(row.lat, "the latitude"),
-          WGS84,
-        );
-        const edition = parseDate(row.dataDate) ?? editionInName(file.name);
-        const secondName = BRACKETED.exec(row.name)?.[1] ?? "";
-        for (const line of ridersLines(
-          required(textOrNull(row.track), "the line"),
+  return headedDataset({
+    ...layout,
+    optional: { dataDate: "데이터기준일자" },
+    read(row, out, editionInName) {
+      const name = required(
+        textOrNull(
+          row.name
+            .replace(BRACKETED, "")
+            .replace(/(?<=..)역$/, "")
+            .replace(SPACED_OUT, "$1$2"),
+        ),
+        "the station's name",
+      );
+      const point = pointValue(
+        readDegrees(row.lng, "the longitude"),
+        readDegrees(row.lat, "the latitude"),
+        WGS84,
+      );
+      const edition = parseDate(row.dataDate) ?? editionInName;
+      const secondName = BRACKETED.exec(row.name)?.[1] ?? "";
+      for (const line of ridersLines(
+        required(textOrNull(row.track), "the line"),
+        name,
+      ))
+        out.put(STATIONS, {
           name,
-        ))
-          out.put(STATIONS, {
-            name,
-            riders_line: line,
-            second_name: secondName,
-            edition,
-            point,
-          });
-        out.dated(edition);
-      },
-    }).open(head, file);
-  return { ...layout, format: "table", open };
+          riders_line: line,
+          second_name: secondName,
+          edition,
+          point,
+        });
+      out.dated(edition);
+    },
+  });
 }

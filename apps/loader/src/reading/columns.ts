@@ -1,4 +1,6 @@
+import type { IsoDate } from "@piljido/domain";
 import { FileError, RowError } from "../errors.js";
+import { editionInName } from "../files/edition.js";
 import { isBlank } from "../files/table.js";
 import type { TableDataset } from "./dataset.js";
 import type { Output } from "./output.js";
@@ -90,31 +92,45 @@ export function findHeader<
   return null;
 }
 
+export interface HeadedLayout<
+  Required extends string,
+  Optional extends string,
+> extends Pick<TableDataset, "title" | "source"> {
+  required: Headings<Required>;
+  optional?: Headings<Optional>;
+  /** The file's headings may end in a unit that the layout's leave out. */
+  ignoresUnits?: boolean;
+  read(
+    row: NoInfer<Record<Required | Optional, string>>,
+    out: Output,
+    editionInName: IsoDate | null,
+  ): void;
+}
+
 /** A table dataset that is known, and read, by its headings alone. */
 export function headedDataset<
   Required extends string,
   Optional extends string = never,
->(
-  layout: Pick<TableDataset, "title" | "source"> & {
-    required: Headings<Required>;
-    optional?: Headings<Optional>;
-    read(row: Record<Required | Optional, string>, out: Output): void;
-  },
-): TableDataset {
+>(layout: HeadedLayout<Required, Optional>): TableDataset {
+  const { title, source, required, optional, ignoresUnits } = layout;
   return {
     format: "table",
-    title: layout.title,
-    source: layout.source,
-    required: layout.required,
-    optional: layout.optional,
-    open(head) {
-      const header = findHeader(head, layout.required, layout.optional);
-      return (
-        header && {
-          skip: header.skip,
-          read: (cells, out) => layout.read(header.pick(cells), out),
-        }
+    title,
+    source,
+    required,
+    optional,
+    open(head, file) {
+      const header = findHeader(
+        ignoresUnits ? head.map((row) => row.map(withoutUnit)) : head,
+        required,
+        optional,
       );
+      if (!header) return null;
+      const edition = editionInName(file.name);
+      return {
+        skip: header.skip,
+        read: (cells, out) => layout.read(header.pick(cells), out, edition),
+      };
     },
   };
 }

@@ -7,6 +7,25 @@ import { lotOfRow } from "./lot-of-row.js";
 import { copyFields, REJECTIONS, type Stage, type StageRow } from "./stage.js";
 
 const BATCH_CHARACTERS = 2_000_000;
+/** Rows are turned into bytes this often, so that their text is collected while it is young. */
+const PIECE_CHARACTERS = 60_000;
+
+/** The rows that wait for one table. */
+class Batch {
+  private readonly pieces: Buffer[] = [];
+  private text = "";
+
+  add(row: string): void {
+    this.text += row;
+    if (this.text.length >= PIECE_CHARACTERS) this.bytes();
+  }
+
+  bytes(): Buffer[] {
+    this.pieces.push(Buffer.from(this.text));
+    this.text = "";
+    return this.pieces;
+  }
+}
 
 /** The database failed, which is no fault of the file being read. */
 export class StagingError extends Error {}
@@ -16,19 +35,22 @@ export class Output {
   read = 0;
   dataDate: IsoDate | null = null;
   private line = 0;
-  private pending: [table: string, text: string][] = [];
+  private reported = 0;
+  /** What was put since the last source row began. */
+  private justPut: [table: string, text: string][] = [];
+  private pending = new Map<string, Batch>();
   private pendingCharacters = 0;
   private sending: Promise<unknown> = Promise.resolve(null);
 
   constructor(
     private readonly client: pg.Client,
     private readonly fileId: number,
-    private readonly onProgress: (rowsRead: number) => void,
+    private readonly onProgress: (newRows: number) => void,
   ) {}
 
   /** Counts one source row. If `stageRow` throws a RowError, nothing that it put is kept. */
   row(line: number, stageRow: () => void, cells: object = []): void {
-    const mark = this.pending.length;
+    this.keepPutRows();
     this.read++;
     this.line = line;
     try {
@@ -37,14 +59,14 @@ export class Output {
       if (error instanceof FileError)
         throw new FileError(`line ${line}: ${error.message}`);
       if (!(error instanceof RowError)) throw error;
-      this.pending.length = mark;
+      this.justPut = [];
       this.put(REJECTIONS, { cause: error.message, pnu: lotOfRow(cells) });
     }
   }
 
   put<C extends Stage["columns"]>(stage: Stage<C>, row: StageRow<C>): void {
     const text = `${this.fileId}\t${this.line}${copyFields(stage, row)}\n`;
-    this.pending.push([stage.table, text]);
+    this.justPut.push([stage.table, text]);
     this.pendingCharacters += text.length;
   }
 
@@ -60,16 +82,15 @@ export class Output {
   /** Starts sending what is pending, so that the next batch is parsed while this one is copied. */
   async flush(): Promise<void> {
     await this.settle();
-    const batches = new Map<string, string>();
-    for (const [table, text] of this.pending)
-      batches.set(table, (batches.get(table) ?? "") + text);
-    this.pending = [];
-    this.pendingCharacters = 0;
-    this.sending = this.send(batches).then(
+    this.keepPutRows();
+    this.sending = this.send(this.pending).then(
       () => null,
       (error: unknown) => error,
     );
-    this.onProgress(this.read);
+    this.pending = new Map();
+    this.pendingCharacters = 0;
+    this.onProgress(this.read - this.reported);
+    this.reported = this.read;
   }
 
   /** Waits for the batch under way. */
@@ -79,10 +100,18 @@ export class Output {
       throw new StagingError(failure.message, { cause: failure });
   }
 
-  private async send(batches: Map<string, string>): Promise<void> {
-    for (const [table, text] of batches) {
+  private keepPutRows(): void {
+    for (const [table, text] of this.justPut) {
+      if (!this.pending.has(table)) this.pending.set(table, new Batch());
+      this.pending.get(table)?.add(text);
+    }
+    this.justPut = [];
+  }
+
+  private async send(batches: Map<string, Batch>): Promise<void> {
+    for (const [table, batch] of batches) {
       await pipeline(
-        [Buffer.from(text)],
+        [Buffer.concat(batch.bytes())],
         this.client.query(copyFrom(`COPY ${table} FROM STDIN`)),
       );
     }

@@ -25,7 +25,7 @@ const DATASETS = [
 ];
 
 /** Every row that the files give, with its line. */
-async function read(files, prepare = async () => {}) {
+async function read(files, prepare = async () => {}, share) {
   const folder = await mkdtemp(join(tmpdir(), "piljido-test-"));
   try {
     for (const [name, content] of Object.entries(files))
@@ -44,7 +44,7 @@ async function read(files, prepare = async () => {}) {
       put: (row) => rows.push({ ...row, line }),
     };
     for (const file of found.files)
-      await (await recognise(file, DATASETS))?.read(out);
+      await (await recognise({ ...file, share }, DATASETS))?.read(out);
     return rows;
   } finally {
     await rm(folder, { recursive: true });
@@ -260,6 +260,26 @@ describe("shapefiles", () => {
       expect(await read({ "lots.zip": zipSync(files) })).toEqual(expected);
     },
   );
+
+  it("give each shape once, however many threads share them", async () => {
+    const lots = Array.from({ length: 1500 }, (_, index) => ({
+      fields: { 이름: `${index}번지`.padEnd(90, "가") },
+      rings,
+    }));
+    const files = { "lots.zip": zipSync(shapefile("lots", lots)) };
+    const shares = await Promise.all(
+      [0, 1, 2, 3, 4, 5, 6].map((index) =>
+        read(files, undefined, { index, of: 7 }),
+      ),
+    );
+    expect(shares.flat()).toEqual(
+      lots.map(({ fields }, index) => ({
+        ...fields,
+        srid: 5186,
+        line: index + 1,
+      })),
+    );
+  });
 
   it("are declined when a part is missing, cut off or damaged", async () => {
     const { "lots.prj": prj, ...withoutPrj } = parts();

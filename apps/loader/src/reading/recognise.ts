@@ -2,7 +2,7 @@ import { FileError } from "../errors.js";
 import { formatOf } from "../files/format.js";
 import { readGeoJson } from "../files/geojson.js";
 import { readShapefile } from "../files/shapefile.js";
-import type { Shape } from "../files/shapes.js";
+import type { Shape, ShapeFields } from "../files/shapes.js";
 import { readHead, type SourceFile } from "../files/source-file.js";
 import { HEAD_ROWS, type Table } from "../files/table.js";
 import { openTextTable } from "../files/text-table.js";
@@ -60,41 +60,24 @@ function recogniseSheets(
 }
 
 async function recogniseShapes(
-  shapes: AsyncGenerator<Shape>,
+  shapesOf: (file: SourceFile) => AsyncIterable<Shape>,
   file: SourceFile,
   datasets: Dataset[],
 ): Promise<Recognised | null> {
-  const head: Shape[] = [];
-  while (head.length < HEAD_ROWS) {
-    const next = await shapes.next();
-    if (next.done) break;
-    head.push(next.value);
-  }
-  let match: Recognised | null = null;
-  try {
-    if (head.length === 0) return null;
-    match = firstMatch(datasets, (dataset) => {
-      const read =
-        dataset.format === "shapes"
-          ? dataset.open(
-              head.map(({ fields }) => fields),
-              file,
-            )
-          : null;
-      if (!read) return null;
-      return async (out) => {
-        for (const shape of head)
-          out.row(out.read + 1, () => read(shape, out), shape.fields);
-        for await (const shape of shapes) {
-          out.row(out.read + 1, () => read(shape, out), shape.fields);
-          if (out.isFull) await out.flush();
-        }
-      };
-    });
-    return match;
-  } finally {
-    if (!match) await shapes.return(undefined);
-  }
+  const head: ShapeFields[] = [];
+  for await (const { fields } of shapesOf({ ...file, share: undefined }))
+    if (head.push(fields) === HEAD_ROWS) break;
+  if (head.length === 0) return null;
+  return firstMatch(datasets, (dataset) => {
+    const read = dataset.format === "shapes" ? dataset.open(head, file) : null;
+    if (!read) return null;
+    return async (out) => {
+      for await (const shape of shapesOf(file)) {
+        out.row(shape.number, () => read(shape, out), shape.fields);
+        if (out.isFull) await out.flush();
+      }
+    };
+  });
 }
 
 /** Finds the dataset that a file belongs to, by its content. */
@@ -104,6 +87,8 @@ export async function recognise(
 ): Promise<Recognised | null> {
   if (file.size === 0) throw new FileError("the file is empty");
   const format = await formatOf(file);
+  if (file.share && format !== "shapefile")
+    throw new FileError("it is named .shp, but is no shapefile");
   switch (format) {
     case "text":
       return recogniseSheets([await openTextTable(file)], file, datasets);
@@ -115,9 +100,9 @@ export async function recognise(
         datasets,
       );
     case "shapefile":
-      return recogniseShapes(readShapefile(file), file, datasets);
+      return recogniseShapes(readShapefile, file, datasets);
     case "json":
-      return recogniseShapes(readGeoJson(file), file, datasets);
+      return recogniseShapes(readGeoJson, file, datasets);
     case "xml":
     case "tiff":
     case "jpeg": {

@@ -4,6 +4,7 @@ export interface ColumnValues {
   text: string;
   code: string;
   date: string;
+  /** From `values/geometry.ts`, so it needs no escaping. */
   geometry: string;
   boolean: boolean;
   smallint: number;
@@ -52,11 +53,12 @@ const COPY_ESCAPES: Record<string, string> = {
   "\r": "\\r",
 };
 
+const SPECIAL = /[\\\t\n\r\0]/g;
+
 function escaped(text: string): string {
-  return text.replace(
-    /[\\\t\n\r\0]/g,
-    (character) => COPY_ESCAPES[character] ?? "",
-  );
+  return text.search(SPECIAL) < 0
+    ? text
+    : text.replace(SPECIAL, (character) => COPY_ESCAPES[character] ?? "");
 }
 
 /** A row's fields in COPY's text format. A value that its column cannot hold rejects the row, not the file. */
@@ -69,7 +71,8 @@ export function copyFields<C extends Columns>(
     const value: ColumnValues[keyof ColumnValues] | null | undefined =
       row[name];
     if (value === null || value === undefined) fields += "\t\\N";
-    else if (typeof value === "string") fields += `\t${escaped(value)}`;
+    else if (typeof value === "string")
+      fields += `\t${columns[name] === "geometry" ? value : escaped(value)}`;
     else if (typeof value === "boolean") fields += value ? "\tt" : "\tf";
     else if (typeof value === "number") {
       const bound = INTEGER_BOUNDS[columns[name] as keyof ColumnValues];

@@ -5,26 +5,25 @@ import { AUTHORITY, REGIONS } from "./stages.js";
 
 const FULL_NAME = /^[가-힣]+[시도] .*[가-힣)]$/;
 
-export type NameLearner = (
+/** For each file being read, the name that it last gave each dong. */
+const stagedNames = new WeakMap<Output, Map<string, string>>();
+
+/** Stages a dong's name once for each parcel file. It counts where no code table has the dong. */
+export function learnName(
   pnu: string,
   dongName: string | undefined,
   out: Output,
-) => void;
-
-/** Stages each dong name of one parcel file once. It counts where no code table has the dong. */
-export function nameLearner(): NameLearner {
-  const seen = new Set<string>();
-  return (pnu, dongName, out) => {
-    const code = dongCodeOf(pnu);
-    if (!dongName || seen.has(code + dongName)) return;
-    seen.add(code + dongName);
-    const name = tidyName(dongName);
-    if (FULL_NAME.test(name))
-      out.put(REGIONS, {
-        code,
-        name,
-        authority: AUTHORITY.parcelFile,
-        is_abolished: false,
-      });
-  };
+): void {
+  const code = dongCodeOf(pnu);
+  const staged = stagedNames.get(out) ?? new Map<string, string>();
+  if (!dongName || staged.get(code) === dongName) return;
+  stagedNames.set(out, staged.set(code, dongName));
+  const name = tidyName(dongName);
+  if (FULL_NAME.test(name))
+    out.put(REGIONS, {
+      code,
+      name,
+      authority: AUTHORITY.parcelFile,
+      is_abolished: false,
+    });
 }

@@ -1,10 +1,19 @@
 import type { Geometry } from "geojson";
 import { RowError } from "../errors.js";
 import { isPlausible } from "../files/projection.js";
+import { isClosed } from "../files/rings.js";
 
 const LITTLE_ENDIAN = 1;
 const POLYGON = 3;
 const MULTI_POLYGON_WITH_SRID = 0x20000006;
+
+function sheetOf(size: number) {
+  const bytes = Buffer.alloc(size);
+  return { bytes, view: new DataView(bytes.buffer) };
+}
+
+/** Nearly every outline is written here, which saves a buffer for each. */
+const SHARED = sheetOf(64 * 1024);
 
 function checkInKorea(srid: number, x: number, y: number): void {
   if (!isPlausible(srid, x, y))
@@ -17,36 +26,36 @@ export function outlineValue(geometry: Geometry | null, srid: number): string {
     throw new RowError("it has no outline");
   const polygons =
     geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates;
-  const rings = polygons.flat();
-  if (rings.length === 0) throw new RowError("it has no outline");
-  const bytes = Buffer.allocUnsafe(
-    13 +
-      9 * polygons.length +
-      rings.reduce((sum, ring) => sum + 4 + 16 * ring.length, 0),
-  );
-  let at = bytes.writeUInt8(LITTLE_ENDIAN);
-  for (const word of [MULTI_POLYGON_WITH_SRID, srid, polygons.length])
-    at = bytes.writeUInt32LE(word, at);
+  let ringBytes = 0;
+  for (const polygon of polygons)
+    for (const ring of polygon) ringBytes += 4 + 16 * ring.length;
+  if (ringBytes === 0) throw new RowError("it has no outline");
+  const size = 13 + 9 * polygons.length + ringBytes;
+  const { bytes, view } = size <= SHARED.bytes.length ? SHARED : sheetOf(size);
+  view.setUint8(0, LITTLE_ENDIAN);
+  view.setUint32(1, MULTI_POLYGON_WITH_SRID, true);
+  view.setUint32(5, srid, true);
+  view.setUint32(9, polygons.length, true);
+  let at = 13;
   for (const polygon of polygons) {
-    at = bytes.writeUInt8(LITTLE_ENDIAN, at);
-    for (const word of [POLYGON, polygon.length])
-      at = bytes.writeUInt32LE(word, at);
+    view.setUint8(at, LITTLE_ENDIAN);
+    view.setUint32(at + 1, POLYGON, true);
+    view.setUint32(at + 5, polygon.length, true);
+    at += 9;
     for (const ring of polygon) {
-      const [first, last] = [ring[0], ring.at(-1)];
-      if (
-        ring.length < 4 ||
-        first?.[0] !== last?.[0] ||
-        first?.[1] !== last?.[1]
-      )
+      if (!isClosed(ring))
         throw new RowError("its outline is not a closed ring");
-      at = bytes.writeUInt32LE(ring.length, at);
-      for (const [x = NaN, y = NaN] of ring) {
+      view.setUint32(at, ring.length, true);
+      at += 4;
+      for (const { 0: x = NaN, 1: y = NaN } of ring) {
         checkInKorea(srid, x, y);
-        at = bytes.writeDoubleLE(y, bytes.writeDoubleLE(x, at));
+        view.setFloat64(at, x, true);
+        view.setFloat64(at + 8, y, true);
+        at += 16;
       }
     }
   }
-  return bytes.toString("hex");
+  return bytes.toString("hex", 0, size);
 }
 
 /** A point as a staged `geometry` value. */

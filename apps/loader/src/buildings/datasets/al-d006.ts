@@ -1,7 +1,7 @@
 import { readPositive } from "../../values/numbers.js";
 import { readPnu, textOrNull } from "../../values/text.js";
 import { derivedId } from "../../collections.js";
-import { headedTable } from "../headed-table.js";
+import { discreetTable } from "../discreetly.js";
 import { readFloorLabel } from "../labels.js";
 import { pastDate } from "../past-dates.js";
 import { LAND_SHARES } from "../sources.js";
@@ -12,7 +12,7 @@ import { UNITS } from "../units/stages.js";
 const NUMBER = String.raw`((?:[1-9]\d{0,2}(?:,\d{3}){1,3}|\d{1,12})(?:\.\d+)?)`;
 const FRACTION = new RegExp(`^${NUMBER} ?/ ?${NUMBER}$`);
 
-export const landShares = headedTable({
+export const landShares = discreetTable({
   title: "AL_D006 land shares",
   source: LAND_SHARES,
   required: { pnu: "고유번호", block: "동명", ho: "호명", ratio: "대지권비율" },

@@ -1,9 +1,9 @@
 import { readPnu } from "../../values/text.js";
-import { headedTable } from "../headed-table.js";
+import { discreetTable } from "../discreetly.js";
 import { HOUSING_PRICES } from "../sources.js";
 import { PRICE_HEADINGS, stagePricedUnit } from "../units/stage-unit.js";
 
-export const vworldHousingPrices = headedTable({
+export const vworldHousingPrices = discreetTable({
   title: "AL_D167 official housing prices",
   source: HOUSING_PRICES,
   required: { ...PRICE_HEADINGS, pnu: "고유번호" },

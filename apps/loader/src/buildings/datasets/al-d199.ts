@@ -1,8 +1,8 @@
-import { headedTable } from "../headed-table.js";
+import { discreetTable } from "../discreetly.js";
 import { BUILDING_USES } from "../sources.js";
 import { stageRecord } from "../titles/vworld-record.js";
 
-export const useTable = headedTable({
+export const useTable = discreetTable({
   title: "AL_D199 buildings by use",
   source: BUILDING_USES,
   required: {

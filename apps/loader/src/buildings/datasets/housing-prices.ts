@@ -1,9 +1,9 @@
-import { headedTable } from "../headed-table.js";
+import { discreetTable } from "../discreetly.js";
 import { registerPnu } from "../register/fields.js";
 import { HOUSING_PRICES } from "../sources.js";
 import { PRICE_HEADINGS, stagePricedUnit } from "../units/stage-unit.js";
 
-export const housingPrices = headedTable({
+export const housingPrices = discreetTable({
   title: "Official housing prices",
   source: HOUSING_PRICES,
   required: {

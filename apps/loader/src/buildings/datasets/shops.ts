@@ -1,7 +1,7 @@
 import { FileError } from "../../errors.js";
 import { WGS84 } from "../../files/projection.js";
 import { readPnu, required, textOrNull } from "../../values/text.js";
-import { headedTable } from "../headed-table.js";
+import { discreetTable } from "../discreetly.js";
 import { readBlock, readFloorLabel, readRoadAddress } from "../labels.js";
 import { SHOP_LIST } from "../sources.js";
 import { readPoint } from "../themes/read-point.js";
@@ -10,7 +10,7 @@ import { SHOPS } from "../themes/stages.js";
 
 const CODE_BEFORE_2023 = /^[A-Z]\d\d[A-Z]\d\d$/;
 
-export const shops = headedTable({
+export const shops = discreetTable({
   title: "Shops",
   source: SHOP_LIST,
   required: {

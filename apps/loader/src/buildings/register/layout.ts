@@ -1,10 +1,10 @@
 import type { IsoDate, SourceCredit } from "@piljido/domain";
 import { RowError } from "../../errors.js";
+import { editionInName } from "../../files/edition.js";
 import type { Dataset, TableReader } from "../../reading/dataset.js";
 import type { Output } from "../../reading/output.js";
-import { discreetly } from "../discreetly.js";
-import { headedTable } from "../headed-table.js";
-import { namedEdition, pastDate } from "../past-dates.js";
+import { discreetly, discreetTable } from "../discreetly.js";
+import { pastDate } from "../past-dates.js";
 import { readReply } from "./api-reply.js";
 import {
   HEADINGS,
@@ -98,7 +98,7 @@ function openBulk(
 export function registerDatasets(layout: RegisterLayout): Dataset[] {
   const { title, source, marks } = layout;
   const telling = [...LOT_FIELDS, ...marks];
-  const download = headedTable({
+  const download = discreetTable({
     title,
     source,
     required: Object.fromEntries(
@@ -113,7 +113,8 @@ export function registerDatasets(layout: RegisterLayout): Dataset[] {
       ...download,
       format: "table",
       open: (head, file) =>
-        download.open(head, file) ?? openBulk(layout, head, namedEdition(file)),
+        download.open(head, file) ??
+        openBulk(layout, head, editionInName(file.name)),
     },
     {
       format: "xml",

@@ -1,4 +1,5 @@
 import type { IsoDate } from "@piljido/domain";
+import { editionInName } from "../../files/edition.js";
 import type { Shape, ShapeFields } from "../../files/shapes.js";
 import type { SourceFile } from "../../files/source-file.js";
 import type { ShapeReader } from "../../reading/dataset.js";
@@ -6,7 +7,7 @@ import type { Output } from "../../reading/output.js";
 import { outlineValue } from "../../values/geometry.js";
 import { readPnu } from "../../values/text.js";
 import { discreetly } from "../discreetly.js";
-import { namedEdition, pastDate } from "../past-dates.js";
+import { pastDate } from "../past-dates.js";
 import { readFacts, type FactName } from "./facts.js";
 import type { RecordSource } from "./records.js";
 import { RECORDS } from "./stages.js";
@@ -41,7 +42,7 @@ export function shapeRecordReader(
   file: SourceFile,
   fieldNames: RecordCells,
 ): ShapeReader {
-  const edition = namedEdition(file);
+  const edition = editionInName(file.name);
   const names = Object.entries(fieldNames);
   return (shape, out) => {
     const cells = Object.fromEntries(

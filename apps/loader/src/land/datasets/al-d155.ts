@@ -1,9 +1,10 @@
+import { headedDataset } from "../../reading/columns.js";
 import { required, textOrNull } from "../../values/text.js";
-import { LOT_HEADINGS, lotTable } from "../lot-datasets.js";
+import { LOT_HEADINGS, stageLot } from "../lot-datasets.js";
 import { readRelation } from "../plan-entries.js";
 import { LAND_PLANS } from "../sources.js";
 
-export const planTable = lotTable({
+export const planTable = headedDataset({
   title: "AL_D155 land use plans",
   source: LAND_PLANS,
   required: {
@@ -13,17 +14,12 @@ export const planTable = lotTable({
     relation: ["저촉여부코드", "저촉여부"],
   },
   optional: LOT_HEADINGS,
-  recordOf: ({ pnu, label, dongName, dataDate, code, name, relation }) => ({
-    pnu,
-    label,
-    dongName,
-    dataDate,
-    plans: [
-      {
-        code: required(textOrNull(code), "용도지역지구코드").toUpperCase(),
-        name: textOrNull(name),
-        relation: readRelation(relation),
-      },
-    ],
-  }),
+  read({ pnu, label, dongName, dataDate, code, name, relation }, out, edition) {
+    const plan = {
+      code: required(textOrNull(code), "용도지역지구코드").toUpperCase(),
+      name: textOrNull(name),
+      relation: readRelation(relation),
+    };
+    stageLot({ pnu, label, dongName, dataDate, plans: [plan] }, out, edition);
+  },
 });

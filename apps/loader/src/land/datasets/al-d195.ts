@@ -1,7 +1,8 @@
-import { LOT_HEADINGS, lotTable, YEAR_HEADINGS } from "../lot-datasets.js";
+import { headedDataset } from "../../reading/columns.js";
+import { LOT_HEADINGS, stageLot, YEAR_HEADINGS } from "../lot-datasets.js";
 import { LAND_TRAITS } from "../sources.js";
 
-export const traitTable = lotTable({
+export const traitTable = headedDataset({
   title: "AL_D195 land characteristics",
   source: LAND_TRAITS,
   required: {
@@ -21,5 +22,5 @@ export const traitTable = lotTable({
     frontageCode: ["도로접면코드", "도로측면코드"],
     price: "공시지가",
   },
-  recordOf: (row) => row,
+  read: stageLot,
 });

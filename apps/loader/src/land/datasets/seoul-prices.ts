@@ -1,6 +1,7 @@
 import { quoted, RowError } from "../../errors.js";
+import { headedDataset } from "../../reading/columns.js";
 import { parsePartialDate } from "../../values/dates.js";
-import { lotTable, YEAR_HEADINGS } from "../lot-datasets.js";
+import { stageLot, YEAR_HEADINGS } from "../lot-datasets.js";
 import { seoulSource } from "../sources.js";
 
 function readMonth(cell: string): string | undefined {
@@ -12,7 +13,7 @@ function readMonth(cell: string): string | undefined {
   return month;
 }
 
-export const seoulPrices = lotTable({
+export const seoulPrices = headedDataset({
   title: "Seoul land prices",
   source: seoulSource(
     "seoul-land-prices",
@@ -32,22 +33,16 @@ export const seoulPrices = lotTable({
     sub: "부번",
     baseDate: "기준년월",
   },
-  recordOf: ({
-    pnu,
-    year,
-    price,
-    sido,
-    district,
-    dong,
-    main,
-    sub,
-    baseDate,
-  }) => ({
-    pnu,
-    label: `${main}-${sub}`,
-    year,
-    price,
-    month: readMonth(baseDate),
-    dongName: district && dong && `${sido} ${district} ${dong}`,
-  }),
+  read(row, out, edition) {
+    const { pnu, year, price, sido, district, dong } = row;
+    const record = {
+      pnu,
+      label: `${row.main}-${row.sub}`,
+      year,
+      price,
+      month: readMonth(row.baseDate),
+      dongName: district && dong && `${sido} ${district} ${dong}`,
+    };
+    stageLot(record, out, edition);
+  },
 });

@@ -1,6 +1,6 @@
 import { quoted, RowError } from "../../errors.js";
 import type { ShapeFields } from "../../files/shapes.js";
-import { editionInName } from "../../land/edition.js";
+import { editionInName } from "../../files/edition.js";
 import { vworldSource } from "../../land/sources.js";
 import type { ShapeDataset } from "../../reading/dataset.js";
 import { parseDate } from "../../values/dates.js";

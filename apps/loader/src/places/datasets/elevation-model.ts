@@ -1,6 +1,6 @@
 import { FileError } from "../../errors.js";
 import { isPlausible, WEB_MERCATOR, WGS84 } from "../../files/projection.js";
-import { editionInName } from "../../land/edition.js";
+import { editionInName } from "../../files/edition.js";
 import type { DocumentDataset } from "../../reading/dataset.js";
 import { openElevationGrid, type ElevationGrid } from "../elevation-grid.js";
 import { OPERATOR } from "../operator.js";
