@@ -43,6 +43,11 @@ export function MapLibreMap(props: MapViewProps) {
     });
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
+    // MapLibre ends a drag only if it is released on the map itself, not on a control over it.
+    const canvas = created.getCanvas();
+    canvas.addEventListener("pointerdown", ({ pointerId }) =>
+      canvas.setPointerCapture(pointerId),
+    );
 
     const reportView = () => {
       const [southWest, northEast] = created.getBounds().toArray();

@@ -44,6 +44,16 @@ test("acceptance 5: Redevelopment Mode leaves only the markers inside zones", as
   expect(await accessibilityFaults(page)).toEqual([]);
 });
 
+test("a drag that is released over the legend ends", async () => {
+  const page = await openApp({ farAway: true });
+  const { center } = await mapView(page);
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.getByRole("region", { name: "Legend" }).hover({ force: true });
+  await page.mouse.up();
+  expect((await mapView(page)).center).not.toEqual(center);
+});
+
 test("a pan fetches only new cells", async () => {
   const page = await openApp();
   const asked = [];

@@ -90,7 +90,7 @@ test("Comparables lists the sales with their reasons, and pins them on the map",
   await button(page, "Show them on the map").click();
   const pins = async () =>
     new Set(
-      (await renderedFeatures(page, /^highlights$/)).map((pin) =>
+      (await renderedFeatures(page, /^highlight-discs$/)).map((pin) =>
         JSON.stringify(pin),
       ),
     ).size;

@@ -11,7 +11,7 @@ import type { Drawing } from "./drawing";
 import { drawingSources } from "./features/drawing";
 import {
   baseSources,
-  highlightSource,
+  highlightSources,
   lotNumberSource,
   themeSources,
 } from "./features/places";
@@ -151,7 +151,7 @@ export function useScene(
         () => drawingSources(drawing, format.distance),
         [drawing, format],
       ),
-      highlights: useMemo(() => highlightSource(places), [places]),
+      ...useMemo(() => highlightSources(places), [places]),
       ownPlace: useMemo(
         () => featureCollection(ownPlace ? [point(ownPlace)] : []),
         [ownPlace],

@@ -9,6 +9,8 @@ export interface HighlightedPlace {
   lng: number;
   lat: number;
   label: string;
+  /** Stays on the place where the label finds no room. */
+  letter?: string;
 }
 
 interface MapSelection {

@@ -87,10 +87,12 @@ export function lotNumberSource(parcels: ParcelFeature[]) {
   );
 }
 
-export function highlightSource(places: HighlightedPlace[]) {
-  return featureCollection(
-    places.map(({ lng, lat, label }) =>
-      point([lng, lat], { label: mapName(label) }),
+/** Earlier places win where labels compete. */
+export function highlightSources(places: HighlightedPlace[]) {
+  const highlights = featureCollection(
+    places.map(({ lng, lat, label, letter = "" }, order) =>
+      point([lng, lat], { label: mapName(label), letter, order }),
     ),
   );
+  return { highlights, highlightDiscs: highlights };
 }

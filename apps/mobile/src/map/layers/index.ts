@@ -7,18 +7,14 @@ import {
   stationDotLayer,
   stationNameLayer,
 } from "./base";
+import { highlightLayers } from "./highlights";
 import {
   lotNumberLayer,
   PARCEL_SOURCES,
   parcelLayers,
   selectionLayers,
 } from "./parcels";
-import {
-  highlightLayer,
-  priceDotLayer,
-  priceLayer,
-  selectedPriceLayer,
-} from "./prices";
+import { priceDotLayer, priceLayer, selectedPriceLayer } from "./prices";
 import type { LayerOptions } from "./style";
 import { rentDistrictLayers, themeLayer } from "./themes";
 import { drawingLayers, ownPlaceLayers } from "./tools";
@@ -47,7 +43,7 @@ export function sceneLayers(options: LayerOptions): SceneLayer[] {
     districtNameLayer(options),
     zoneBadgeLayer(options),
     ...ownPlaceLayers(options),
-    highlightLayer(options),
+    ...highlightLayers(options),
     selectedPriceLayer(options),
     ...drawingLayers(options),
   ];

@@ -13,7 +13,7 @@ import {
 } from "./style";
 
 const PROPERTY_TYPE_ZOOM = 17;
-const DETAIL_TEXT_SIZE = 10;
+const SMALL_TEXT = { textSize: 10 };
 
 function priceText(
   detail: "detail" | "fullDetail",
@@ -65,7 +65,7 @@ export function priceLayer({
     minzoom: MIN_ZOOM.markers,
     layout: {
       ...shownIf(!drawing),
-      ...bubbleLayout(get("tone"), palette, DETAIL_TEXT_SIZE),
+      ...bubbleLayout(get("tone"), palette, SMALL_TEXT),
       "text-field": [
         "step",
         ["zoom"],
@@ -89,24 +89,10 @@ export function selectedPriceLayer({ palette }: LayerOptions): SceneLayer {
       ...bubbleLayout(
         byProperty("tone", { price: "selection" }, get("tone")),
         palette,
-        DETAIL_TEXT_SIZE,
+        SMALL_TEXT,
       ),
       ...NEVER_HIDDEN,
       "text-field": priceText("fullDetail", palette),
     },
-  };
-}
-
-export function highlightLayer({ palette }: LayerOptions): SceneLayer {
-  return {
-    id: "highlights",
-    type: "symbol",
-    source: "highlights",
-    layout: {
-      ...bubbleLayout("highlight", palette),
-      ...NEVER_HIDDEN,
-      "text-field": get("label"),
-    },
-    paint: { "text-color": palette.onBubble },
   };
 }

@@ -61,7 +61,7 @@ export function textRun(
 export function bubbleLayout(
   tone: StyleValue,
   palette: Palette,
-  textSize = 12.5,
+  { textSize = 12.5, lift = 0 } = {},
 ): Properties {
   return {
     "icon-image": ["concat", `bubble-${palette.scheme}-`, tone],
@@ -71,7 +71,7 @@ export function bubbleLayout(
     "text-line-height": 1.15,
     "text-max-width": 30,
     "text-anchor": "bottom",
-    "text-offset": [0, -(BUBBLE.tailHeight + 6) / textSize],
+    "text-offset": [0, -(BUBBLE.tailHeight + 6 + lift) / textSize],
   };
 }
 

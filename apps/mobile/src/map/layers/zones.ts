@@ -117,7 +117,7 @@ export function zoneBadgeLayer({ palette, drawing }: LayerOptions): SceneLayer {
     minzoom: 9,
     layout: {
       ...shownIf(!drawing),
-      ...bubbleLayout(get("projectType"), palette, 10.5),
+      ...bubbleLayout(get("projectType"), palette, { textSize: 10.5 }),
       "icon-padding": byZoom([10, 18], [12, 8], [14, 0]),
       "text-field": [
         "step",

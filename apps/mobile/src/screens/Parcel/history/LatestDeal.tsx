@@ -1,32 +1,52 @@
-import { DEAL_TYPES, type DealDto, type ParcelDto } from "@piljido/domain";
+import { DEAL_TYPES, type DealFilter, type ParcelDto } from "@piljido/domain";
+import type { ReactElement } from "react";
 import { ReadState, Tag, Text } from "../../../components";
 import { DealTags } from "../../../components/deals/DealTags";
 import { PricesPerPyeong } from "../../../components/deals/PricesPerPyeong";
 import { propertyOf } from "../../../components/deals/wording";
 import { useFormat, useT } from "../../../i18n";
+import { describeFilters } from "../../../i18n/describeFilters";
 import { dotted } from "../../../i18n/dotted";
-import { useFilters } from "../../../stores/filters";
+import { dealFilterOf, dealTypesOf, useFilters } from "../../../stores/filters";
 import { Headline } from "../Headline";
-import { useDealsOfType } from "./useDealsOfType";
+import { markerDeal, setsPrice } from "./markerDeal";
+import { useNewestDeals } from "./useNewestDeals";
 
-const setsPrice = (deal: DealDto) => deal.status === "active" && !deal.isShare;
-
-/** As on the marker: the latest live, whole deal of the type that the map shows, or else the latest, tagged. */
+/** The deal on the lot's marker. A lot that the filters leave without a marker shows its latest sale, or else lease. */
 export function LatestDeal({ parcel }: { parcel: ParcelDto }) {
+  const filters = useFilters((state) => state.filters);
+  const traded = DEAL_TYPES.filter((type) => parcel.history.counts[type] > 0);
+  return (
+    <LatestMatch
+      parcel={parcel}
+      filter={{ ...dealFilterOf(filters), dealTypes: dealTypesOf(filters) }}
+      otherwise={
+        <LatestMatch
+          parcel={parcel}
+          filter={{ dealTypes: traded.slice(0, 1) }}
+        />
+      }
+    />
+  );
+}
+
+interface Props {
+  parcel: ParcelDto;
+  filter: DealFilter;
+  otherwise?: ReactElement;
+}
+
+function LatestMatch({ parcel, filter, otherwise }: Props) {
   const t = useT();
   const format = useFormat();
-  const onMap = useFilters(({ filters }) => filters.dealTypes);
-  const dealType = [...(onMap ?? []), ...DEAL_TYPES].find(
-    (type) => parcel.history.counts[type] > 0,
-  );
-  const read = useDealsOfType(parcel, dealType ?? null, (deals) =>
-    deals.some(setsPrice),
-  );
+  const read = useNewestDeals(parcel, filter, (deals) => deals.some(setsPrice));
+  if (otherwise && (read.failure || read.data?.length === 0)) return otherwise;
 
+  const { types, from, to } = filter;
   return (
     <ReadState read={read} banner={false}>
       {(deals) => {
-        const deal = deals.find(setsPrice) ?? deals[0];
+        const deal = markerDeal(deals);
         return (
           deal && (
             <Headline
@@ -49,6 +69,13 @@ export function LatestDeal({ parcel }: { parcel: ParcelDto }) {
                 {propertyOf(deal, t, format)}
               </Text>
               <PricesPerPyeong deal={deal} />
+              {types?.length || from || to ? (
+                <Text variant="captionStrong" color="accent">
+                  {t("zones.filtered", {
+                    criteria: describeFilters({ types, from, to }, t),
+                  })}
+                </Text>
+              ) : null}
             </Headline>
           )
         );

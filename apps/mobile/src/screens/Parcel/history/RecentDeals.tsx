@@ -8,7 +8,7 @@ import { useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
 import { SPACE } from "../../../theme";
-import { useDealsOfType } from "./useDealsOfType";
+import { useNewestDeals } from "./useNewestDeals";
 
 const SHOWN_DEALS = 10;
 
@@ -16,18 +16,16 @@ export function RecentDeals({ parcel }: { parcel: ParcelDto }) {
   const t = useT();
   const navigation = useRootNavigation();
   const [dealType, setDealType] = useState<DealType | null>(null);
-  const read = useDealsOfType(
+  const filter = dealType ? { dealTypes: [dealType] } : {};
+  const read = useNewestDeals(
     parcel,
-    dealType,
+    filter,
     (deals) => deals.length >= SHOWN_DEALS,
   );
 
   const { counts } = parcel.history;
   const total = counts[dealType ?? "total"];
-  const query: DealsQuery = {
-    pnu: parcel.pnu,
-    ...(dealType && { dealTypes: [dealType] }),
-  };
+  const query: DealsQuery = { pnu: parcel.pnu, ...filter };
   const title = t("parcel.history.dealsOf", { place: parcel.lotLabel });
 
   return (
