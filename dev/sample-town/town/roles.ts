@@ -3,7 +3,7 @@ import { distance, sidesOf, type Point } from "../plan/shapes.js";
 import type { Parcel } from "./parcels.js";
 import type { Blueprint } from "./sites.js";
 
-export const TRIO_AGES = [5, 25, 35];
+const TRIO_AGES = [5, 25, 35];
 
 export type Roles = ReturnType<typeof castRoles>;
 

@@ -18,6 +18,7 @@ import { deriveAnalysis } from "./figures/analysis.js";
 import { deriveMarket } from "./figures/market.js";
 import { derivePermits } from "./figures/permits.js";
 import { linkLandPermits, linkZoneRows } from "./link.js";
+import { deriveTallies, deriveZoneDeals } from "./lists.js";
 import { deriveMembership } from "./membership.js";
 import { LAND_PERMITS, ZONE_ROWS } from "./stages.js";
 
@@ -43,9 +44,11 @@ export const zones: Subject = {
   derive: [
     deriveZones,
     deriveMembership,
+    deriveZoneDeals,
     deriveAnalysis,
     derivePermits,
     deriveMarket,
+    deriveTallies,
     deriveEstimates,
   ],
 };

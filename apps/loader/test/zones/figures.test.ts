@@ -114,6 +114,23 @@ describe("a zone's deals", () => {
     });
   });
 
+  it("are listed and counted as deals come and the outline moves", async () => {
+    const listed = async () => [
+      (await db.query("SELECT FROM zone_deal")).length,
+      (await only("(SELECT sum(deals) FROM new_deal_tally) tally")).sum,
+    ];
+    await load({
+      ...ZONE,
+      ...parcels(12),
+      "sales.csv": villaSales([{ main: 2, date: "2025-12-20" }, { main: 12 }]),
+    });
+    expect(await listed()).toEqual([1, 1]);
+    await load({ "sales.csv": villaSales([{ main: 7 }, { main: 8 }]) });
+    expect(await listed()).toEqual([3, 3]);
+    await load(outlines({ rings: block(1, 7) }));
+    expect(await listed()).toEqual([2, 2]);
+  });
+
   it("are priced without canceled, bulk and older sales, and a bulk sale counts once", async () => {
     await load({
       ...ZONE,

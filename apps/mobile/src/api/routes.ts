@@ -26,6 +26,7 @@ interface Routes {
     Api.Page<Api.EntitlementEstimateDto>,
   ];
   contractors: [Api.PageQuery, Api.Page<Api.ContractorDto>];
+  districts: [Api.PageQuery, Api.Page<Api.ZoneDistrictDto>];
   rankings: [{ tab: Api.RankingTab } & Api.RankingQuery, Api.RankingDto];
   newDeals: [{ kind: Api.NewDealKind } & Api.NewDealsQuery, Api.NewDealsDto];
   themeCases: [Api.ThemeCasesQuery, Api.ThemeCasesDto];
@@ -59,6 +60,7 @@ const PATHS: Record<Route, string> = {
   zone: "/zones/{id}",
   zoneEstimates: "/zones/{id}/estimates",
   contractors: "/zones/contractors",
+  districts: "/zones/districts",
   rankings: "/rankings/{tab}",
   newDeals: "/new-deals/{kind}",
   themeCases: "/themes/cases",

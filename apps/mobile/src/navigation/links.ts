@@ -22,8 +22,8 @@ export function targetOfPath(path: string): TargetRef | undefined {
   if (!targetId) return undefined;
   if (targetType === "parcel")
     return isPnu(targetId) ? { targetType, targetId } : undefined;
-  // `/zones/contractors` is a list on the server, and no zone.
-  return targetId === "contractors"
+  // These two are lists on the server, and no zones.
+  return ["contractors", "districts"].includes(targetId)
     ? undefined
     : { targetType: "zone", targetId };
 }

@@ -65,6 +65,7 @@ const bound = z.number().nonnegative();
 
 export const filtersSchema: z.ZodType<Filters> = z
   .object({
+    districts: z.array(z.string()),
     stages: z.array(z.enum(STAGES)),
     statuses: z.array(z.enum(ZONE_STATUSES)),
     projectTypes: z.array(z.enum(PROJECT_TYPES)),

@@ -55,6 +55,7 @@ export const MAX_COMPARED_ZONES = 4;
 
 /** Without `stages` and `statuses`, only live zones match. */
 export interface ZoneFilter {
+  districts?: string[];
   stages?: Stage[];
   statuses?: ZoneStatus[];
   /** Matches a zone's `projectType` or its `method`. */
@@ -228,6 +229,13 @@ export type ZoneFacts = Pick<
 
 /** `GET /zones/contractors` gives `Page<ContractorDto>`, most zones first. */
 export interface ContractorDto {
+  name: string;
+  zones: number;
+}
+
+/** `GET /zones/districts` gives `Page<ZoneDistrictDto>`, Seoul's first. */
+export interface ZoneDistrictDto {
+  sido: string;
   name: string;
   zones: number;
 }

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { PROPERTY_TYPES, STAGES } from "@piljido/domain";
+import { STAGES } from "@piljido/domain";
 import type {
   IsoDate,
   Page,
@@ -11,16 +11,13 @@ import type { Reader } from "../../infra/database/reader.js";
 import { SqlValues } from "../../infra/database/sql-values.js";
 import { zoneCondition } from "../zones/zone-filter.js";
 import {
+  countedZones,
   readZonePage,
-  ZONE_TABLES,
   type ZoneSelection,
 } from "../zones/zone-row.js";
 
-const ofTypes = (
-  type: string,
-  { types = [...PROPERTY_TYPES] }: RankingQuery,
-  sql: SqlValues,
-) => `${type} = ANY (${sql.add(types)})`;
+const ofTypes = (type: string, { types }: RankingQuery, sql: SqlValues) =>
+  types ? `${type} = ANY (${sql.add(types)})` : "true";
 
 const RANKINGS: Record<
   RankingTab,
@@ -36,19 +33,17 @@ const RANKINGS: Record<
       popularity,
     };
   },
-  price: (query, sql) => ({
-    where:
-      ofTypes("m.price ->> 'propertyType'", query, sql) +
-      (query.basis ? ` AND m.price ->> 'basis' = ${sql.add(query.basis)}` : ""),
+  price: ({ propertyType, basis }, sql) => ({
+    where: `m.price ->> 'propertyType' = ${sql.add(propertyType)} AND m.price ->> 'basis' = ${sql.add(basis)}`,
     rankBy: "m.price -> 'wonPerPyeong' DESC",
   }),
   investment: (query, sql) => ({
-    where: ofTypes("m.investment ->> 'propertyType'", query, sql),
+    where: `m.investment IS NOT NULL AND ${ofTypes("m.investment ->> 'propertyType'", query, sql)}`,
     rankBy: "m.investment -> 'won' DESC",
   }),
-  reconstruction: (_query, sql) => ({
+  reconstruction: () => ({
     where: "z.method = 'reconstruction'",
-    rankBy: `z.status <> 'active', array_position(${sql.add(STAGES)}::text[], z.stage) DESC, z.stage_date, z.total_households DESC NULLS LAST`,
+    rankBy: `z.status <> 'active', array_position('{${STAGES.join()}}'::text[], z.stage) DESC, z.stage_date, z.total_households DESC NULLS LAST`,
   }),
 };
 
@@ -73,18 +68,18 @@ export class RankingsRepository {
   ): Promise<RankingDto["groups"]> {
     const sql = new SqlValues();
     return reader.query(
-      `SELECT m.price ->> 'propertyType' AS "propertyType", m.price ->> 'basis' AS basis, count(*) AS zones
-       FROM ${ZONE_TABLES} WHERE ${ofTypes("m.price ->> 'propertyType'", query, sql)} AND ${zoneCondition(query, sql)}
+      `SELECT m.price ->> 'propertyType' AS "propertyType", m.price ->> 'basis' AS basis, sum(zones) AS zones
+       FROM ${countedZones(query)} WHERE m.price IS NOT NULL AND ${ofTypes("m.price ->> 'propertyType'", query, sql)} AND ${zoneCondition(query, sql)}
        GROUP BY 1, 2 ORDER BY zones DESC, 1, 2`,
       sql.values,
     );
   }
 
-  async windowEnd(reader: Reader): Promise<IsoDate | null> {
-    return (
-      await reader.one<{ day: IsoDate | null }>(
-        "SELECT max(window_end) AS day FROM zone_market",
-      )
-    ).day;
+  /** Every zone's window ends on the same day. */
+  async windowEnd(reader: Reader): Promise<IsoDate | undefined> {
+    const row = await reader.first<{ day: IsoDate }>(
+      "SELECT window_end AS day FROM zone_market LIMIT 1",
+    );
+    return row?.day;
   }
 }

@@ -40,7 +40,7 @@ export class RankingsService {
           basis === (query.basis ?? basis),
       );
       const withinGroup = {
-        types: chosen ? [chosen.propertyType] : [],
+        propertyType: chosen?.propertyType,
         basis: chosen?.basis,
       };
       const sample = SAMPLES[tab];

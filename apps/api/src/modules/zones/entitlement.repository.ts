@@ -42,7 +42,7 @@ export class EntitlementRepository {
     }>(
       `WITH matching AS (
          SELECT * FROM (SELECT *, rank() OVER (ORDER BY appraisal_won DESC) FROM zone_estimate WHERE zone_id = $1) ranked
-         WHERE pnu = coalesce($2, pnu)),
+         WHERE $2::text IS NULL OR pnu = (SELECT current_code($2))),
        latest AS MATERIALIZED (
          SELECT DISTINCT ON (pnu) pnu, "premiumWon" FROM (${PREMIUMS}) sale ORDER BY pnu, "contractDate" DESC, "dealId" DESC)
        SELECT (SELECT count(*) FROM matching) AS total, coalesce(json_agg(item ORDER BY rank, pnu), '[]') AS items FROM (

@@ -1,7 +1,13 @@
-import type { Page, PageQuery, ZoneSummaryDto } from "@piljido/domain";
+import type {
+  Page,
+  PageQuery,
+  ZoneFilter,
+  ZoneSummaryDto,
+} from "@piljido/domain";
 import { decodeCursor, encodeCursor, pageSize } from "../../common/index.js";
 import type { Reader } from "../../infra/database/reader.js";
 import type { SqlValues } from "../../infra/database/sql-values.js";
+import { isTallied } from "./zone-filter.js";
 
 export const ZONE_TABLES = `zone z
   LEFT JOIN zone_analysis a ON a.zone_id = z.id
@@ -41,10 +47,19 @@ export function positionedPage<Item>(
   };
 }
 
+/** Stands in for `ZONE_TABLES` where zones are only counted: each row is for `zones` of them. */
+export function countedZones(filter: ZoneFilter): string {
+  return isTallied(filter)
+    ? "zone_tally z, LATERAL (SELECT z.popularity, z.sales_by_type, z.price, z.investment) m"
+    : `${ZONE_TABLES}, (SELECT 1 AS zones) one`;
+}
+
+const BY_NAME = `z.sido COLLATE "C" DESC, z.district COLLATE "C", z.name COLLATE "C"`;
+
 /** SQL over `ZONE_TABLES`. */
 export interface ZoneSelection {
   where: string;
-  /** Gives each zone a rank, which equals share. */
+  /** Gives each zone a rank, which equals share. With the zone's id, it should match an index. */
   rankBy?: string;
   /** Stands in for the stored popularity. */
   popularity?: string;
@@ -52,21 +67,20 @@ export interface ZoneSelection {
 
 export async function readZonePage<Item extends ZoneSummaryDto>(
   reader: Reader,
-  query: PageQuery,
+  query: ZoneFilter & PageQuery,
   sql: SqlValues,
   { where, rankBy, popularity }: ZoneSelection,
 ): Promise<Page<Item>> {
   const { offset, size } = pageRange(query);
+  const order = rankBy ?? BY_NAME;
   const found = await reader.one<{ items: Item[]; total: number }>(
-    `WITH matching AS (
-       SELECT z.id, z.sido, z.district, z.name, rank() OVER (${rankBy ? `ORDER BY ${rankBy}` : ""})
-       FROM ${ZONE_TABLES} WHERE ${where}),
-     page AS (
-       SELECT id, rank, row_number() OVER (ORDER BY rank, sido COLLATE "C" DESC, district COLLATE "C", name COLLATE "C", id) AS place
-       FROM matching ORDER BY place OFFSET ${sql.add(offset)} LIMIT ${sql.add(size)})
-     SELECT (SELECT count(*) FROM matching) AS total,
-       coalesce(json_agg(json_build_object(${summaryFields(popularity)}${rankBy ? ", 'rank', page.rank" : ""}) ORDER BY place), '[]') AS items
-     FROM ${ZONE_TABLES} JOIN page ON page.id = z.id`,
+    `WITH reached AS (
+       SELECT z.id, rank() OVER (ORDER BY ${order}), row_number() OVER (ORDER BY ${order}, z.id) AS place
+       FROM ${ZONE_TABLES}
+       WHERE z.id = ANY (ARRAY(SELECT z.id FROM ${ZONE_TABLES} WHERE ${where} ORDER BY ${order}, z.id LIMIT ${sql.add(offset + size)})))
+     SELECT (SELECT coalesce(sum(zones), 0) FROM ${countedZones(query)} WHERE ${where}) AS total,
+       coalesce(json_agg(json_build_object(${summaryFields(popularity)}${rankBy ? ", 'rank', rank" : ""}) ORDER BY place), '[]') AS items
+     FROM ${ZONE_TABLES} JOIN reached ON reached.id = z.id WHERE place > ${sql.add(offset)}`,
     sql.values,
   );
   return positionedPage(found, offset);

@@ -4,6 +4,7 @@ import type {
   ContractorDto,
   EntitlementEstimateDto,
   Page,
+  ZoneDistrictDto,
   ZoneDto,
   ZoneSummaryDto,
 } from "@piljido/domain";
@@ -33,6 +34,14 @@ export class ZonesController {
   })
   contractors(@Query() query: PageQueryDto): Promise<Page<ContractorDto>> {
     return this.zones.contractors(query);
+  }
+
+  @Get("zones/districts")
+  @ApiOperation({
+    summary: "The districts that have zones, with their number of live ones",
+  })
+  districts(@Query() query: PageQueryDto): Promise<Page<ZoneDistrictDto>> {
+    return this.zones.districts(query);
   }
 
   @Get("zones/:id")

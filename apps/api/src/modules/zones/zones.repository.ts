@@ -3,6 +3,7 @@ import type {
   ContractorDto,
   Page,
   PageQuery,
+  ZoneDistrictDto,
   ZoneDto,
   ZoneFacts,
   ZoneLayerQuery,
@@ -48,12 +49,8 @@ export class ZonesRepository {
 
   list(query: ZonesQuery): Promise<Page<ZoneSummaryDto>> {
     const sql = new SqlValues();
-    const words = sql.add(query.q?.normalize().split(/\s+/) ?? []);
-    const hasWords = `NOT EXISTS (
-      SELECT FROM unnest(${words}::text[]) word
-      WHERE strpos(upper(concat_ws(' ', z.sido, z.district, z.place_name, z.name, array_to_string(z.other_names, ' '))), upper(word)) = 0)`;
     return readZonePage(this.database, query, sql, {
-      where: `${zoneCondition(query, sql)} AND ${hasWords}`,
+      where: zoneCondition(query, sql),
     });
   }
 
@@ -78,16 +75,26 @@ export class ZonesRepository {
     return layer;
   }
 
-  async contractors(query: PageQuery): Promise<Page<ContractorDto>> {
+  contractors(query: PageQuery): Promise<Page<ContractorDto>> {
+    return this.choices("contractor", "name, zones", query);
+  }
+
+  districts(query: PageQuery): Promise<Page<ZoneDistrictDto>> {
+    return this.choices("district", "sido, name, zones", query);
+  }
+
+  private async choices<Item>(
+    filter: "contractor" | "district",
+    columns: string,
+    query: PageQuery,
+  ): Promise<Page<Item>> {
     const { offset, size } = pageRange(query);
-    const all = await this.database.query<ContractorDto>(
-      `SELECT company AS name, count(*) FILTER (WHERE is_live) AS zones FROM zone, unnest(contractors) company
-       GROUP BY company ORDER BY zones DESC, company COLLATE "C"`,
+    const found = await this.database.one<{ items: Item[]; total: number }>(
+      `SELECT (SELECT coalesce(max(place), 0) FROM zone_choice WHERE filter = $1) AS total, coalesce(json_agg(item), '[]') AS items
+       FROM (SELECT ${columns} FROM zone_choice WHERE filter = $1 AND place > $2 ORDER BY place LIMIT $3) item`,
+      [filter, offset, size],
     );
-    return positionedPage(
-      { items: all.slice(offset, offset + size), total: all.length },
-      offset,
-    );
+    return positionedPage(found, offset);
   }
 
   async currentId(reader: Reader, alias: string): Promise<string | undefined> {

@@ -14,6 +14,7 @@ import type {
   IsoDate,
   Page,
   PageQuery,
+  ZoneDistrictDto,
   ZoneDto,
   ZoneLayerQuery,
   ZonesQuery,
@@ -82,6 +83,10 @@ export class ZonesService {
 
   contractors(query: PageQuery): Promise<Page<ContractorDto>> {
     return this.zones.contractors(query);
+  }
+
+  districts(query: PageQuery): Promise<Page<ZoneDistrictDto>> {
+    return this.zones.districts(query);
   }
 
   detail(alias: string): Promise<ZoneDto> {

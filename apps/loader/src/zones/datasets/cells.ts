@@ -1,11 +1,24 @@
-import type { IsoDate, ZoneDto } from "@piljido/domain";
+import {
+  STAGES,
+  type IsoDate,
+  type Stage,
+  type ZoneDto,
+} from "@piljido/domain";
 import { quoted, RowError } from "../../errors.js";
-import { parseDate } from "../../values/dates.js";
+import { parseDate, readDate } from "../../values/dates.js";
 import { readInteger, readPositive } from "../../values/numbers.js";
 import { required, textOrNull } from "../../values/text.js";
 import type { ProjectFields } from "../source-rows.js";
 
 const MAX_UNITS = 1_000_000;
+const MAX_NAME_LENGTH = 200;
+
+function readName(cell: string, field: string): string {
+  const name = required(textOrNull(cell), field);
+  if (name.length > MAX_NAME_LENGTH)
+    throw new RowError(`${field} is over ${MAX_NAME_LENGTH} characters long`);
+  return name;
+}
 
 export function readIdentity(row: {
   district: string;
@@ -13,10 +26,22 @@ export function readIdentity(row: {
   address?: string;
 }): ProjectFields {
   return {
-    district: required(textOrNull(row.district), "the district"),
-    name: required(textOrNull(row.name), "the zone's name"),
+    district: readName(row.district, "the district"),
+    name: readName(row.name, "the zone's name"),
     address: textOrNull(row.address?.replace(/\bnan$/i, "")),
   };
+}
+
+/** For a table whose date columns are named after the stages. */
+export function readStageDates(
+  row: Partial<Record<Stage, string>>,
+): ProjectFields["dates"] {
+  return Object.fromEntries(
+    STAGES.filter((stage) => stage in row).map((stage) => [
+      stage,
+      readDate(row[stage], `${stage.replace("Approved", "")} date`),
+    ]),
+  );
 }
 
 /** A number of homes or people, where 0 means none. */

@@ -1,10 +1,10 @@
-import { readDate } from "../../values/dates.js";
 import { GYEONGGI } from "../sources.js";
 import {
   parseRatio,
   readArea,
   readIdentity,
   readSizeBands,
+  readStageDates,
   readSupply,
   readUnits,
 } from "./cells.js";
@@ -39,8 +39,8 @@ export const gyeonggiProgress = zoneTable("gyeonggi-progress", {
     candidate: "정비예정구역고시일자",
     designated: ["정비구역지정일자(최초지정)", "IMPRV_ZONE_APPONT_FIRST_DE"],
     association: ["조합설립인가일자", "ASSOCTN_FOUND_CONFMTN_DE"],
-    implementation: ["사업시행인가일자", "BIZ_IMPLMTN_CONFMTN_DE"],
-    disposition: ["관리처분인가일자", "MANAGE_DISPOSIT_CONFMTN_DE"],
+    implementationApproved: ["사업시행인가일자", "BIZ_IMPLMTN_CONFMTN_DE"],
+    dispositionApproved: ["관리처분인가일자", "MANAGE_DISPOSIT_CONFMTN_DE"],
     construction: ["착공일자", "STRCONTR_DE"],
     completed: "준공일자",
   },
@@ -68,18 +68,7 @@ export const gyeonggiProgress = zoneTable("gyeonggi-progress", {
           [row.rental40, row.rental60, row.rental85],
         ),
       ],
-      dates: {
-        candidate: readDate(row.candidate, "candidate date"),
-        designated: readDate(row.designated, "designation date"),
-        association: readDate(row.association, "association date"),
-        implementationApproved: readDate(
-          row.implementation,
-          "implementation date",
-        ),
-        dispositionApproved: readDate(row.disposition, "disposition date"),
-        construction: readDate(row.construction, "construction date"),
-        completed: readDate(row.completed, "completion date"),
-      },
+      dates: readStageDates(row),
     },
   }),
 });

@@ -1,8 +1,12 @@
 import { headingKey } from "../../reading/columns.js";
 import type { TableDataset } from "../../reading/dataset.js";
-import { readDate } from "../../values/dates.js";
 import { SEOUL } from "../sources.js";
-import { readIdentity, readSupply, readUnits } from "./cells.js";
+import {
+  readIdentity,
+  readStageDates,
+  readSupply,
+  readUnits,
+} from "./cells.js";
 import { readKindAndStage } from "./words.js";
 import { zoneTable } from "./zone-dataset.js";
 
@@ -20,8 +24,8 @@ const flat = zoneTable("seoul-progress", {
     rental: ["RENT_BUILT_HOUSEHOLDS", "임대"],
     designated: ["ZONE_DESIGNATION_INIT_YMD", "구역지정최초"],
     association: ["ASSOCIATION_ESTABLISHMENT_YMD", "조합설립인가"],
-    implementation: ["BIZ_IMPLEMENTATION_INIT_YMD", "사업시행인가최초"],
-    disposition: ["MGMT_DISPOSITION_INIT_YMD", "관리처분계획인가최초"],
+    implementationApproved: ["BIZ_IMPLEMENTATION_INIT_YMD", "사업시행인가최초"],
+    dispositionApproved: ["MGMT_DISPOSITION_INIT_YMD", "관리처분계획인가최초"],
     construction: ["CONSTRUCTION_START_YMD", "착공"],
   },
   read: (row) => ({
@@ -31,16 +35,7 @@ const flat = zoneTable("seoul-progress", {
       ...readKindAndStage(row),
       ...readSupply(row),
       existingHouseholds: readUnits(row.existing, "existing households"),
-      dates: {
-        designated: readDate(row.designated, "designation date"),
-        association: readDate(row.association, "association date"),
-        implementationApproved: readDate(
-          row.implementation,
-          "implementation date",
-        ),
-        dispositionApproved: readDate(row.disposition, "disposition date"),
-        construction: readDate(row.construction, "construction date"),
-      },
+      dates: readStageDates(row),
     },
   }),
 });

@@ -3,7 +3,6 @@ import { popularityPeriod, pricePeriod, type IsoDate } from "@piljido/domain";
 import { sum } from "simple-statistics";
 import { byIndex } from "../../sql/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
-import { syncRows } from "../../sql/sync-rows.js";
 import { syncTable } from "../../sql/sync-table.js";
 import { haveZonesChanged, newestContractDate } from "./changes.js";
 import { IS_PRICED_SALE, MEDIAN_PER_PYEONG, writeHistory } from "./history.js";
@@ -59,26 +58,6 @@ async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
   await syncTable(db, "zone_market", ["zone_id"], markets);
 }
 
-async function writeDealDays(db: Queryable, end: IsoDate): Promise<void> {
-  await syncRows(
-    db,
-    {
-      table: "zone_deal_day",
-      keys: [
-        "confirmed_on",
-        "zone_id",
-        "property_type",
-        "deal_type",
-        "contract_date",
-      ],
-      values: [],
-      wanted: `SELECT DISTINCT confirmed_on, zone_id, property_type, deal_type, date_trunc('year', contract_date::timestamp)::date
-        FROM parcel_zone member, LATERAL (SELECT * FROM deal WHERE pnu = member.pnu AND contract_date >= $1 OFFSET 0) recent`,
-    },
-    [pricePeriod(end).from],
-  );
-}
-
 /** One newer contract moves every zone's window, so each load of deals redoes the past year of all. */
 export const deriveMarket: Step = {
   title: "Working out zone prices",
@@ -93,6 +72,5 @@ export const deriveMarket: Step = {
       await writeMarket(context.db, end);
       await writeHistory(context.db);
     });
-    await writeDealDays(context.db, end);
   },
 };

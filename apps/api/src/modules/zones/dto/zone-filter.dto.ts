@@ -8,6 +8,9 @@ import type {
 import { IntParam, ListParam } from "../../../common/index.js";
 
 export class ZoneFilterDto implements ZoneFilter {
+  @ListParam(undefined, { description: "Names from /zones/districts." })
+  readonly districts?: string[];
+
   @ListParam(STAGES, { description: "All but completed by default." })
   readonly stages?: Stage[];
 
