@@ -96,8 +96,8 @@ test("zones of every type and stage join up, some with estimates", async () => {
 
 test.each([
   ...RANKING_TABS.map((tab) => `/rankings/${tab}`),
-  "/new-deals/redevelopment",
-  "/new-deals/reconstruction",
+  `/new-deals/redevelopment?date=${today}`,
+  `/new-deals/reconstruction?date=${today}`,
 ])("%s has rows", async (path) => {
   expect((await get(path)).total).toBeGreaterThan(1);
 });

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import {
   accessibilityFaults,
   getJson,
+  holdNewDealsDay,
   openApp,
   screenshot,
   town,
@@ -19,8 +20,10 @@ test.each([
     const page = await openApp({
       path: "/zones",
       viewport: VIEWPORTS[size],
+      daysLater: 0,
       ...device,
     });
+    await holdNewDealsDay(page);
     const show = (name) => page.getByRole("radio", { name }).click();
     async function inspect(name, landmark) {
       await shownText(page, landmark).first().waitFor();

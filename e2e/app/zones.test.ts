@@ -4,6 +4,7 @@ import {
   getAll,
   getJson,
   moveMap,
+  holdNewDealsDay,
   openApp,
   renderedFeatures,
   setOffline,
@@ -147,9 +148,10 @@ test("on a tablet a ranked zone opens beside the ranking", async () => {
 
 test("today's deals ask for a retry offline, and open their zone", async () => {
   const { items, total } = await getJson(
-    "/new-deals/redevelopment?dealTypes=sale",
+    `/new-deals/redevelopment?dealTypes=sale&date=${town.today}`,
   );
   const page = await openApp({ path: "/zones", daysLater: 0 });
+  await holdNewDealsDay(page);
   await compareToggles(page).first().waitFor();
   await setOffline(page);
   await control(page, "radio", "New deals").click();

@@ -1,6 +1,7 @@
 import { act } from "@testing-library/react-native";
 
-beforeEach(() => jest.useFakeTimers());
+// The fixtures have fixed dates, so ages and NEW tags need a fixed today.
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) }));
 
 /** Lets time pass on the fake clock, and the app catch up. */
 export async function pass(ms = 0) {
