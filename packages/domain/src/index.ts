@@ -24,3 +24,4 @@ export * from "./rules/terms.js";
 export * from "./rules/search-query.js";
 export * from "./rules/search-text.js";
 export * from "./rules/renewal-cost.js";
+export * from "./rules/zonings.js";

@@ -1,4 +1,4 @@
-/** Main uses, uses of floors and trades of tenants, and structures. */
+/** Main uses, uses of floors, and structures. */
 export const BUILDING_WORDS = {
   단독주택: "Detached house",
   공동주택: "Multi-unit housing",
@@ -46,19 +46,8 @@ export const BUILDING_WORDS = {
   일반음식점: "Restaurant",
   휴게음식점: "Café or snack bar",
   의원: "Clinic",
-  치과의원: "Dental clinic",
-  한의원: "Korean medicine clinic",
   병원: "Hospital",
-  약국: "Pharmacy",
   학원: "Academy",
-  미용실: "Hair salon",
-  편의점: "Convenience store",
-  슈퍼마켓: "Supermarket",
-  세탁소: "Laundry",
-  카페: "Café",
-  변호사: "Lawyer",
-  법무사: "Judicial scrivener",
-  세무사: "Tax accountant",
   계단실: "Stairwell",
   기계실: "Machine room",
 
