@@ -1,7 +1,7 @@
 import { svg, writePng } from "./svg";
 
 const SIZE = 1024;
-const NAVY = "#1e3a8a";
+export const NAVY = "#1e3a8a";
 const BLUE = "#5b8def";
 
 /** A block of four lots on a 100-unit square. The chosen one carries a pin. */
@@ -14,7 +14,7 @@ const CHOSEN_LOT = "M48 4H96V59L44 64Z";
 const PIN =
   "M71 52C63 43 57 36.5 57 28a14 14 0 0 1 28 0C85 36.5 79 43 71 52ZM71 22.5a5.5 5.5 0 1 0 0 11a5.5 5.5 0 1 0 0-11Z";
 
-function mark(share: number): string {
+export function mark(share: number): string {
   const lot = (outline: string, color: string) =>
     `<path d="${outline}" fill="${color}" stroke="${color}" stroke-width="7" stroke-linejoin="round"/>`;
   const inset = (SIZE * (1 - share)) / 2;

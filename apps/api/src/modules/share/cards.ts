@@ -1,5 +1,10 @@
 import { groupDigits, shownPerPyeong, toPyeong } from "@piljido/domain";
-import type { ParcelDto, ParcelHistory, ZoneSummaryDto } from "@piljido/domain";
+import type {
+  DealDto,
+  ParcelDto,
+  PriceFigure,
+  ZoneSummaryDto,
+} from "@piljido/domain";
 import type { Wording } from "./wording.js";
 
 export interface Figure {
@@ -16,61 +21,59 @@ export interface Card {
   figures: Figure[];
 }
 
-export type SharedZone = Pick<
-  ZoneSummaryDto,
-  | "id"
-  | "name"
-  | "sido"
-  | "district"
-  | "projectType"
-  | "stage"
-  | "status"
-  | "areaM2"
-  | "totalHouseholds"
->;
-
 function areaText(areaM2: number, words: Wording): string {
   const shown = (size: number) => groupDigits(Number(size.toFixed(1)));
   return words.area(shown(areaM2), shown(toPyeong(areaM2)));
 }
 
-function latestSale({ deals }: ParcelHistory, words: Wording): Figure | null {
-  const sale = deals.items.find(
-    (deal) =>
-      deal.dealType === "sale" && deal.status === "active" && !deal.isShare,
-  );
-  if (!sale) return null;
+function latestSale(sale: DealDto, words: Wording): Figure {
   const notes = [sale.contractDate, words.propertyType[sale.propertyType]];
-  if (sale.areaM2) notes.push(areaText(sale.areaM2, words));
+  const basis = sale.pricesPerPyeong[0]?.basis;
+  const areaM2 = basis === "landArea" ? sale.landAreaM2 : sale.areaM2;
+  if (basis && areaM2)
+    notes.push(`${words.basis[basis]} ${areaText(areaM2, words)}`);
   if (sale.placement === "inferred") notes.push(words.inferred);
   return { label: words.latestSale, value: words.amount(sale.priceWon), notes };
 }
 
-function averageSale(
-  { averages }: ParcelHistory,
+function madeOf(
+  { count, period: { from, to } }: Pick<PriceFigure, "count" | "period">,
+  words: Wording,
+): string[] {
+  return [words.sales(count), from === to ? to : `${from} ~ ${to}`];
+}
+
+function perPyeong(
+  label: string,
+  price: PriceFigure | null | undefined,
   words: Wording,
 ): Figure | null {
-  const average = averages.find(({ dealType }) => dealType === "sale");
-  if (!average) return null;
-  const { from, to } = average.period;
+  if (!price) return null;
   return {
-    label: words.average,
-    value: words.amount(shownPerPyeong(average.wonPerPyeong)),
+    label,
+    value: words.amount(shownPerPyeong(price.wonPerPyeong)),
     notes: [
-      words.propertyType[average.propertyType],
-      words.basis[average.basis],
-      words.sales(average.count),
-      from === to ? to : `${from} ~ ${to}`,
+      words.propertyType[price.propertyType],
+      words.basis[price.basis],
+      ...madeOf(price, words),
     ],
   };
 }
 
-export function parcelCard(parcel: ParcelDto, words: Wording): Card {
+export function parcelCard(
+  parcel: ParcelDto,
+  sale: DealDto | null,
+  words: Wording,
+): Card {
   const assessed = parcel.assessedPrices.at(-1);
   const zone = parcel.zones.find(({ id }) => id === parcel.zoneId);
   const figures: (Figure | null)[] = [
-    latestSale(parcel.history, words),
-    averageSale(parcel.history, words),
+    sale && latestSale(sale, words),
+    perPyeong(
+      words.average,
+      parcel.history.averages.find(({ dealType }) => dealType === "sale"),
+      words,
+    ),
     {
       label: words.landArea,
       value: areaText(parcel.areaM2, words),
@@ -83,7 +86,9 @@ export function parcelCard(parcel: ParcelDto, words: Wording): Card {
           notes: [String(assessed.year)],
         }
       : null,
-    parcel.landUse ? { label: words.zoning, value: parcel.landUse } : null,
+    parcel.landUse
+      ? { label: words.zoning, value: words.zoningName(parcel.landUse) }
+      : null,
     zone
       ? {
           label: words.zone,
@@ -100,31 +105,39 @@ export function parcelCard(parcel: ParcelDto, words: Wording): Card {
   };
 }
 
-export function zoneCard(zone: SharedZone, words: Wording): Card {
+export function zoneCard(zone: ZoneSummaryDto, words: Wording): Card {
+  const { investmentScale: typical, totalHouseholds, areaM2 } = zone;
+  const figures: (Figure | null)[] = [
+    {
+      label: words.currentStage,
+      value: words.stage[zone.stage],
+      notes: zone.status === "active" ? [] : [words.status[zone.status]],
+    },
+    typical && {
+      label: words.medianSale,
+      value: words.amount(typical.won),
+      notes: [
+        words.propertyType[typical.propertyType],
+        ...madeOf(typical, words),
+      ],
+    },
+    perPyeong(words.medianPerPyeong, zone.pricePerPyeong, words),
+    { label: words.project, value: words.projectType[zone.projectType] },
+    {
+      label: words.households,
+      value:
+        totalHouseholds === null
+          ? words.notDisclosed
+          : groupDigits(totalHouseholds),
+    },
+    {
+      label: words.zoneArea,
+      value: areaM2 === null ? words.notDisclosed : areaText(areaM2, words),
+    },
+  ];
   return {
     title: zone.name,
     subtitle: `${zone.sido} ${zone.district}`,
-    figures: [
-      {
-        label: words.currentStage,
-        value: words.stage[zone.stage],
-        notes: zone.status === "active" ? [] : [words.status[zone.status]],
-      },
-      { label: words.project, value: words.projectType[zone.projectType] },
-      {
-        label: words.households,
-        value:
-          zone.totalHouseholds === null
-            ? words.notDisclosed
-            : groupDigits(zone.totalHouseholds),
-      },
-      {
-        label: words.zoneArea,
-        value:
-          zone.areaM2 === null
-            ? words.notDisclosed
-            : areaText(zone.areaM2, words),
-      },
-    ],
+    figures: figures.filter((figure) => figure !== null),
   };
 }

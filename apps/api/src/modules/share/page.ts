@@ -1,5 +1,6 @@
 import type { Card, Figure } from "./cards.js";
 import { PAGE_STYLE } from "./page-style.js";
+import { PREVIEW_IMAGE } from "./preview-image.js";
 import { WORDING, type Language } from "./wording.js";
 
 const PREVIEWED_FIGURES = 3;
@@ -50,6 +51,8 @@ export function renderPage(
     ...(publicUrl
       ? {
           url: `${publicUrl}/s/${path}${language === "ko" ? "" : `?lang=${language}`}`,
+          image: `${publicUrl}/s/${PREVIEW_IMAGE.name}`,
+          "image:alt": words.appName,
         }
       : {}),
   });
@@ -61,7 +64,7 @@ export function renderPage(
 <meta name="format-detection" content="telephone=no">
 <title>${escaped(title)} · ${words.appName}</title>
 ${preview.map(([name, text]) => `<meta property="og:${name}" content="${escaped(text)}">`).join("\n")}
-<meta name="twitter:card" content="summary">
+<meta name="twitter:card" content="summary_large_image">
 <style>${PAGE_STYLE}</style>
 </head>
 <body>

@@ -5,6 +5,7 @@ import {
   Header,
   Param,
   Query,
+  StreamableFile,
   UseFilters,
 } from "@nestjs/common";
 import { ApiOperation, ApiProduces } from "@nestjs/swagger";
@@ -12,6 +13,7 @@ import { IdPathDto, PnuPathDto } from "../../common/index.js";
 import { ShareQueryDto } from "./dto/share-query.dto.js";
 import { MissingPageFilter } from "./missing-page.filter.js";
 import { PAGE_HEADERS } from "./page-style.js";
+import { PREVIEW_IMAGE } from "./preview-image.js";
 import { ShareService } from "./share.service.js";
 
 function SendsPage(subject: string): MethodDecorator {
@@ -45,5 +47,13 @@ export class ShareController {
     @Query() { lang = "ko" }: ShareQueryDto,
   ): Promise<string> {
     return this.share.zonePage(id, lang);
+  }
+
+  @Get(PREVIEW_IMAGE.name)
+  @Header("cache-control", "public, max-age=86400")
+  @ApiOperation({ summary: "The picture on a shared page's preview card" })
+  @ApiProduces("image/png")
+  previewImage(): StreamableFile {
+    return new StreamableFile(PREVIEW_IMAGE.bytes, { type: "image/png" });
   }
 }

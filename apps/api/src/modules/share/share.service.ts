@@ -1,5 +1,6 @@
 import { Injectable, NotFoundException } from "@nestjs/common";
 import { ApiConfig } from "../../config.js";
+import { toDealDto } from "../deals/deal-row.js";
 import { ParcelsService } from "../parcels/parcels.service.js";
 import { parcelCard, zoneCard, type Card } from "./cards.js";
 import { renderPage } from "./page.js";
@@ -16,15 +17,16 @@ export class ShareService {
 
   async parcelPage(pnu: string, language: Language): Promise<string> {
     const parcel = await this.parcels.get(pnu);
+    const { sale } = await this.share.latestSale(parcel.pnu);
     return this.page(
-      parcelCard(parcel, WORDING[language]),
+      parcelCard(parcel, sale && toDealDto(sale), WORDING[language]),
       `parcel/${parcel.pnu}`,
       language,
     );
   }
 
   async zonePage(id: string, language: Language): Promise<string> {
-    const zone = await this.share.zone(id);
+    const { zone } = (await this.share.zone(id)) ?? {};
     if (!zone) throw new NotFoundException();
     return this.page(
       zoneCard(zone, WORDING[language]),
