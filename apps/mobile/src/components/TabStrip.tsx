@@ -1,33 +1,39 @@
+import { LinearGradient } from "expo-linear-gradient";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useT } from "../i18n";
-import { SPACE, themedStyles, useLayout } from "../theme";
+import { SPACE, themedStyles, useTheme } from "../theme";
 import type { ChoiceProps } from "./choice";
-import { IconButton } from "./IconButton";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** How much of the earlier tabs stays in sight beside the chosen one. */
 const LEAD_IN = 96;
 
-/** Underlined tabs that scroll sideways where they do not fit. `inset` is the screen's side padding. */
+interface Props {
+  /** The screen's side padding. */
+  inset?: number;
+  /** Spreads a few tabs over the whole width. */
+  fit?: boolean;
+}
+
+/** Underlined tabs that scroll sideways where they do not fit. */
 export function TabStrip<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-  inset = SPACE.lg,
-}: ChoiceProps<Value> & { inset?: number }) {
-  const t = useT();
+  fit,
+  inset = fit ? SPACE.xs : SPACE.lg,
+}: ChoiceProps<Value> & Props) {
   const styles = useStyles();
-  const { isWide } = useLayout();
   const [width, setWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
-  const [isAtStart, setAtStart] = useState(true);
-  // A side panel can end exactly between two tabs, with nothing to show that more follow.
-  const pointsOn = isWide && isAtStart && contentWidth - inset > width;
+  const [scrolled, setScrolled] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
   useEffect(() => {
@@ -36,21 +42,29 @@ export function TabStrip<Value extends string | number>({
     });
   }, [value]);
 
+  const turn = (pages: number) =>
+    scroller.current?.scrollTo({ x: scrolled + pages * (width - LEAD_IN) });
+
   return (
     <View style={styles.strip}>
       <ScrollView
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        contentContainerStyle={fit && styles.spread}
         scrollEventThrottle={100}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={(total) => setContentWidth(total)}
-        onScroll={(event) => setAtStart(event.nativeEvent.contentOffset.x < 1)}
+        onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.x)}
       >
         <View
           role="tablist"
           aria-label={label}
-          style={[styles.tabs, { paddingHorizontal: inset }]}
+          style={[
+            styles.tabs,
+            fit && styles.spread,
+            { paddingHorizontal: inset },
+          ]}
         >
           {options.map((option) => {
             const isChosen = option.value === value;
@@ -63,7 +77,11 @@ export function TabStrip<Value extends string | number>({
                 onLayout={(event) =>
                   offsets.current.set(option.value, event.nativeEvent.layout.x)
                 }
-                style={[styles.tab, isChosen && styles.chosen]}
+                style={[
+                  styles.tab,
+                  fit && styles.spread,
+                  isChosen && styles.chosen,
+                ]}
               >
                 <Text
                   variant="bodyStrong"
@@ -76,16 +94,45 @@ export function TabStrip<Value extends string | number>({
           })}
         </View>
       </ScrollView>
-      {pointsOn && (
-        <IconButton
-          icon={ChevronRight}
-          size={18}
-          label={t("common.moreTabs")}
-          onPress={() => scroller.current?.scrollTo({ x: width - LEAD_IN })}
-          style={styles.more}
-        />
+      {scrolled > inset && <Arrow side="left" onPress={() => turn(-1)} />}
+      {contentWidth - width - scrolled > inset && (
+        <Arrow side="right" onPress={() => turn(1)} />
       )}
     </View>
+  );
+}
+
+/** The strip can end exactly between two tabs, with nothing else to show that more follow. */
+function Arrow({
+  side,
+  onPress,
+}: {
+  side: "left" | "right";
+  onPress: () => void;
+}) {
+  const t = useT();
+  const styles = useStyles();
+  const { surface } = useTheme().colors;
+  const isLeft = side === "left";
+  return (
+    <Touchable
+      aria-label={t(isLeft ? "common.earlierTabs" : "common.moreTabs")}
+      onPress={onPress}
+      style={[styles.arrow, { [side]: 0 }]}
+    >
+      <LinearGradient
+        colors={[surface, `${surface}00`]}
+        locations={[0.5, 1]}
+        start={{ x: isLeft ? 0 : 1, y: 0 }}
+        end={{ x: isLeft ? 1 : 0, y: 0 }}
+        style={[
+          styles.fade,
+          { alignItems: isLeft ? "flex-start" : "flex-end" },
+        ]}
+      >
+        <Icon icon={isLeft ? ChevronLeft : ChevronRight} size={18} />
+      </LinearGradient>
+    </Touchable>
   );
 }
 
@@ -95,8 +142,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  more: { position: "absolute", right: 0, backgroundColor: colors.surface },
+  arrow: { position: "absolute", top: 0, bottom: 0 },
+  fade: { flex: 1, justifyContent: "center", paddingHorizontal: SPACE.xs },
   tabs: { flexDirection: "row", gap: SPACE.lg },
+  spread: { flexGrow: 1, gap: SPACE.xs },
   tab: {
     alignItems: "center",
     justifyContent: "center",
