@@ -94,6 +94,35 @@ test("coming back to the tab checks again, and a loss is a change too", async ()
   expect(screen.getByText("Renewal zone removed")).toBeOnTheScreen();
 });
 
+test("a deal that replaces a withdrawn one shows, on a parcel and in a zone", async () => {
+  const { deals, counts } = parcel.history;
+  const replies = { zone: { ...zone, dealCounts: counts } };
+  for (const path of [`parcel/${parcel.pnu}`, `zone/${zone.id}`]) {
+    const { unmount } = await renderApp({
+      url: `app://${path}`,
+      backend: createStandIn(replies),
+    });
+    await press("Bookmark", "checkbox");
+    await pass(1000);
+    unmount();
+  }
+  jest.setSystemTime(Date.now() + DAY_MS);
+  const later = {
+    ...deals,
+    items: deals.items.with(0, { ...deals.items[0], id: "other" }),
+  };
+  await renderApp({
+    url,
+    backend: createStandIn({
+      ...replies,
+      deals: later,
+      parcel: { ...parcel, history: { ...parcel.history, deals: later } },
+    }),
+  });
+  expect(screen.getAllByText("1 deal added")).toHaveLength(2);
+  expect(screen.getAllByText("1 deal removed")).toHaveLength(2);
+});
+
 test("a bookmark follows its target to a new id, and stays when its target is gone", async () => {
   await returnToBookmarks(
     createStandIn({

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useEffect } from "react";
+import { useSnapshot } from "../hooks/useSnapshot";
 import { useT } from "../i18n";
 import {
   addBookmark,
@@ -17,9 +18,10 @@ export function BookmarkButton({ target }: { target: Target }) {
   const t = useT();
   const bookmark = useBookmarkOf(target);
   const isFocused = useIsFocused();
+  const seen = useSnapshot(bookmark && target);
   useEffect(() => {
-    if (bookmark && isFocused) markSeen(bookmark, target);
-  }, [bookmark, isFocused, target]);
+    if (bookmark && seen && isFocused) markSeen(bookmark, seen);
+  }, [bookmark, isFocused, seen]);
 
   function toggle() {
     if (bookmark) return deleteBookmark(bookmark);

@@ -108,6 +108,8 @@ export const recentSearchesSchema = z.object({
 /** What a parcel or zone showed when the user last looked. */
 const snapshotSchema = z.object({
   deals: z.object({ total: z.number(), canceled: z.number() }).nullable(),
+  /** The first page of the deals, newest first. */
+  dealIds: z.array(z.string()).optional(),
   zones: z.array(
     z.object({
       id: z.string(),

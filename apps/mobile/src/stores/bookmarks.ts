@@ -1,5 +1,9 @@
 import { i18n } from "../i18n/i18n";
-import { bookmarkSchema, type Bookmark } from "../storage/schemas";
+import {
+  bookmarkSchema,
+  type Bookmark,
+  type Snapshot,
+} from "../storage/schemas";
 import { newStamp, persistedList } from "./persisted";
 import { labelOf, refOf, snapshotOf, type Target } from "./target";
 
@@ -33,8 +37,7 @@ export function deleteBookmark(bookmark: Bookmark): void {
   list.remove(bookmark, i18n.t("saved.bookmarkDeleted"));
 }
 
-export function markSeen(bookmark: Bookmark, target: Target): void {
-  const seen = snapshotOf(target);
+export function markSeen(bookmark: Bookmark, seen: Snapshot): void {
   if (JSON.stringify(seen) !== JSON.stringify(bookmark.seen))
     updateBookmark(bookmark.id, { seen });
 }

@@ -1,8 +1,9 @@
 import type { Read } from "../../api";
 import { Tag, TagRow, Text } from "../../components";
+import { useSnapshot } from "../../hooks/useSnapshot";
 import { useT } from "../../i18n";
 import type { Snapshot } from "../../storage/schemas";
-import { snapshotOf, type Target } from "../../stores/target";
+import type { Target } from "../../stores/target";
 import { changesBetween } from "./changes";
 
 /** What has changed since the user last opened a bookmark. */
@@ -14,6 +15,7 @@ export function BookmarkNews({
   read: Read<Target>;
 }) {
   const t = useT();
+  const now = useSnapshot(read.data);
   const remark = (words: string) => (
     <Text variant="caption" color="muted">
       {words}
@@ -28,12 +30,9 @@ export function BookmarkNews({
     );
   }
   if (read.failure || !seen) return remark(t("saved.notChecked"));
-  if (!read.data) return remark(t("saved.checking"));
+  if (!now) return remark(t("saved.checking"));
 
-  const { counts, stages, statuses } = changesBetween(
-    seen,
-    snapshotOf(read.data),
-  );
+  const { counts, stages, statuses } = changesBetween(seen, now);
   const moves = new Set([
     ...stages.map(
       ({ from, to }) =>

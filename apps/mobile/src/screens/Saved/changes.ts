@@ -1,5 +1,18 @@
 import type { Snapshot } from "../../storage/schemas";
 
+/** How many of one look's newest deals the other lacks. Those after the last that both hold may only have left its page. */
+function countMissing(
+  { dealIds: ids = [] }: Snapshot,
+  other: Snapshot,
+): number {
+  const others = new Set(other.dealIds);
+  const end =
+    others.size === other.deals?.total
+      ? ids.length
+      : ids.map((id) => others.has(id)).lastIndexOf(true) + 1;
+  return ids.slice(0, end).filter((id) => !others.has(id)).length;
+}
+
 /** What differs between two looks. Counts also grow when earlier years are loaded, so deals are added, not new. */
 export function changesBetween(before: Snapshot, now: Snapshot) {
   const growth = (count: "total" | "canceled") =>
@@ -9,9 +22,13 @@ export function changesBetween(before: Snapshot, now: Snapshot) {
     return earlier ? [{ earlier, zone }] : [];
   });
   const zoneGrowth = now.zones.length - before.zones.length;
+  const removed = Math.max(
+    countMissing(before, now),
+    countMissing(now, before) - growth("total"),
+  );
   const counts = [
-    ["dealsAdded", growth("total")],
-    ["dealsRemoved", -growth("total")],
+    ["dealsAdded", growth("total") + removed],
+    ["dealsRemoved", removed],
     ["cancellationsAdded", growth("canceled")],
     ["zonesAdded", zoneGrowth],
     ["zonesRemoved", -zoneGrowth],
