@@ -11,6 +11,7 @@ export const map = defineStrings({
     redevMode: "Redevelopment Mode",
     quickFilters: "What the map shows",
     dealType: "Deal type",
+    anyType: "Type",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     notice: {
@@ -88,6 +89,7 @@ export const map = defineStrings({
     redevMode: "재개발 모드",
     quickFilters: "지도에 표시할 항목",
     dealType: "거래 유형",
+    anyType: "유형",
     zoomIn: "확대",
     zoomOut: "축소",
     notice: {

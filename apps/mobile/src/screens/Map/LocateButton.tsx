@@ -11,13 +11,18 @@ import { showToast } from "../../stores/toast";
 import { useMapState } from "./mapState";
 import { RAISED } from "./raised";
 
+const RECENT_FIX = { maxAge: 30_000, requiredAccuracy: 50 };
+
 /** Null where the user or the device does not allow it. */
 async function findOwnPlace(): Promise<LngLat | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted || !(await Location.hasServicesEnabledAsync())) return null;
-  const { coords } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.High,
-  });
+  // Indoors a fresh fix can take long, so a recent one will do.
+  const { coords } =
+    (await Location.getLastKnownPositionAsync(RECENT_FIX)) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+    }));
   return [coords.longitude, coords.latitude];
 }
 

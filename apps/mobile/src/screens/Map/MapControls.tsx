@@ -54,7 +54,7 @@ export function MapControls({ frame, hasPanel }: Props) {
       <SearchRow />
       {hasRoom && !drawing && <QuickFilters />}
       <View style={styles.row}>
-        <MapNotices showsOffline={!hasPanel} />
+        <MapNotices hasPanel={hasPanel} />
         {hasRoom && (
           <View style={styles.buttons}>
             <IconButton

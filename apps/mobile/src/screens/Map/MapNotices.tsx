@@ -14,6 +14,7 @@ import { dealFilterOf, useFilters } from "../../stores/filters";
 import { requestCamera } from "../../stores/mapSelection";
 import { useSettings } from "../../stores/settings";
 import { RADIUS, SPACE, themedStyles, useTheme } from "../../theme";
+import { useFirstView } from "./firstView";
 import { moveCamera, retryMap, useMapState } from "./mapState";
 import { RAISED } from "./raised";
 
@@ -31,7 +32,7 @@ function zoomToDeals(): void {
 }
 
 /** The one thing that most needs saying about the view. */
-function useNotice(): Notice | null {
+function useNotice(hasPanel: boolean): Notice | null {
   const t = useT();
   const status = useMapState((state) => state.status);
   const isFarOut = useMapState(
@@ -41,7 +42,8 @@ function useNotice(): Notice | null {
   const isFiltered = useFilters(({ filters }) =>
     Object.values(dealFilterOf(filters)).flat().some(Boolean),
   );
-  const center = useRead("meta", {}).data?.busiestPlace;
+  const center = useRead("meta", {}).data?.busiestPlace ?? null;
+  useFirstView(status?.lacksParcels ?? false, center);
 
   if (status?.hasFailed)
     return {
@@ -49,8 +51,11 @@ function useNotice(): Notice | null {
       action: t("common.retry"),
       onPress: retryMap,
     };
+  // A panel zooms out to show its pins, which the hint would cover.
   if (isFarOut)
-    return { message: t("map.notice.zoomIn"), onPress: zoomToDeals };
+    return hasPanel
+      ? null
+      : { message: t("map.notice.zoomIn"), onPress: zoomToDeals };
   if (status?.lacksParcels) {
     return {
       message: t("map.notice.noParcels"),
@@ -82,11 +87,11 @@ function NoticePill({ message, action, onPress }: Notice) {
   return onPress ? <Touchable onPress={onPress}>{pill}</Touchable> : pill;
 }
 
-export function MapNotices({ showsOffline }: { showsOffline: boolean }) {
+export function MapNotices({ hasPanel }: { hasPanel: boolean }) {
   const t = useT();
   const styles = useStyles();
   const { colors } = useTheme();
-  const notice = useNotice();
+  const notice = useNotice(hasPanel);
   const isOffline = useIsOffline();
   const fetchedAt = useMapState(({ status }) => status?.fetchedAt);
   const isLoading = useMapState(({ status }) => status?.isLoading);
@@ -94,7 +99,7 @@ export function MapNotices({ showsOffline }: { showsOffline: boolean }) {
   return (
     <View style={styles.column}>
       <SampleDataLabel />
-      {isOffline && showsOffline && (
+      {isOffline && !hasPanel && (
         <OfflineBanner cachedAt={fetchedAt} style={styles.offline} />
       )}
       {notice && (

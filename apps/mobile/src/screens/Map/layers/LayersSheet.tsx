@@ -63,7 +63,7 @@ export function LayersSheet({ onClose }: Props) {
     return (
       <View style={[styles.corner, { top }]}>
         <View style={[styles.surface, styles.card]}>
-          <ScrollView>
+          <ScrollView style={styles.scroller}>
             <LayerChoices onClose={onClose} />
           </ScrollView>
         </View>
@@ -110,6 +110,8 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: "box-none",
   },
   card: { flexShrink: 1, paddingTop: SPACE.sm, borderRadius: RADIUS.sheet },
+  // On a phone it would stretch the card over the map.
+  scroller: { flexGrow: 0 },
   handle: {
     alignSelf: "center",
     width: 40,

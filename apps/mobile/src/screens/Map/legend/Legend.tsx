@@ -89,7 +89,8 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
   },
-  body: { width: 220, maxWidth: "100%", marginTop: -SPACE.xs },
+  // On a phone it would stretch the card over the map.
+  body: { flexGrow: 0, width: 220, maxWidth: "100%", marginTop: -SPACE.xs },
   keys: { gap: 6, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   draw: { borderTopWidth: 1, borderRadius: 0, borderColor: colors.hairline },
 }));

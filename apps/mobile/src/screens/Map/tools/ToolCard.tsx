@@ -40,6 +40,7 @@ export function ToolCard({ drawing }: { drawing: Drawing }) {
       <ScrollView
         aria-live="polite"
         tabIndex={0}
+        style={styles.scroller}
         contentContainerStyle={styles.result}
       >
         <ToolResult drawing={drawing} />
@@ -84,6 +85,8 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   actions: { flexWrap: "wrap" },
   grow: { flex: 1 },
+  // On a phone it would stretch the card over the map.
+  scroller: { flexGrow: 0 },
   result: {
     minHeight: 64,
     justifyContent: "center",
