@@ -50,6 +50,14 @@ it("pages through cases, latest sale first, with the counts of each year", async
   });
 });
 
+it("narrows by a region of any size", async () => {
+  const inRegion = (region) => api.get(`/themes/cases?region=${region}`);
+  expect(idsOf(await inRegion("11990"))).toEqual([3, "c", "b", "a"]);
+  expect(idsOf(await inRegion("1199010200"))).toEqual([1, "c"]);
+  expect(idsOf(await inRegion("41"))).toEqual([0]);
+  expect((await inRegion("1")).status).toBe(400);
+});
+
 it("narrows by kind, year and dong", async () => {
   expect(idsOf(await api.get("/themes/cases?kind=exit"))).toEqual([
     2,

@@ -21,8 +21,9 @@ async function neighbour(deals: Record<string, unknown>[], columns = {}) {
 async function comparables(query = "") {
   await api.query(`
     DELETE FROM marker;
-    INSERT INTO marker (pnu, is_sales_only, point, lng, lat, feature)
-    SELECT pnu, true, point, ST_X(point), ST_Y(point), '' FROM parcel WHERE pnu IN (SELECT pnu FROM deal)`);
+    INSERT INTO marker (pnu, is_sales_only, zone_id, point, lng, lat, feature)
+    SELECT pnu, true, zone_id, point, ST_X(point), ST_Y(point), ''
+    FROM parcel LEFT JOIN parcel_zone USING (pnu) WHERE pnu IN (SELECT pnu FROM deal)`);
   return (await api.get(`/parcels/${SUBJECT}/comparables?${query}`)).body;
 }
 
@@ -40,7 +41,9 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   lots = 1;
-  await api.query("DELETE FROM deal; DELETE FROM parcel");
+  await api.query(
+    "DELETE FROM deal; DELETE FROM parcel; DELETE FROM parcel_zone",
+  );
   await api.insert(
     "parcel",
     parcelRow(SUBJECT, { zoning, land_category: "대" }),
@@ -156,6 +159,42 @@ test("values what stands on the lot today, or nothing", async () => {
     basis: "landArea",
     areaM2: 200,
     zoning,
+    inRenewalZone: false,
+  });
+});
+
+test.each([
+  [
+    { deal_type: "monthly", area_m2: 31 },
+    { propertyType: "villa", areaM2: 31 },
+  ],
+  [
+    { ...HOUSE, is_canceled: true },
+    { propertyType: "detached", areaM2: 200 },
+  ],
+  [{ ...HOUSE, is_share: true, land_area_m2: 9 }, { areaM2: 200 }],
+  [{ ...HOUSE, is_share: true, property_type: "land" }, null],
+])("a lot's only deal %j makes its subject %j", async (deal, subject) => {
+  await api.insert(
+    "deal",
+    dealRow(SUBJECT, { property_type: "villa", ...deal }),
+  );
+  expect(await comparables()).toMatchObject({ subject });
+});
+
+test("never compares across the edge of a renewal zone", async () => {
+  const putInZone = (pnu: string) =>
+    api.insert("parcel_zone", { pnu, zone_id: "naru-1", is_label: true });
+  await neighbour([{ ...HOUSE, id: "outside" }]);
+  await neighbour([{ ...HOUSE, id: "inside" }]);
+  await putInZone(pnuOf(lots));
+  expect((await comparables("type=detached")).sales).toMatchObject([
+    { deal: { id: "outside" } },
+  ]);
+  await putInZone(SUBJECT);
+  expect(await comparables("type=detached")).toMatchObject({
+    subject: { inRenewalZone: true },
+    sales: [{ deal: { id: "inside" } }],
   });
 });
 

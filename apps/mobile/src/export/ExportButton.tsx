@@ -9,9 +9,7 @@ import { useParts } from "../parts";
 import { showToast } from "../stores/toast";
 import { TOUCH_TARGET, useTheme } from "../theme";
 import { toCsv, type Table } from "./csv";
-
-/** Its message is for the user. */
-export class ExportRefusal extends Error {}
+import { MAX_EXPORTED_ROWS, TooManyRows } from "./table";
 
 interface Props {
   /** The file's name, to which the date and `.csv` are added. */
@@ -32,7 +30,8 @@ export function ExportButton({ name, table }: Props) {
     try {
       await saveFile(`${name} ${today}.csv`, toCsv(await table()));
     } catch (error) {
-      if (error instanceof ExportRefusal) showToast(error.message);
+      if (error instanceof TooManyRows)
+        showToast(t("parcel.export.tooMany", { max: MAX_EXPORTED_ROWS }));
       else if (failureOf(error) === "unreachable")
         showToast(t("parcel.export.needsConnection"));
       else showToast(t("parcel.export.failed"));

@@ -1,2 +1,3 @@
 export type { Cell, Table } from "./csv";
-export { ExportButton, ExportRefusal } from "./ExportButton";
+export { ExportButton } from "./ExportButton";
+export { pagedTable, tableOf, type Column } from "./table";

@@ -32,7 +32,7 @@ describe("Units", () => {
     sizeOf("villa", 50, 9),
     sizeOf("commercialUnit", 20, 1),
   ];
-  const openUnits = (ratio = null) =>
+  const openUnits = (ratio = null, replies = {}) =>
     openTab(
       "Units",
       { hasUnits: true },
@@ -44,6 +44,7 @@ describe("Units", () => {
             pricesPerPyeong: [{ basis: "landShare", won: 36_427_712 }],
           }),
         ]),
+        ...replies,
       },
     );
 
@@ -53,7 +54,7 @@ describe("Units", () => {
   });
 
   test("starts on the most traded size, with its land share and official prices", async () => {
-    const { backend } = await openUnits();
+    const { backend } = await openUnits({ pct: 50 });
     expect(backend.callsTo("deals")).toMatchObject([
       { types: ["villa"], areaMin: 50, areaMax: 50.5 },
     ]);
@@ -67,7 +68,7 @@ describe("Units", () => {
   });
 
   test("filters by deal type, area and unit type", async () => {
-    const { backend } = await openUnits();
+    const { backend } = await openUnits({ pct: 50 });
     const lastQuery = () => backend.callsTo("deals").at(-1);
     await pick("Deal type", "Jeonse");
     await pick("Area", "40 m²");
@@ -98,7 +99,39 @@ describe("Units", () => {
   test("gives no ratio from too few deals", async () => {
     await openUnits();
     await press(/Jeonse-to-sale ratio/);
-    expectTexts("Too few deals", /^It takes 3 sales/);
+    expectTexts(/^Too few deals/, /^It takes 3 sales/);
+  });
+
+  test("without a ratio, holds the latest new deposit against the last sale and those nearby", async () => {
+    const jeonse = (changes) => dealWith({ dealType: "jeonse", ...changes });
+    const deals = {
+      sale: [
+        dealWith({ priceWon: 9e8, status: "canceled" }),
+        dealWith({ priceWon: 4e8 }),
+      ],
+      jeonse: [
+        jeonse({ priceWon: 1e8, lease: { isRenewal: true } }),
+        jeonse({ priceWon: 2.4e8 }),
+      ],
+    };
+    const counts = countsOf({ total: 4, sale: 2, jeonse: 2 });
+    await openUnits(null, {
+      parcelUnits: { sizes: [{ ...sizeOf("villa", 32.558, 4), counts }] },
+      deals: ({ dealTypes }) => pageOf(deals[dealTypes] ?? []),
+      comparables: {
+        sales: [{ deal: dealWith() }],
+        range: { lowWon: 2.5e7, medianWon: 3e7, highWon: 3.2e7 },
+      },
+    });
+    await press(/Jeonse-to-sale ratio/);
+    expectTexts(
+      "May be high",
+      "₩240M",
+      "Jeonse is 60% of this",
+      "₩250M – ₩320M",
+      "Take care · Jeonse is 75% – 96% of this",
+      "Comparable sales · 1 deal",
+    );
   });
 });
 
@@ -142,8 +175,8 @@ describe("Comparables", () => {
       highWon: 2.5e7,
     });
     expectTexts(
-      "₩22,220,000/pyeong",
-      "Exclusive area · 3 deals · Sep 2025 – Aug 2026",
+      "₩22,220,000",
+      "Exclusive area · 3 deals · Aug 2026",
       "₩20,000,000 – ₩25,000,000",
       "₩200M – ₩250M",
       "40 m away · 12% larger · same type and zoning",
@@ -160,15 +193,35 @@ describe("Comparables", () => {
 
   test("asks for the type where the records give none", async () => {
     const { backend } = await openTab("Comparables");
-    await press("Commercial building", "radio");
+    await press("Building", "radio");
     expect(backend.callsTo("comparables").at(-1).type).toBe("commercial");
+  });
+
+  test("leads on to all of the dong's sales of the type", async () => {
+    const { backend } = await openComparables(null);
+    await press(/^Villa sales in 가람동/);
+    expect(backend.callsTo("deals").at(-1)).toMatchObject({
+      dong: "1199010100",
+      types: ["villa"],
+      dealTypes: ["sale"],
+    });
+  });
+
+  test("exports each sale with its pin and why it was chosen", async () => {
+    const { saveFile } = await openComparables(null);
+    await press("Export as CSV");
+    expect(saveFile.mock.lastCall[1]).toMatch(
+      /"Pin","Distance \(m\)".*\r\n"A",40,12,.*\r\n"A",40,0,.*\r\n"B",310,-8,/,
+    );
   });
 
   test("pins each lot once, for as long as the tab is open", async () => {
     const pins = () =>
-      useMapSelection.getState().places.map(({ label }) => label);
+      useMapSelection
+        .getState()
+        .places.map(({ letter, label }) => `${letter} ${label}`);
     await openComparables(null);
-    expect(pins()).toEqual(["A · ₩331M", "B · ₩331M"]);
+    expect(pins()).toEqual(["A ₩331M", "B ₩331M"]);
     expectTexts(/^B · 가람동 20-1/);
     await press("History", "tab");
     expect(pins()).toEqual([]);

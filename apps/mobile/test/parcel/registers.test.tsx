@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { press } from "../renderApp";
-import { expectTexts, openPanel, openTab, pick } from "./helpers";
+import {
+  dealWith,
+  expectTexts,
+  historyOf,
+  openPanel,
+  openTab,
+  pick,
+} from "./helpers";
 
 test("each tab says so where it has nothing", async () => {
   await openPanel({ assessedPrices: [] });
@@ -34,6 +41,13 @@ test("Land use translates the terms it knows, and keeps the Korean", async () =>
   const plans = [
     { code: "A", name: "지구단위계획구역", relation: "partlyInside" },
     { code: "B", name: "가람천 보호구역", relation: "adjoining" },
+    { code: "C", name: "대로3류(폭 25M~30M)", relation: "inside" },
+    {
+      code: "D",
+      name: "(한강)폐기물매립시설 설치제한지역",
+      relation: "inside",
+    },
+    { code: "E", name: "최고고도지구(20m)", relation: "inside" },
   ];
   await openTab("Land use", {
     plans,
@@ -46,12 +60,24 @@ test("Land use translates the terms it knows, and keeps the Korean", async () =>
     "제2종일반주거지역",
     "No road access",
     "Measured from the outline",
-    "Not disclosed",
+    /^Not disclosed: /,
     "3°",
     "District unit plan area",
     "Partly inside",
     "가람천 보호구역",
     "Adjoining",
+    "Planned road, 25–30 m",
+    "Landfills restricted (Han River)",
+    "Maximum height district (20m)",
+  );
+});
+
+test("Land use takes an unknown zoning from the lot's latest sale, and says so", async () => {
+  const history = historyOf([dealWith({ zoning: "준주거지역" })]);
+  await openTab("Land use", { landUse: null, history });
+  expectTexts(
+    "Semi-residential",
+    "준주거지역 · As reported with a sale in Aug 2026",
   );
 });
 
@@ -71,7 +97,9 @@ test("Building shows the title, floors and tenants of each building in turn", as
       lifts: 0,
       hasViolation: true,
       floors: [{ floor: -1, use: "소매점", areaM2: 80 }],
-      tenants: [{ floor: 2, name: "누리약국", category: "약국" }],
+      tenants: [
+        { floor: 2, name: "누리부동산", category: "부동산 중개/대리업" },
+      ],
     },
     {
       ...unknown,
@@ -93,8 +121,8 @@ test("Building shows the title, floors and tenants of each building in turn", as
     /^Not disclosed: .*Parking spaces$/,
     "B1",
     "Shop",
-    "누리약국",
-    "Pharmacy",
+    "누리부동산",
+    "Real estate agent",
   );
   await pick(/^Building \(2/, "나동");
   expectTexts("Under construction", "Mar 2, 2026", "No tenants are on record.");

@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { press, renderApp } from "../renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { pass, press, renderApp } from "../renderApp";
 import { createStandIn, fixtures, pageOf } from "../standIn";
 import { expectTexts } from "./helpers";
 
@@ -74,4 +74,25 @@ test("a case opens its parcel", async () => {
   await openThemes();
   await press(new RegExp(lotLabel));
   expect(screen.getByRole("heading", { name: lotLabel })).toBeOnTheScreen();
+});
+
+test("cases are narrowed to an area that is searched for, and exported", async () => {
+  const { backend, saveFile } = await openThemes();
+  const items = [
+    { id: "road", title: "누리로" },
+    { id: "district", title: "누리구", region: "11990" },
+  ];
+  backend.reply("search", { groups: [{ kind: "address", items }] });
+  await press("All areas");
+  fireEvent.changeText(screen.getByLabelText(/^City, district/), "누리");
+  await pass(200);
+  expect(screen.queryByText("누리로")).toBeNull();
+  await press("누리구");
+  await press("Export as CSV");
+  expect(backend.callsTo("themeCases").at(-1).region).toBe("11990");
+  const [name, text] = saveFile.mock.lastCall;
+  expect(name).toMatch(/^누리구 Exit and loss cases /);
+  expect(text).toContain(
+    '"Loss","Commercial building",390,"2021-03-02",3000000000,,"2024-03-02",2700000000,-300000000',
+  );
 });

@@ -213,6 +213,8 @@ export interface ComparablesDto {
     basis: PriceBasis;
     areaM2: number;
     zoning: string | null;
+    /** A price inside a live zone includes the claim to a new home, so the two sides are never compared. */
+    inRenewalZone?: boolean;
   } | null;
   rule: {
     radiusM: number;

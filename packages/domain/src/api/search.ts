@@ -19,6 +19,8 @@ export interface SearchItem {
   zoom: number;
   pnu: string | null;
   zoneId: string | null;
+  /** On a province, district or dong: what its PNUs start with. */
+  region?: string;
 }
 
 /** `GET /search?q=`. Empty groups are left out; the best match's group comes first. */

@@ -43,6 +43,8 @@ export interface ThemeCasesQuery extends PageQuery {
   kind?: CaseKind;
   year?: number;
   dong?: string;
+  /** A search result's `region`. */
+  region?: string;
 }
 
 /** `GET /themes/cases`, latest sale first. `years` ignores `kind` and `year`. */

@@ -20,23 +20,27 @@ export class CasesRepository {
   constructor(private readonly database: Database) {}
 
   list(
-    { kind, year, dong }: ThemeCasesQuery,
+    { kind, year, dong, region }: ThemeCasesQuery,
     after: [IsoDate, string] | null,
     limit: number,
   ): Promise<{ rows: CaseRow[]; years: ThemeCasesDto["years"] }> {
     const sql = new SqlValues();
-    const inDong = dong && `in_dong(c.pnu, current_code(${sql.add(dong)}))`;
+    const inPlace = [
+      dong && `in_dong(c.pnu, current_code(${sql.add(dong)}))`,
+      region && `in_dong(c.pnu, ${sql.add(region)})`,
+    ]
+      .filter(Boolean)
+      .join(" AND ");
     const conditions = [
-      "true",
-      inDong,
+      inPlace || "true",
       kind && `c.kind = ${sql.add(kind)}`,
       year !== undefined &&
         `c.sale_date BETWEEN ${sql.add(`${year}-01-01`)} AND ${sql.add(`${year}-12-31`)}`,
       after &&
         `(c.sale_date, c.id) < (${sql.add(after[0])}::date, ${sql.add(after[1])}::code)`,
     ].filter((condition) => typeof condition === "string");
-    const counts = inDong
-      ? `(SELECT extract(year FROM sale_date) AS year, kind, 1 AS cases FROM theme_case c WHERE ${inDong})`
+    const counts = inPlace
+      ? `(SELECT extract(year FROM sale_date) AS year, kind, 1 AS cases FROM theme_case c WHERE ${inPlace})`
       : "theme_case_year";
 
     return this.database.one(

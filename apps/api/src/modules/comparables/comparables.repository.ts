@@ -16,19 +16,27 @@ interface SaleRow {
 }
 
 // A deal from before the building's approval was for whatever stood there earlier.
-const latestDeal = (dealType: "sale" | "jeonse") => `(
-  SELECT json_build_object('propertyType', d.property_type, 'areaM2', priced.area_m2, 'zoning', d.zoning)
-  FROM deal d, priced_areas(d) priced
-  WHERE d.pnu = p.pnu AND d.deal_type = '${dealType}' AND priced.is_main AND NOT d.is_canceled
-    AND d.property_type = coalesce($2, d.property_type)
+const latestDeal = (condition: string) => `(
+  SELECT json_build_object('propertyType', d.property_type, 'zoning', d.zoning,
+    'areaM2', nullif(CASE WHEN d.is_share THEN NULL WHEN d.property_type >= 'apartment' THEN d.area_m2 ELSE d.land_area_m2 END, 0))
+  FROM deal d
+  WHERE d.pnu = p.pnu AND ${condition} AND d.property_type = coalesce($2, d.property_type)
     AND d.contract_date::text >= coalesce(p.approval_date, '') COLLATE "C"
   ORDER BY d.contract_date DESC, d.id DESC LIMIT 1)`;
+
+/** Best first. A canceled or share sale still tells the type, but shares of land are sold under buildings too. */
+const TELLING_DEALS = [
+  "d.deal_type = 'sale' AND NOT (d.is_canceled OR d.is_share)",
+  "d.deal_type <> 'sale'",
+  "d.property_type <> 'land'",
+];
 
 const LOT = `
   SELECT p.pnu, p.area_m2 AS "areaM2", p.zoning, p.land_category AS "landCategory", p.actual_use AS "actualUse",
     (SELECT json_build_object('useClass', use_class, 'useName', use_name, 'isStrata', is_strata)
       FROM building WHERE id = p.building_id) AS building,
-    coalesce(${latestDeal("sale")}, ${latestDeal("jeonse")}) AS deal,
+    coalesce(${TELLING_DEALS.map(latestDeal).join(", ")}) AS deal,
+    EXISTS (SELECT FROM parcel_zone WHERE pnu = p.pnu AND is_label) AS "inRenewalZone",
     (SELECT max(newest_contract_date) FROM dong_summary WHERE in_dong(dong_code, left(p.pnu, 5))) AS "newestContractDate"
   FROM parcel p
   WHERE p.pnu = (SELECT current_code($1))`;
@@ -41,7 +49,7 @@ const salesWithin = (radiusM: number) => `
     FROM (
       SELECT sold.pnu, ${metersBetweenSql("subject.point", "sold.point")} AS meters
       FROM parcel subject JOIN marker sold ON sold.is_sales_only AND sold.point && ${boxAroundSql("subject.point", radiusM)}
-      WHERE subject.pnu = $1 ORDER BY meters OFFSET 0) near,
+      WHERE subject.pnu = $1 AND (sold.zone_id IS NOT NULL) = $7 ORDER BY meters OFFSET 0) near,
     LATERAL (
       SELECT d.id, d.contract_date, priced.area_m2
       FROM deal d, priced_areas(d) priced
@@ -84,6 +92,7 @@ export class ComparablesRepository {
       subject.propertyType,
       subject.areaM2,
       subject.zoning,
+      subject.inRenewalZone,
     ]);
   }
 }

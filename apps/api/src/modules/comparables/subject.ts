@@ -23,9 +23,10 @@ export interface LotFacts {
   /** The latest deal of what stands on the lot today; a sale, if there is one. */
   deal: {
     propertyType: PropertyType;
-    areaM2: number;
+    areaM2: number | null;
     zoning: string | null;
   } | null;
+  inRenewalZone: boolean;
   /** The newest contract loaded in the lot's district. */
   newestContractDate: IsoDate | null;
 }
@@ -80,5 +81,6 @@ export function subjectOf(
     basis: isUnit ? "exclusiveArea" : "landArea",
     areaM2,
     zoning: lot.zoning ?? lot.deal?.zoning ?? null,
+    inRenewalZone: lot.inRenewalZone,
   };
 }

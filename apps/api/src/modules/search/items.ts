@@ -66,6 +66,7 @@ export function foundItem({
 
 export function regionItem({
   name,
+  prefix,
   bbox: [west, south, east, north],
 }: Region): SearchItem {
   const words = name.split(" ");
@@ -84,5 +85,6 @@ export function regionItem({
     ),
     pnu: null,
     zoneId: null,
+    region: prefix,
   };
 }

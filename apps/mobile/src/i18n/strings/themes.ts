@@ -6,6 +6,14 @@ export const themes = defineStrings({
     overlaysNote: "Clinics, academies, restaurants, district rents and more",
     cases: "Exit and loss cases",
     rule: "Two sales in a row of one whole property. Profit is before tax, interest and fees.",
+    region: {
+      all: "All areas",
+      choose: "Choose an area",
+      name: "City, district or dong, in Korean",
+    },
+    district: "District",
+    purchaseDate: "Purchase date",
+    saleDate: "Sale date",
     kind: "Kind of case",
     saleYear: "Year of sale",
     allYears: "All years",
@@ -24,13 +32,21 @@ export const themes = defineStrings({
     heldBriefly: "Held under a month",
     none: "No cases here",
     noneAdvice:
-      "Try another kind or year. A case needs two sales placed on the same lot.",
+      "Try another area, kind or year. A case needs two sales placed on the same lot.",
   },
   ko: {
     overlays: "지도에서 테마 보기",
     overlaysNote: "병의원, 학원, 식음료, 상권 임대료 등",
     cases: "엑시트·손실 사례",
     rule: "같은 부동산을 통째로 사고판 연속된 두 거래예요. 손익은 세금·이자·수수료를 빼기 전 금액이에요.",
+    region: {
+      all: "전체 지역",
+      choose: "지역 선택",
+      name: "시·군·구 또는 동 이름",
+    },
+    district: "시군구",
+    purchaseDate: "매입일",
+    saleDate: "매도일",
     kind: "사례 구분",
     saleYear: "매도 연도",
     allYears: "전체 연도",
@@ -49,6 +65,6 @@ export const themes = defineStrings({
     heldBriefly: "1개월 미만 보유",
     none: "해당하는 사례가 없어요",
     noneAdvice:
-      "다른 구분이나 연도를 골라 보세요. 같은 필지에서 매매가 두 번 확인되어야 사례가 돼요.",
+      "다른 지역, 구분, 연도를 골라 보세요. 같은 필지에서 매매가 두 번 확인되어야 사례가 돼요.",
   },
 });

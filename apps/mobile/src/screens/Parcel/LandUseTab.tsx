@@ -10,7 +10,7 @@ import {
 } from "../../components";
 import { useFormat, useT } from "../../i18n";
 import { useRegisterWord } from "../../i18n/registerWords";
-import { RegisterFact } from "./RegisterFact";
+import { RegisterFacts, type Fact } from "./RegisterFacts";
 import { TabPage } from "./TabPage";
 import type { TabProps } from "./tabs";
 
@@ -29,49 +29,46 @@ export function LandUseTab({ parcel }: TabProps) {
       {text}
     </Text>
   );
+  const { landUse, secondLandUse, roadFrontage, slopeDeg } = parcel;
+  // Sales are reported with the zoning, which stands in where the land register is not loaded.
+  const report = landUse
+    ? undefined
+    : parcel.history.deals.items.find((deal) => deal.zoning);
+  const facts: Fact[] = [
+    [t("parcel.field.landCategory"), parcel.landCategory],
+    [
+      t("parcel.land.area"),
+      format.area(parcel.areaM2),
+      parcel.areaIsRegistered ? null : t("parcel.land.measured"),
+    ],
+    [
+      t("parcel.field.zoning"),
+      report?.zoning ?? landUse,
+      report &&
+        t("parcel.land.asReported", {
+          month: format.month(report.contractDate),
+        }),
+    ],
+    ...(secondLandUse
+      ? [[t("parcel.land.secondZoning"), secondLandUse] satisfies Fact]
+      : []),
+    [
+      t("parcel.land.frontage"),
+      roadFrontage && t(`parcel.land.road.${roadFrontage}`),
+    ],
+    [t("parcel.land.actualUse"), parcel.actualUse],
+    [t("parcel.land.shape"), parcel.shape],
+    [t("parcel.land.terrain"), parcel.terrain],
+    [
+      t("parcel.land.slope"),
+      slopeDeg === null ? null : `${format.number(slopeDeg, 1)}°`,
+      t("parcel.land.slopeNote"),
+    ],
+  ];
   return (
     <TabPage>
       <Section title={t("parcel.land.title")}>
-        <RegisterFact
-          label={t("parcel.field.landCategory")}
-          value={parcel.landCategory}
-        />
-        <FactRow
-          label={t("parcel.land.area")}
-          value={format.area(parcel.areaM2)}
-          note={parcel.areaIsRegistered ? null : t("parcel.land.measured")}
-        />
-        <RegisterFact label={t("parcel.field.zoning")} value={parcel.landUse} />
-        {parcel.secondLandUse ? (
-          <RegisterFact
-            label={t("parcel.land.secondZoning")}
-            value={parcel.secondLandUse}
-          />
-        ) : null}
-        <FactRow
-          label={t("parcel.land.frontage")}
-          value={
-            parcel.roadFrontage && t(`parcel.land.road.${parcel.roadFrontage}`)
-          }
-        />
-        <RegisterFact
-          label={t("parcel.land.actualUse")}
-          value={parcel.actualUse}
-        />
-        <RegisterFact label={t("parcel.land.shape")} value={parcel.shape} />
-        <RegisterFact label={t("parcel.land.terrain")} value={parcel.terrain} />
-        <FactRow
-          label={t("parcel.land.slope")}
-          value={parcel.slopeDeg}
-          format={(degrees: number) => `${format.number(degrees, 1)}°`}
-          note={parcel.slopeDeg === null ? null : t("parcel.land.slopeNote")}
-        />
-        <FactRow
-          label={t("parcel.land.address")}
-          value={copyable(parcel.address)}
-          note={parcel.roadAddress}
-        />
-        <FactRow label={t("parcel.field.pnu")} value={copyable(parcel.pnu)} />
+        <RegisterFacts facts={facts} />
       </Section>
       <Section title={t("parcel.land.plans")}>
         {parcel.plans.map(({ code, name, relation }) => (
@@ -90,6 +87,14 @@ export function LandUseTab({ parcel }: TabProps) {
         {parcel.plans.length === 0 && (
           <Footnote>{t("parcel.land.noPlans")}</Footnote>
         )}
+      </Section>
+      <Section title={t("parcel.land.address")}>
+        <FactRow
+          label={t("parcel.field.lot")}
+          value={copyable(parcel.address)}
+          note={parcel.roadAddress}
+        />
+        <FactRow label={t("parcel.field.pnu")} value={copyable(parcel.pnu)} />
       </Section>
     </TabPage>
   );

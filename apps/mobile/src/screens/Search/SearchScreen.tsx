@@ -1,27 +1,20 @@
 import { useIsFocused } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState } from "react";
-import { useRead } from "../../api";
 import { ReadState, Screen } from "../../components";
-import { useDebounced } from "../../hooks/useDebounced";
+import { useSearch } from "../../hooks/useSearch";
 import { useT } from "../../i18n";
 import { FoundGroup } from "./FoundGroup";
 import { SearchBox } from "./SearchBox";
 import { SearchStart } from "./SearchStart";
 import { useChooseResult } from "./useChooseResult";
 
-const TYPING_PAUSE_MS = 120;
-
 export function SearchScreen() {
   const t = useT();
   const choose = useChooseResult();
   const [text, setText] = useState("");
   const [isSubmitted, setSubmitted] = useState(false);
-  const typed = text.normalize().trim();
-  const query = useDebounced(typed, TYPING_PAUSE_MS);
-  const read = useRead("search", query ? { q: query } : null, {
-    keepPrevious: true,
-  });
+  const { typed, query, read } = useSearch(text);
 
   // The Search key opens a sole result, and otherwise leaves the choice to the user.
   const isSettled = useIsFocused() && query === typed && !read.isFetching;

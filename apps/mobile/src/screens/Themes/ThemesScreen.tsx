@@ -1,8 +1,9 @@
-import type { ThemeCaseDto } from "@piljido/domain";
+import type { SearchItem, ThemeCaseDto } from "@piljido/domain";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { usePagedRead } from "../../api";
 import {
+  ChipRow,
   ListEnd,
   OfflineBanner,
   Screen,
@@ -13,7 +14,9 @@ import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
 import { CaseFilters, countOf, type CaseChoice } from "./CaseFilters";
 import { CaseRow } from "./CaseRow";
+import { ExportCasesButton } from "./ExportCasesButton";
 import { OverlaysLink } from "./OverlaysLink";
+import { RegionChip } from "./RegionChip";
 
 /** A year's heading, or a case. */
 type Entry = number | ThemeCaseDto;
@@ -30,13 +33,31 @@ export function ThemesScreen() {
   const t = useT();
   const { gutter } = useLayout();
   const [choice, choose] = useState<CaseChoice>({});
-  const read = usePagedRead("themeCases", choice);
+  const [place, setPlace] = useState<SearchItem | null>(null);
+  const region = place?.region;
+  const read = usePagedRead("themeCases", { ...choice, region });
   // From the unfiltered list, so that the chips stay while another choice loads.
-  const years = usePagedRead("themeCases", {}).data?.years ?? [];
+  const years = usePagedRead("themeCases", { region }).data?.years ?? [];
   const entries = useMemo(() => byYear(read.items), [read.items]);
 
+  function choosePlace(next: SearchItem | null) {
+    setPlace(next);
+    // The new place may have no chip for the year.
+    choose({ kind: choice.kind });
+  }
+
   return (
-    <Screen title={t("common.tabs.ThemesTab")}>
+    <Screen
+      title={t("common.tabs.ThemesTab")}
+      actions={
+        read.items.length > 0 && (
+          <ExportCasesButton
+            query={{ ...choice, region }}
+            place={place?.title}
+          />
+        )
+      }
+    >
       <OfflineBanner cachedAt={read.cachedAt} />
       <FlashList
         data={entries}
@@ -73,6 +94,9 @@ export function ThemesScreen() {
           <>
             <OverlaysLink />
             <Section title={t("themes.cases")} note={t("themes.rule")}>
+              <ChipRow wrap>
+                <RegionChip value={place} onChange={choosePlace} />
+              </ChipRow>
               {years.length > 0 && (
                 <CaseFilters years={years} choice={choice} onChange={choose} />
               )}

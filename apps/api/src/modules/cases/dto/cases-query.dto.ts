@@ -6,6 +6,9 @@ import {
   PageQueryDto,
   YearParam,
 } from "../../../common/index.js";
+import { ParsedParam, Refusal } from "../../../common/query/param.js";
+
+const REGION = /^\d{2,10}$/;
 
 export class CasesQueryDto extends PageQueryDto implements ThemeCasesQuery {
   @EnumParam(CASE_KINDS)
@@ -16,4 +19,14 @@ export class CasesQueryDto extends PageQueryDto implements ThemeCasesQuery {
 
   @DongParam()
   readonly dong?: string;
+
+  @ParsedParam(
+    (text) =>
+      REGION.test(text) ? text : new Refusal("must be 2 to 10 digits"),
+    { type: String, pattern: REGION.source },
+    {
+      description: "What the PNUs of a province, district or dong start with.",
+    },
+  )
+  readonly region?: string;
 }

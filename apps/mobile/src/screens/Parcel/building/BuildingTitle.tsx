@@ -1,9 +1,9 @@
 import { ageInYears, type BuildingDto } from "@piljido/domain";
-import { FactRow, Footnote, Section, Tag, TagRow } from "../../../components";
+import { Section, Tag, TagRow } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
-import { RegisterFact } from "../RegisterFact";
+import { RegisterFacts, type Fact } from "../RegisterFacts";
 import { blockName } from "./blockName";
 
 /** The register's title section (표제부). */
@@ -31,13 +31,33 @@ export function BuildingTitle({ building }: { building: BuildingDto }) {
     [t("parcel.building.parking"), building.parkingSpaces, format.number],
     [t("parcel.building.lifts"), building.lifts, format.number],
   ];
-  const unknown = figures
-    .filter(([, value]) => value === null)
-    .map(([label]) => label);
   const storeys = dotted(
     floorsAbove !== null && t("parcel.building.above", { floors: floorsAbove }),
     !!floorsBelow && t("parcel.building.below", { floors: floorsBelow }),
   );
+  const date = building.underConstruction
+    ? constructionStartedOn
+    : approvalDate;
+  const age =
+    approvalDate && !building.underConstruction
+      ? t("parcel.building.age", { count: ageInYears(approvalDate, today) })
+      : null;
+  const facts: Fact[] = [
+    [t("parcel.field.buildingUse"), building.use],
+    [
+      t(
+        `parcel.building.${building.underConstruction ? "started" : "approved"}`,
+      ),
+      date && format.fullDate(date),
+      age,
+    ],
+    [t("parcel.building.storeys"), storeys],
+    [t("parcel.building.structure"), building.structure],
+    ...figures.map(([label, value, write]): Fact => [
+      label,
+      value === null ? null : write(value),
+    ]),
+  ];
 
   return (
     <Section
@@ -52,41 +72,7 @@ export function BuildingTitle({ building }: { building: BuildingDto }) {
           <Tag label={t("parcel.building.violation")} tone="danger" />
         )}
       </TagRow>
-      <RegisterFact
-        label={t("parcel.field.buildingUse")}
-        value={building.use}
-      />
-      {building.underConstruction ? (
-        <FactRow
-          label={t("parcel.building.started")}
-          value={constructionStartedOn}
-          format={format.fullDate}
-        />
-      ) : (
-        <FactRow
-          label={t("parcel.building.approved")}
-          value={approvalDate}
-          format={format.fullDate}
-          note={
-            approvalDate &&
-            t("parcel.building.age", { count: ageInYears(approvalDate, today) })
-          }
-        />
-      )}
-      <FactRow label={t("parcel.building.storeys")} value={storeys || null} />
-      <RegisterFact
-        label={t("parcel.building.structure")}
-        value={building.structure}
-      />
-      {figures.map(
-        ([label, value, write]) =>
-          value !== null && (
-            <FactRow key={label} label={label} value={write(value)} />
-          ),
-      )}
-      {unknown.length > 0 && (
-        <Footnote>{`${t("common.notDisclosed")}: ${unknown.join(", ")}`}</Footnote>
-      )}
+      <RegisterFacts facts={facts} />
     </Section>
   );
 }

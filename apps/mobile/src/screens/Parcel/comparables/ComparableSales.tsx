@@ -1,11 +1,11 @@
-import type { ComparableSale, ParcelDto } from "@piljido/domain";
-import MapPin from "lucide-react-native/icons/map-pin";
+import type { ComparableSale } from "@piljido/domain";
+import MapPinned from "lucide-react-native/icons/map-pinned";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Section, Tag, TagRow } from "../../../components";
 import { DealRow } from "../../../components/deals";
-import { dealTable } from "../../../components/deals/dealTable";
-import { ExportButton } from "../../../export";
+import { dealColumns } from "../../../components/deals/dealColumns";
+import { ExportButton, tableOf, type Column } from "../../../export";
 import { useFormat, useT, type Formatter } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { useRegisterWord } from "../../../i18n/registerWords";
@@ -13,6 +13,7 @@ import { highlightPlaces } from "../../../stores/mapSelection";
 import { SPACE } from "../../../theme";
 import { useFrameOnMap } from "../useFrameOnMap";
 import type { Comparison } from "./comparison";
+import { DongSalesLink } from "./DongSalesLink";
 
 /** A lot's first sale stands for it on the map. */
 function firstOnEachLot(sales: ComparableSale[]): ComparableSale[] {
@@ -34,16 +35,12 @@ function pinsOf(sales: ComparableSale[], format: Formatter) {
     id: sale.deal.id,
     lng: sale.lng,
     lat: sale.lat,
-    label: dotted(letterOf(sale, sales), format.shortDealPrice(sale.deal)),
+    letter: letterOf(sale, sales),
+    label: format.shortDealPrice(sale.deal),
   }));
 }
 
-export function ComparableSales({
-  parcel,
-  subject,
-  rule,
-  sales,
-}: Comparison & { parcel: ParcelDto }) {
+export function ComparableSales({ parcel, subject, rule, sales }: Comparison) {
   const t = useT();
   const format = useFormat();
   const word = useRegisterWord();
@@ -55,7 +52,8 @@ export function ComparableSales({
 
   const criteria = [
     t(`terms.propertyType.${subject.propertyType}`),
-    word(subject.zoning),
+    word(subject.zoning) ?? t("parcel.comparables.anyZoning"),
+    subject.inRenewalZone ? t("parcel.comparables.inZones") : null,
     `${t(`terms.basis.${subject.basis}`)} ${format.shortArea(subject.areaM2)} ±${format.percent(rule.sizeTolerancePct)}`,
     t("parcel.comparables.within", { distance: format.distance(rule.radiusM) }),
     rule.period && format.period(rule.period),
@@ -78,8 +76,19 @@ export function ComparableSales({
   }
 
   function table() {
-    const { header, rowOf } = dealTable(t);
-    return [header, ...sales.map(({ deal }) => rowOf(deal))];
+    const columns: Column<ComparableSale>[] = [
+      [t("parcel.comparables.column.pin"), (sale) => letterOf(sale, sales)],
+      [t("parcel.comparables.column.distance"), (sale) => sale.meters],
+      [
+        t("parcel.comparables.column.sizeDifference"),
+        (sale) => sale.sizeDifferencePct,
+      ],
+      ...dealColumns(t).map(([header, cell]): Column<ComparableSale> => [
+        header,
+        ({ deal }) => cell(deal),
+      ]),
+    ];
+    return tableOf(columns, sales);
   }
 
   const title = t("parcel.comparables.title");
@@ -100,7 +109,7 @@ export function ComparableSales({
       {sales.length > 0 && (
         <Button
           variant="secondary"
-          icon={MapPin}
+          icon={MapPinned}
           label={t("parcel.comparables.showAll")}
           onPress={() => frameOnMap([parcel, ...sales])}
           style={styles.showAll}
@@ -114,6 +123,7 @@ export function ComparableSales({
           note={whyChosen(sale)}
         />
       ))}
+      <DongSalesLink parcel={parcel} type={subject.propertyType} />
     </Section>
   );
 }

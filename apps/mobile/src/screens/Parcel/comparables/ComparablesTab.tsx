@@ -19,7 +19,8 @@ export function ComparablesTab({ parcel }: TabProps) {
     type: size?.propertyType ?? type,
     areaM2: size?.areaMax,
   });
-  const asksType = type !== undefined || read.data?.subject === null;
+  const shownType = type ?? read.data?.subject?.propertyType;
+  const asksType = !shownType && read.data !== undefined;
   return (
     <TabPage>
       {parcel.hasUnits && (
@@ -29,14 +30,17 @@ export function ComparablesTab({ parcel }: TabProps) {
           onChange={(next) => choose({ size: next })}
         />
       )}
-      {asksType && (
-        <SubjectTypes type={type} onChange={(next) => choose({ type: next })} />
+      {(asksType || type || (shownType && !parcel.hasUnits)) && (
+        <SubjectTypes
+          type={shownType}
+          onChange={(next) => choose({ type: next })}
+        />
       )}
       <ReadState read={read} banner={false}>
         {({ subject, ...found }) =>
           subject && (
             <>
-              <PriceRange subject={subject} {...found} />
+              <PriceRange parcel={parcel} subject={subject} {...found} />
               <ComparableSales parcel={parcel} subject={subject} {...found} />
             </>
           )

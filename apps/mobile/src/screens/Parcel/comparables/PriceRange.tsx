@@ -1,17 +1,32 @@
 import { toPyeong } from "@piljido/domain";
-import { StyleSheet } from "react-native";
-import { Card, Footnote, LedgerLine, Text } from "../../../components";
+import MapPinned from "lucide-react-native/icons/map-pinned";
+import { StyleSheet, View } from "react-native";
+import {
+  Card,
+  Footnote,
+  IconButton,
+  LedgerLine,
+  Text,
+} from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";
 import { Headline } from "../Headline";
 import { rangeOf } from "../rangeOf";
+import { useFrameOnMap } from "../useFrameOnMap";
 import type { Comparison } from "./comparison";
 import { PriceSpread } from "./PriceSpread";
 
-export function PriceRange({ subject, rule, sales, range }: Comparison) {
+export function PriceRange({
+  parcel,
+  subject,
+  rule,
+  sales,
+  range,
+}: Comparison) {
   const t = useT();
   const format = useFormat();
+  const frameOnMap = useFrameOnMap();
   if (!range) {
     return (
       <Card style={styles.tooFew}>
@@ -27,22 +42,34 @@ export function PriceRange({ subject, rule, sales, range }: Comparison) {
   }
 
   const { lowWon, medianWon, highWon } = range;
+  const dates = sales.map(({ deal }) => deal.contractDate).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
   const atSubjectSize = (won: number) =>
     format.shortMoney(won * toPyeong(subject.areaM2));
   return (
     <>
-      <Headline
-        label={t("parcel.comparables.median")}
-        figure={format.perPyeong(medianWon)}
-      >
-        <Text variant="caption" color="secondary">
-          {dotted(
-            t(`terms.basis.${subject.basis}`),
-            t("common.deals", { count: sales.length }),
-            rule.period && format.period(rule.period),
-          )}
-        </Text>
-      </Headline>
+      <View style={styles.lead}>
+        <View style={styles.figure}>
+          <Headline
+            label={t("parcel.comparables.median")}
+            figure={format.perPyeongAmount(medianWon)}
+          >
+            <Text variant="caption" color="secondary">
+              {dotted(
+                t(`terms.basis.${subject.basis}`),
+                t("common.deals", { count: sales.length }),
+                from && to && format.period({ from, to }),
+              )}
+            </Text>
+          </Headline>
+        </View>
+        <IconButton
+          icon={MapPinned}
+          color="accent"
+          label={t("common.showOnMap")}
+          onPress={() => frameOnMap([parcel, ...sales])}
+        />
+      </View>
       <Card>
         <PriceSpread
           prices={sales.map((sale) => sale.wonPerPyeong)}
@@ -64,4 +91,8 @@ export function PriceRange({ subject, rule, sales, range }: Comparison) {
   );
 }
 
-const styles = StyleSheet.create({ tooFew: { marginTop: SPACE.lg } });
+const styles = StyleSheet.create({
+  tooFew: { marginTop: SPACE.lg },
+  lead: { flexDirection: "row", alignItems: "center", marginRight: -SPACE.md },
+  figure: { flex: 1 },
+});

@@ -1,31 +1,48 @@
 import { WHOLE_PROPERTY_TYPES, type PropertyType } from "@piljido/domain";
-import { Chip, ChipRow, Section } from "../../../components";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipRow, Text } from "../../../components";
 import { useT } from "../../../i18n";
+import { SPACE } from "../../../theme";
 
 interface Props {
+  /** Missing where neither a deal nor a register tells what stands on the lot. */
   type: PropertyType | undefined;
   onChange: (type: PropertyType) => void;
 }
 
-/** Asks the user, where neither a deal nor a register tells what stands on the lot. */
+/** What to value the lot as: an old house is often bought for what could stand in its place. */
 export function SubjectTypes({ type, onChange }: Props) {
   const t = useT();
   return (
-    <Section
-      title={t("parcel.comparables.noSubject")}
-      note={t("parcel.comparables.noSubjectAdvice")}
-    >
-      <ChipRow wrap role="radiogroup" label={t("parcel.field.propertyType")}>
+    <View style={styles.types}>
+      <ChipRow
+        wrap={!type}
+        role="radiogroup"
+        label={t("parcel.field.propertyType")}
+      >
         {WHOLE_PROPERTY_TYPES.map((each) => (
           <Chip
             key={each}
             role="radio"
-            label={t(`terms.propertyType.${each}`)}
+            label={t(`map.propertyType.${each}`)}
             selected={each === type}
             onPress={() => onChange(each)}
           />
         ))}
       </ChipRow>
-    </Section>
+      {!type && (
+        <View style={styles.question}>
+          <Text variant="bodyStrong">{t("parcel.comparables.noSubject")}</Text>
+          <Text variant="caption" color="secondary">
+            {t("parcel.comparables.noSubjectAdvice")}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  types: { marginTop: SPACE.xs, marginBottom: -SPACE.sm },
+  question: { gap: 2, marginTop: SPACE.sm },
+});

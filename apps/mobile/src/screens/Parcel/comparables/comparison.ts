@@ -1,6 +1,7 @@
-import type { ComparablesDto } from "@piljido/domain";
+import type { ComparablesDto, ParcelDto } from "@piljido/domain";
 
-/** A reply that found something on the lot to compare. */
+/** A lot, and a reply that found something on it to compare. */
 export interface Comparison extends ComparablesDto {
+  parcel: ParcelDto;
   subject: NonNullable<ComparablesDto["subject"]>;
 }

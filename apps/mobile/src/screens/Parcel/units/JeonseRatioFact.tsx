@@ -1,5 +1,4 @@
-import type { DealDto, JeonseRatio, UnitSize } from "@piljido/domain";
-import { StyleSheet } from "react-native";
+import type { JeonseRatio, UnitSize } from "@piljido/domain";
 import { useRead } from "../../../api";
 import {
   Card,
@@ -8,17 +7,13 @@ import {
   ReadState,
   Text,
 } from "../../../components";
-import { DealRow } from "../../../components/deals";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
-import { SPACE } from "../../../theme";
-import { GrowingList } from "../GrowingList";
+import { DealsBehind } from "./DealsBehind";
+import { DepositBearings } from "./DepositBearings";
 import { FoldingFact } from "./FoldingFact";
-
-/** From here up, the trade speaks of a deposit at risk (깡통전세). */
-const HIGH_RATIO_PCT = 80;
-
-const isHigh = ({ pct }: JeonseRatio) => Math.round(pct) >= HIGH_RATIO_PCT;
+import { isHighRatio, mayBeHigh } from "./highRatio";
+import { useDepositBearings } from "./useDepositBearings";
 
 export function JeonseRatioFact({
   pnu,
@@ -32,30 +27,43 @@ export function JeonseRatioFact({
   const { propertyType: type, areaMin, areaMax } = size;
   const read = useRead("jeonseRatio", { pnu, type, areaMin, areaMax });
   const ratio = read.data?.ratio;
+  const bearings = useDepositBearings(pnu, size, ratio === null);
+  const { lease, prices = [] } = bearings.data ?? {};
+  const warns = ratio
+    ? isHighRatio(ratio.pct)
+    : prices.some((price) => lease && mayBeHigh(lease, price));
 
   function summary(): string {
     if (ratio)
       return dotted(
-        isHigh(ratio) && t("parcel.ratio.highTag"),
+        warns && t("parcel.ratio.highTag"),
         format.percent(ratio.pct),
       );
+    if (warns) return t("parcel.ratio.mayBeHigh");
     if (read.failure) return t(`common.failure.${read.failure}`);
     return t(read.data ? "parcel.ratio.tooFew" : "common.loading");
   }
-  const ink = ratio && (isHigh(ratio) ? "warning" : "text");
+  const ink = ratio ? "text" : "muted";
 
   return (
     <FoldingFact
       label={t("parcel.ratio.title")}
       value={summary()}
-      color={ink ?? "muted"}
+      color={warns ? "warning" : ink}
     >
       <ReadState read={read} banner={false}>
         {({ minimumDeals: minimum, months }) =>
           ratio ? (
             <Workings ratio={ratio} />
           ) : (
-            <Footnote>{t("parcel.ratio.needs", { minimum, months })}</Footnote>
+            <>
+              <Footnote>
+                {t("parcel.ratio.needs", { minimum, months })}
+              </Footnote>
+              <ReadState read={bearings} banner={false}>
+                {(found) => <DepositBearings {...found} />}
+              </ReadState>
+            </>
           )
         }
       </ReadState>
@@ -69,7 +77,7 @@ function Workings({ ratio }: { ratio: JeonseRatio }) {
   return (
     <>
       <Card>
-        {isHigh(ratio) && (
+        {isHighRatio(ratio.pct) && (
           <Text variant="captionStrong" color="warning">
             {t("parcel.ratio.high")}
           </Text>
@@ -96,19 +104,3 @@ function Workings({ ratio }: { ratio: JeonseRatio }) {
     </>
   );
 }
-
-function DealsBehind({ title, deals }: { title: string; deals: DealDto[] }) {
-  const t = useT();
-  return (
-    <>
-      <Text variant="captionStrong" color="secondary" style={styles.title}>
-        {dotted(title, t("common.deals", { count: deals.length }))}
-      </Text>
-      <GrowingList items={deals} first={3}>
-        {(deal) => <DealRow key={deal.id} deal={deal} />}
-      </GrowingList>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ title: { marginTop: SPACE.lg } });

@@ -5,19 +5,17 @@ import {
   type DealDto,
 } from "@piljido/domain";
 import type { TFunction } from "i18next";
-import type { Cell } from "../../export";
+import type { Column } from "../../export";
 import { isUnitDeal, placementOf } from "./wording";
 
-type Column = [header: string, cell: (deal: DealDto) => Cell | undefined];
-
 /** Deals as spreadsheet rows. Amounts and areas are plain numbers, so that they can be summed. */
-export function dealTable(t: TFunction) {
+export function dealColumns(t: TFunction): Column<DealDto>[] {
   const won = (name: string) => t("parcel.export.inWon", { name });
   const m2 = (name: string) => t("parcel.export.inM2", { name });
   const mark = (isSo?: boolean | null) => (isSo ? "Y" : null);
   const isSale = (deal: DealDto) => deal.dealType === "sale";
 
-  const columns: Column[] = [
+  return [
     [t("parcel.field.contractDate"), (deal) => deal.contractDate],
     [t("parcel.field.dong"), (deal) => deal.dongName],
     [
@@ -57,7 +55,7 @@ export function dealTable(t: TFunction) {
       (deal) =>
         isUnitDeal(deal) || deal.propertyType === "land" ? null : deal.areaM2,
     ],
-    ...PRICE_BASES.map((basis): Column => [
+    ...PRICE_BASES.map((basis): Column<DealDto> => [
       won(t(`parcel.perPyeongBy.${basis}`)),
       (deal) => {
         const price = deal.pricesPerPyeong.find((each) => each.basis === basis);
@@ -78,8 +76,4 @@ export function dealTable(t: TFunction) {
     [t("parcel.field.reportedLot"), (deal) => deal.reportedLot],
     [t("parcel.field.placement"), (deal) => placementOf(deal, t)],
   ];
-  return {
-    header: columns.map(([header]) => header),
-    rowOf: (deal: DealDto) => columns.map(([, cell]) => cell(deal) ?? null),
-  };
 }
