@@ -1,4 +1,5 @@
 export * from "./distance-sql.js";
+export * from "./geojson.js";
 export * from "./json-text.js";
 export * from "./paging.js";
 export * from "./query/dtos.js";

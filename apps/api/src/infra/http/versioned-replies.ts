@@ -4,30 +4,34 @@ import type { ApiConfig } from "../../config.js";
 import type { DataVersion } from "../database/data-version.js";
 import { isDocsRequest } from "./openapi.js";
 import { RELEASE } from "./release.js";
-import { acceptsGzip, encodeBody, type ReplyBody } from "./reply-body.js";
+import {
+  acceptedEncoding,
+  encodeBody,
+  type Encoding,
+  type ReplyBody,
+} from "./reply-body.js";
 import { ReplyCache } from "./reply-cache.js";
 
 const KEPT_HEADERS = ["content-type", "content-security-policy"];
 
 interface Miss {
   key: string;
-  mayGzip: boolean;
-  /** A version that was seen before the route read anything. */
-  versionBefore: string;
+  encoding: Encoding;
+  version: string;
 }
 
 function withEncoding(
   reply: FastifyReply,
-  { bytes, isGzip }: ReplyBody,
+  { bytes, encoding }: ReplyBody,
 ): Buffer {
-  if (isGzip) reply.header("content-encoding", "gzip");
+  if (encoding) reply.header("content-encoding", encoding);
   return bytes;
 }
 
 /**
  * Compresses replies, labels them with the data's version and keeps the latest.
- * A reply is labelled only if the version was the same before and after it was made,
- * and is reused only after a look-up that began after the new request came.
+ * The label was seen before the route read anything, so a reply is never older than its label.
+ * A reply is reused only after a look-up that began after the new request came.
  * A route opts out by setting its own Cache-Control.
  */
 export function addVersionedReplies(
@@ -50,8 +54,8 @@ export function addVersionedReplies(
   server.addHook("preHandler", async (request, reply) => {
     if (request.is404 || isDocsRequest(request)) return;
     reply.header("vary", "accept-encoding");
-    const mayGzip = acceptsGzip(request);
-    const key = `${mayGzip} ${request.url}`;
+    const encoding = acceptedEncoding(request);
+    const key = `${encoding} ${request.url}`;
     const cached = cache.get(key);
     const heldTags = request.headers["if-none-match"];
     const version = await (cached || heldTags
@@ -65,7 +69,7 @@ export function addVersionedReplies(
         .header("x-cache", "hit")
         .send(withEncoding(reply, cached));
     }
-    misses.set(request, { key, mayGzip, versionBefore: version });
+    misses.set(request, { key, encoding, version });
   });
 
   server.addHook("onSend", async (request, reply, payload) => {
@@ -73,24 +77,16 @@ export function addVersionedReplies(
     if (
       !miss ||
       reply.statusCode !== 200 ||
-      typeof payload !== "string" ||
+      !(typeof payload === "string" || Buffer.isBuffer(payload)) ||
       reply.hasHeader("cache-control")
     )
       return payload;
-    const [body, version] = await Promise.all([
-      encodeBody(payload, miss.mayGzip),
-      // The reply is still right without a label.
-      versions.current().catch(() => null),
-    ]);
-    if (version === miss.versionBefore) {
-      const headers = Object.fromEntries(
-        KEPT_HEADERS.map((name) => [name, String(reply.getHeader(name))]),
-      );
-      cache.set(miss.key, { ...body, version, headers });
-      label(reply, version);
-    } else {
-      reply.header("cache-control", "no-store");
-    }
-    return withEncoding(reply, body);
+    const { key, encoding, version } = miss;
+    const body = await encodeBody(payload, encoding);
+    const headers = Object.fromEntries(
+      KEPT_HEADERS.map((name) => [name, String(reply.getHeader(name))]),
+    );
+    cache.set(key, { ...body, version, headers });
+    return withEncoding(label(reply, version), body);
   });
 }

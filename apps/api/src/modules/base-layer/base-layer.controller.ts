@@ -14,7 +14,7 @@ export class BaseLayerController {
     summary: "Boundaries, their labels and stations, as GeoJSON",
     description: `Districts come at every zoom. From zoom ${DETAIL.minZoom} dongs and stations do too, and the box may cover ${DETAIL.maxKm2} km².`,
   })
-  find(@Query() query: BaseLayerQueryDto): Promise<string> {
+  find(@Query() query: BaseLayerQueryDto): Promise<Buffer> {
     return this.baseLayer.find(query);
   }
 }

@@ -1,12 +1,12 @@
 import { Injectable } from "@nestjs/common";
 import type { Bbox } from "@piljido/domain";
-import { featureCollectionSql } from "../../common/index.js";
+import { featureSql, readFeatureCollection } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
 
 const VIEW = "ST_MakeEnvelope($1, $2, $3, $4, 4326)";
 
 const FEATURES = `
-  SELECT ${featureCollectionSql("geom", "json_strip_nulls(json_build_object('id', id, 'kind', kind, 'name', name, 'lines', lines))")} AS body
+  SELECT ${featureSql("geom", "json_strip_nulls(json_build_object('id', id, 'kind', kind, 'name', name, 'lines', lines))")}
   FROM (
     SELECT part.kind || '-' || code AS id, part.kind, name, NULL::text[] AS lines, part.geom
     FROM boundary_outline outline JOIN boundary USING (code),
@@ -20,16 +20,11 @@ const FEATURES = `
 export class BaseLayerRepository {
   constructor(private readonly database: Database) {}
 
-  async features(
-    bbox: Bbox,
-    zoom: number,
-    withStations: boolean,
-  ): Promise<string> {
-    const { body } = await this.database.one<{ body: string }>(FEATURES, [
+  features(bbox: Bbox, zoom: number, withStations: boolean): Promise<Buffer> {
+    return readFeatureCollection(this.database, FEATURES, [
       ...bbox,
       zoom,
       withStations,
     ]);
-    return body;
   }
 }

@@ -9,7 +9,7 @@ export const DETAIL = { minZoom: 12, maxKm2: 10_000 };
 export class BaseLayerService {
   constructor(private readonly repository: BaseLayerRepository) {}
 
-  find({ bbox, zoom }: BaseLayerQueryDto): Promise<string> {
+  find({ bbox, zoom }: BaseLayerQueryDto): Promise<Buffer> {
     const isDetailed = zoom >= DETAIL.minZoom;
     if (isDetailed && bboxAreaM2(bbox) > DETAIL.maxKm2 * M2_PER_KM2)
       throw new BadRequestException(

@@ -15,7 +15,7 @@ export class MarkersController {
     summary: "One GeoJSON point for each parcel with matching deals",
     description: `Empty below zoom ${MIN_ZOOM.markers}. \`dealTypes\` defaults to \`sale\`. The box includes its west and north edges only, so neighbouring boxes share no marker.`,
   })
-  list(@Query() query: MarkersQueryDto): Promise<string> {
+  list(@Query() query: MarkersQueryDto): Promise<Buffer> {
     return this.markers.list(query);
   }
 }

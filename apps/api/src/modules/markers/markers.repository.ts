@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { MarkersQuery } from "@piljido/domain";
+import { readFeatureCollection } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
 import { SqlValues } from "../../infra/database/sql-values.js";
 
@@ -20,7 +21,7 @@ export class MarkersRepository {
   constructor(private readonly database: Database) {}
 
   /** The features that the loader wrote, for every property type and year. */
-  prepared(query: MarkersQuery, isSalesOnly: boolean): Promise<string> {
+  prepared(query: MarkersQuery, isSalesOnly: boolean): Promise<Buffer> {
     const sql = new SqlValues();
     return this.collect(
       `SELECT feature FROM marker WHERE ${isSalesOnly ? "" : "NOT"} is_sales_only AND ${placeConditions(query, sql)}`,
@@ -28,7 +29,7 @@ export class MarkersRepository {
     );
   }
 
-  filtered(query: MarkersQuery): Promise<string> {
+  filtered(query: MarkersQuery): Promise<Buffer> {
     const { types, dealTypes, from, to } = query;
     const sql = new SqlValues();
     const conditions = [
@@ -46,14 +47,12 @@ export class MarkersRepository {
     );
   }
 
-  private async collect(
-    features: string,
-    { values }: SqlValues,
-  ): Promise<string> {
-    const { list } = await this.database.one<{ list: string | null }>(
-      `SELECT string_agg(feature, ',') AS list FROM (${features}) features`,
+  /** Markers are so short that sending each as a row costs more than joining them in SQL. */
+  private collect(features: string, { values }: SqlValues): Promise<Buffer> {
+    return readFeatureCollection(
+      this.database,
+      `SELECT string_agg(feature, ',') AS feature FROM (${features}) features HAVING count(*) > 0`,
       values,
     );
-    return `{"type":"FeatureCollection","features":[${list ?? ""}]}`;
   }
 }

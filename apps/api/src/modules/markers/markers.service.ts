@@ -3,19 +3,17 @@ import {
   DEAL_TYPES,
   MIN_ZOOM,
   PROPERTY_TYPES,
-  type MarkersDto,
   type MarkersQuery,
 } from "@piljido/domain";
+import { featureCollection } from "../../common/index.js";
 import { MarkersRepository } from "./markers.repository.js";
-
-const NO_MARKERS: MarkersDto = { type: "FeatureCollection", features: [] };
 
 @Injectable()
 export class MarkersService {
   constructor(private readonly repository: MarkersRepository) {}
 
-  async list(query: MarkersQuery): Promise<string> {
-    if (query.zoom < MIN_ZOOM.markers) return JSON.stringify(NO_MARKERS);
+  async list(query: MarkersQuery): Promise<Buffer> {
+    if (query.zoom < MIN_ZOOM.markers) return featureCollection([]);
 
     const { types = PROPERTY_TYPES, dealTypes = ["sale"], from, to } = query;
     const isSalesOnly = dealTypes.every((type) => type === "sale");

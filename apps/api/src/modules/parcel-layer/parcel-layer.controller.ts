@@ -14,7 +14,7 @@ export class ParcelLayerController {
     description:
       "Each carries its land category, assessed price, building age and use, and slope, where known.",
   })
-  get(@Query() { bbox }: BboxQueryDto): Promise<string> {
+  get(@Query() { bbox }: BboxQueryDto): Promise<Buffer> {
     return this.layer.geoJson(bbox);
   }
 }

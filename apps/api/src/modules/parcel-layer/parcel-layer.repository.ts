@@ -6,7 +6,7 @@ import {
   type Bbox,
   type IsoDate,
 } from "@piljido/domain";
-import { featureCollectionSql } from "../../common/index.js";
+import { featureSql, readFeatureCollection } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
 
 const BAND_STARTS_IN_YEARS = [30, 20, 10];
@@ -28,7 +28,7 @@ const CATEGORY = `CASE land_category
   ELSE to_json(land_category)::text END`;
 
 // || gives null for an unknown value, which concat() then leaves out with its key.
-const PROPERTIES = `concat(
+const PROPERTIES = `
   '{"pnu":"', pnu, '"',
   ',"landCategory":' || ${CATEGORY},
   ',"wonPerM2":' || won_per_m2::text,
@@ -36,29 +36,26 @@ const PROPERTIES = `concat(
   ${AGE_BAND},
   ',"use":"' || use_class || '"',
   ',"slopeDeg":' || slope_deg::text,
-  '}')`;
+  '}'`;
 
-const BOX = "ST_MakeEnvelope($1, $2, $3, $4, 4326)";
+// As a subquery the box is made once, and the planner keeps one plan for every view.
+const BOX = "(SELECT ST_MakeEnvelope($1, $2, $3, $4, 4326))";
 
-// Only outlines on the box's edge need the exact test.
+// Only outlines on the box's edge need the exact test. ST_Intersects would convert each one for GEOS.
 const LAYER = `
-  SELECT ${featureCollectionSql("geom", PROPERTIES)} AS body
+  SELECT ${featureSql("geom", PROPERTIES)}
   FROM parcel
   WHERE geom && ${BOX} AND retired_on IS NULL
-    AND CASE WHEN geom @ ${BOX} THEN true ELSE ST_Intersects(${BOX}, geom) END`;
+    AND CASE WHEN geom @ ${BOX} THEN true ELSE ST_DWithin(${BOX}, geom, 0) END`;
 
 @Injectable()
 export class ParcelLayerRepository {
   constructor(private readonly database: Database) {}
 
-  async geoJson(bbox: Bbox, today: IsoDate): Promise<string> {
+  geoJson(bbox: Bbox, today: IsoDate): Promise<Buffer> {
     const cutoffs = BAND_STARTS_IN_YEARS.map(
       (years) => `${Number(today.slice(0, 4)) - years}${today.slice(4)}`,
     );
-    const { body } = await this.database.one<{ body: string }>(LAYER, [
-      ...bbox,
-      ...cutoffs,
-    ]);
-    return body;
+    return readFeatureCollection(this.database, LAYER, [...bbox, ...cutoffs]);
   }
 }

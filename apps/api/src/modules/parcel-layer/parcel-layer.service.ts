@@ -7,7 +7,7 @@ export class ParcelLayerService {
   constructor(private readonly layer: ParcelLayerRepository) {}
 
   /** A `ParcelLayerDto` as text. */
-  geoJson(bbox: Bbox): Promise<string> {
+  geoJson(bbox: Bbox): Promise<Buffer> {
     return this.layer.geoJson(bbox, koreanDate(new Date()));
   }
 }

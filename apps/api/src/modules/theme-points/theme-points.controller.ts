@@ -15,7 +15,7 @@ export class ThemePointsController {
     description:
       "Shops are one point for each lot and theme. Rent districts are outlines.",
   })
-  inBox(@Query() query: ThemePointsQueryDto): Promise<string> {
+  inBox(@Query() query: ThemePointsQueryDto): Promise<Buffer> {
     return this.points.inBox(query);
   }
 }

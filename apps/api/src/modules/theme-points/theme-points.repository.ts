@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { ThemePoiQuery } from "@piljido/domain";
-import { featureCollectionSql } from "../../common/index.js";
+import { featureSql, readFeatureCollection } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
 
 const BOX = "ST_MakeEnvelope($2, $3, $4, $5, 4326)";
@@ -30,8 +30,8 @@ const RENT_DISTRICTS = `
     ORDER BY quarter DESC LIMIT 1) newest
   WHERE 'rent' = ANY ($1) AND ST_Intersects(geom, ${BOX})`;
 
-const COLLECTION = `
-  SELECT ${featureCollectionSql("shape", "properties")} AS json FROM (
+const FEATURES = `
+  SELECT ${featureSql("shape", "properties")} FROM (
     SELECT point AS shape, json_build_object(${PROPERTIES}) AS properties FROM (${LOTS} UNION ALL ${AGENCIES}) points
     UNION ALL
     SELECT geom, json_build_object(${PROPERTIES}, 'rentWonPerM2', won_per_m2, 'quarter', quarter)
@@ -41,9 +41,7 @@ const COLLECTION = `
 export class ThemePointsRepository {
   constructor(private readonly database: Database) {}
 
-  async inBox({ theme, bbox }: ThemePoiQuery): Promise<string> {
-    return (
-      await this.database.one<{ json: string }>(COLLECTION, [theme, ...bbox])
-    ).json;
+  inBox({ theme, bbox }: ThemePoiQuery): Promise<Buffer> {
+    return readFeatureCollection(this.database, FEATURES, [theme, ...bbox]);
   }
 }
