@@ -50,6 +50,13 @@ beforeAll(async () => {
 });
 afterAll(() => api.close());
 
+test("a thin strip across a city counts each of its buildings once", async () => {
+  const { body } = await api.get(
+    "/layers/age?polygon=126.8,37.3998;127.2,37.5998;127.2,37.6002;126.8,37.4002",
+  );
+  expect(body.bands.map(({ count }) => count)).toEqual([1, 0, 1, 1, 0]);
+});
+
 test("buildings of 5, 25 and 35 years give a third each, with unknown ages apart", async () => {
   const ages = await around(127);
   expect(ages.bands.map(({ band, pct }) => [band, Math.round(pct)])).toEqual([
