@@ -1,20 +1,10 @@
-import { SetupError, withConnection } from "@piljido/database";
+import { requireMigrated, SetupError, withConnection } from "@piljido/database";
 import { readConfig } from "./config.js";
 import { startApi } from "./server.js";
 
-async function requireSchema(databaseUrl: string): Promise<void> {
-  const { rowCount } = await withConnection(databaseUrl, (client) =>
-    client.query("SELECT WHERE to_regclass('publication') IS NOT NULL"),
-  );
-  if (rowCount === 0)
-    throw new SetupError(
-      "The database at DATABASE_URL has no data yet. Run `npm run load -- PATH` first.",
-    );
-}
-
 try {
   const config = readConfig(process.env);
-  await requireSchema(config.databaseUrl);
+  await withConnection(config.databaseUrl, requireMigrated);
   const api = await startApi(config);
   await new Promise((stop) =>
     process.once("SIGINT", stop).once("SIGTERM", stop),
