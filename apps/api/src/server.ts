@@ -38,6 +38,8 @@ function createAdapter(config: ApiConfig): FastifyAdapter {
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
     requestTimeout: 10_000,
+    // Frees the reply of a client that has stopped reading.
+    connectionTimeout: 30_000,
     return503OnClosing: false,
     // Long enough that the routes' own checks refuse a value, by name.
     routerOptions: { maxParamLength: 16_384 },
