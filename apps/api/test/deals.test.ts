@@ -55,11 +55,10 @@ beforeAll(async () => {
     ),
   );
   await api.insert("zone", zoneRow("naru-1"));
-  await api.insert("parcel_zone", {
-    pnu: HOUSE,
-    zone_id: "naru-1",
-    is_label: false,
-  });
+  await api.query(
+    `INSERT INTO zone_deal SELECT 'naru-1', contract_date, id, pnu, confirmed_on, property_type, deal_type, false FROM deal WHERE pnu = $1`,
+    [HOUSE],
+  );
   await api.insert("zone_alias", { alias: "earlier", zone_id: "naru-1" });
   await api.insert("region_successor", { old_code: OLD_DONG, new_code: DONG });
 });
@@ -103,6 +102,8 @@ test.each([
   [`pnu=${FLATS}&types=&from=`, ["sale", "rent"]],
   ["zoneId=naru-1", ["house", "share"]],
   ["zoneId=earlier", ["house", "share"]],
+  ["zoneId=naru-1&placement=inferred", ["house"]],
+  ["zoneId=naru-1&to=2023&areaMin=300", ["share"]],
   ["zoneId=unknown", []],
   [`dong=${OLD_DONG}&onMap=false`, ["lost"]],
   [`dong=${DONG}&types=detached,land`, ["house", "share"]],

@@ -5,22 +5,39 @@ import { SqlValues } from "../../infra/database/sql-values.js";
 import { dealConditions } from "./deal-filter.js";
 import { newestDealsSql, type DealRow } from "./deal-row.js";
 
-function conditionsOf(query: DealsQuery, sql: SqlValues): string[] {
-  const { pnu, dong, zoneId, placement, onMap, areaMin, areaMax } = query;
-  const zone = zoneId && sql.add(zoneId);
+/** Conditions on columns that `deal` has and `zone_deal` lacks. */
+function detailConditions(
+  { placement, onMap, areaMin, areaMax }: DealsQuery,
+  sql: SqlValues,
+): string[] {
   return [
-    pnu && `d.pnu = (SELECT current_code(${sql.add(pnu)}))`,
-    dong && `d.dong_code = (SELECT current_code(${sql.add(dong)}))`,
-    zone &&
-      `d.pnu IN (
-        SELECT pnu FROM parcel_zone
-        WHERE zone_id = coalesce((SELECT zone_id FROM zone_alias WHERE alias = ${zone}), ${zone}))`,
-    placement && `d.placement = ANY (${sql.add(placement)})`,
-    onMap !== undefined && (onMap ? "d.on_map" : "NOT d.on_map"),
-    areaMin !== undefined && `d.area_m2 >= ${sql.add(areaMin)}`,
-    areaMax !== undefined && `d.area_m2 <= ${sql.add(areaMax)}`,
-    ...dealConditions(query, sql),
+    placement && `placement = ANY (${sql.add(placement)})`,
+    onMap !== undefined && (onMap ? "on_map" : "NOT on_map"),
+    areaMin !== undefined && `area_m2 >= ${sql.add(areaMin)}`,
+    areaMax !== undefined && `area_m2 <= ${sql.add(areaMax)}`,
   ].filter((condition) => typeof condition === "string");
+}
+
+/** A FROM and WHERE for the matching rows, named `d`. An index holds each list in its order. */
+function sourceOf(query: DealsQuery, sql: SqlValues): string {
+  const { pnu, dong, zoneId } = query;
+  const details = detailConditions(query, sql);
+  const from = (table: string, ...conditions: string[]) =>
+    `FROM ${table} d WHERE ${[...conditions, ...dealConditions(query, sql)].join(" AND ")}`;
+  if (!zoneId)
+    return from(
+      "deal",
+      `d.${pnu ? "pnu" : "dong_code"} = (SELECT current_code(${sql.add(pnu ?? dong)}))`,
+      ...details,
+    );
+  const zone = sql.add(zoneId);
+  return from(
+    "zone_deal",
+    `d.zone_id = coalesce((SELECT zone_id FROM zone_alias WHERE alias = ${zone}), ${zone})`,
+    details.length > 0
+      ? `EXISTS (SELECT FROM deal WHERE id = d.id AND ${details.join(" AND ")})`
+      : "true",
+  );
 }
 
 @Injectable()
@@ -36,12 +53,10 @@ export class DealsRepository {
     const follows = after
       ? `(d.contract_date, d.id) < (${sql.add(after[0])}::date, ${sql.add(after[1])}::code)`
       : "true";
-    // No index holds a zone's deals in order, so they are read once for both the count and the page.
+    const source = sourceOf(query, sql);
     return this.database.one(
-      `WITH matching AS ${query.zoneId ? "" : "NOT"} MATERIALIZED (
-         SELECT id, contract_date FROM deal d WHERE ${conditionsOf(query, sql).join(" AND ")})
-       SELECT (SELECT count(*) FROM matching) AS total,
-         ${newestDealsSql(`FROM matching d WHERE ${follows}`, sql.add(limit))} AS rows`,
+      `SELECT (SELECT count(*) ${source}) AS total,
+         ${newestDealsSql(`${source} AND ${follows}`, sql.add(limit))} AS rows`,
       sql.values,
     );
   }

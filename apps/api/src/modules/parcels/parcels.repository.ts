@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import type { ParcelDto } from "@piljido/domain";
 import { boxAroundSql, metersBetweenSql } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
+import { LINK_FIELDS } from "../zones/zone-row.js";
 import { HISTORY, type HistoryRow } from "./history.sql.js";
 
 const STATION_REACH_M = 2000;
@@ -34,8 +35,7 @@ const ASSESSED_PRICES = `
 
 const ZONES = `
   SELECT min(z.id) FILTER (WHERE link.is_label) AS label,
-    coalesce(json_agg(json_build_object(
-      'id', z.id, 'name', z.name, 'projectType', z.project_type, 'method', z.method, 'stage', z.stage, 'status', z.status)
+    coalesce(json_agg(json_build_object(${LINK_FIELDS})
       ORDER BY link.is_label DESC, z.is_live DESC, z.area_m2, z.id), '[]') AS links
   FROM parcel_zone link JOIN zone z ON z.id = link.zone_id
   WHERE link.pnu = p.pnu`;
