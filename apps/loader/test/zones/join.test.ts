@@ -22,7 +22,7 @@ describe("one zone for each project", () => {
           자치구: "새빛구",
           추진단계: "기획완료",
           공급세대: "1,200세대",
-          면적: "980 ㎡",
+          면적: "98,000 ㎡",
           자료기준일: "2024.05.31",
         },
       ]),
@@ -39,7 +39,7 @@ describe("one zone for each project", () => {
         method: "redevelopment",
         stage: "implementationApproved",
         total_households: 900,
-        area_m2: 980,
+        area_m2: 98_000,
         contractors: ["GS건설", "DL이앤씨"],
         facts: { proportionalRatePct: 104.5 },
         stage_dates: [
@@ -67,6 +67,48 @@ describe("one zone for each project", () => {
       ["redevelopment", true],
       ["streetHousing", true],
     ]);
+  });
+
+  it.each([
+    [
+      "가람동1번지일대",
+      { 사업장명: "(임시)가람동1,37번지 일대", 진행단계: "정비계획 수립" },
+    ],
+    [
+      "가람19차,25차",
+      {
+        사업장명: "가람25차아파트",
+        대표지번: "가람동 9",
+        진행단계: "추진위원회승인",
+        운영구분: "일시중단",
+      },
+    ],
+    ["솔동7단지", { 사업장명: "솔동7단지", 대표지번: "나루동 1" }],
+    ["가람3-1", { 사업장명: "가람3재정비촉진3-1구역", 대표지번: "가람동 1-1" }],
+  ])("lists %s once beside another page of its site", async (name, page) => {
+    const files = {
+      "progress_202603.csv": progress({ ZONE_NM: name }),
+      "sites_202604.csv": sites(page),
+    };
+    expect(await zonesOf(files)).toMatchObject([
+      { name, stage: "association", status: "active" },
+    ]);
+  });
+
+  it("leaves out an area that cannot hold the planned homes", async () => {
+    const plan = {
+      사업명: "가람동 1 일대",
+      사업세부분류: "신속통합기획",
+      자치구: "새빛구",
+      추진단계: "기획완료",
+      면적: "128 ㎡",
+    };
+    expect(
+      await zonesOf({
+        "progress.csv": progress({}),
+        "plans.csv": zonePlanTable([plan]),
+      }),
+    ).toMatchObject([{ total_households: 900, area_m2: null }]);
   });
 
   it("calls a site suspended after ten years of construction", async () => {

@@ -2,7 +2,12 @@ import { groupBy, onlyOne } from "../../collections.js";
 import { byTrust, listsProjects } from "../sources.js";
 import type { ProjectRow } from "./model.js";
 import { byNewestRow } from "./prepare.js";
-import { areDistinct, SIGNS, type RowTest } from "./same-project.js";
+import {
+  areDistinct,
+  isLeftBehindBy,
+  SIGNS,
+  type RowTest,
+} from "./same-project.js";
 
 /** The rows of one project, newest first. */
 export type Group = [ProjectRow, ...ProjectRow[]];
@@ -21,6 +26,14 @@ export function leadRow(rows: Group): ProjectRow {
           Number(!a.method) - Number(!b.method),
       )[0] ?? rows[0]
   );
+}
+
+/** Without the pages of an earlier site, whose stage and plan are not this project's. */
+export function ownRows(rows: Group): Group {
+  const [first = rows[0], ...others] = rows.filter(
+    (row) => !rows.some((other) => isLeftBehindBy(row, other)),
+  );
+  return [first, ...others];
 }
 
 function anyPair(a: ProjectRow[], b: ProjectRow[], test: RowTest): boolean {

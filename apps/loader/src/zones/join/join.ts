@@ -1,7 +1,7 @@
 import { groupBy } from "../../collections.js";
 import { listsProjects } from "../sources.js";
 import { assignOutlines } from "./assign-outlines.js";
-import { attachRows, groupRows } from "./group-rows.js";
+import { attachRows, groupRows, ownRows } from "./group-rows.js";
 import { assignIds } from "./ids.js";
 import type { Geography } from "./match-outline.js";
 import { mergeZone, type MergedZone } from "./merge.js";
@@ -34,7 +34,7 @@ export function joinZones(
     recordsByName: groupBy(records, ({ nameKey }) => nameKey || null),
   };
   const zones = projects.map((project) => ({
-    ...mergeZone(project, context),
+    ...mergeZone({ ...project, rows: ownRows(project.rows) }, context),
     id: ids.get(project.rows) ?? "",
     row_keys: project.rows.map(({ key }) => key),
   }));

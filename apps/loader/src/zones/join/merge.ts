@@ -81,6 +81,24 @@ function supplyOf(rows: Group) {
   return { total, samePlan, bySize: bySize ?? [] };
 }
 
+/** Land for each new home, in m². Downtown 재개발 may plan offices and hardly a home, so only 재건축 has a top. */
+const M2_PER_HOME = { least: 2, mostInReconstruction: 1000 };
+
+/** Tables slip a digit or two, so an area that cannot hold the planned homes gives way to the next. */
+function statedArea(
+  rows: Group,
+  method: ProjectMethod | null,
+  homes: number | null,
+): number | null {
+  const most =
+    method === "reconstruction" ? M2_PER_HOME.mostInReconstruction : Infinity;
+  const isPossible = ({ areaM2 }: ProjectRow) =>
+    !areaM2 ||
+    !homes ||
+    (areaM2 >= M2_PER_HOME.least * homes && areaM2 <= most * homes);
+  return newest(rows.filter(isPossible), "areaM2");
+}
+
 function sourcesOf({ rows, match }: Project): ZoneFacts["sources"] {
   const cited = rows.map((row) => ({
     name: sourceNameOf(row),
@@ -135,7 +153,9 @@ export function mergeZone(
     stage_date: stageDates.find((dated) => dated.stage === stage)?.date ?? null,
     stage_dates: stageDates,
     // Tables often give the building site alone, without its roads and parks.
-    area_m2: match ? Math.round(match.outline.areaM2) : newest(rows, "areaM2"),
+    area_m2: match
+      ? Math.round(match.outline.areaM2)
+      : statedArea(rows, method, supply.total),
     total_households: supply.total,
     general_sale_units: newest(supply.samePlan, "generalSaleUnits"),
     member_sale_units: newest(supply.samePlan, "memberSaleUnits"),

@@ -21,6 +21,7 @@ export function nameKey(name: string, district = ""): string {
     .replace(/(?<=[가-힣])[\d·.,]+(?=동\d)/, (part) =>
       namesALot(name) ? "" : part,
     )
+    .replace(/(?<!\d)(\d+)재정비촉진(지구)?(?=\1-\d)/, "")
     .replace(CUT_OFF_WORD, "")
     .replace(GENERIC_WORDS, "")
     .replace(/(?<!홍)제(?=\d)/g, "")
@@ -36,6 +37,14 @@ function numbersIn(key: string): string {
 
 function wordsIn(key: string): string {
   return key.replace(/(?<=\d)(차|단지)|[^가-힣A-Z]/g, "");
+}
+
+/** 가람19차,25차 is made of 가람19차 and 가람25차, and 가람5-10,11 of 가람5-10 and 가람5-11. */
+export function isListedIn(part: string, whole: string): boolean {
+  const [, place, list] =
+    /^(.*?)(\d+(?:[차,]+\d+)+)(차|단지)?$/.exec(whole) ?? [];
+  const bare = part.replace(/(?<=\d)(차|단지)$/, "");
+  return !!list?.match(/\d+/g)?.some((number) => `${place}${number}` === bare);
 }
 
 /** 장위8 and 장위9: neighbours, whatever else they share. */

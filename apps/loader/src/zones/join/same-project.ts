@@ -8,7 +8,13 @@ import {
   shareAny,
   type ProjectRow,
 } from "./model.js";
-import { areAlike, areSiblings, isUmbrellaOf, namesALot } from "./names.js";
+import {
+  areAlike,
+  areSiblings,
+  isListedIn,
+  isUmbrellaOf,
+  namesALot,
+} from "./names.js";
 
 export type RowTest = (a: ProjectRow, b: ProjectRow) => boolean;
 
@@ -51,6 +57,19 @@ const couldBeOne: RowTest = (a, b) =>
   !areSiblings(a.nameKey, b.nameKey) &&
   areOfOneTime(a, b);
 
+/** The site list keeps the page of a site that was later split, or joined with its neighbour. */
+export const isLeftBehindBy: RowTest = (page, project) =>
+  seriesOf(page.source) === "seoul-sites" &&
+  isSameMethod(page, project) &&
+  (page.stage === "candidate"
+    ? isListedIn(project.nameKey, page.nameKey) && sameLot(page, project)
+    : page.status === "suspended" &&
+      isEarly(page) &&
+      isListedIn(page.nameKey, project.nameKey) &&
+      sameDong(page, project));
+const wasRedrawn: RowTest = (a, b) =>
+  isLeftBehindBy(a, b) || isLeftBehindBy(b, a);
+
 /** Signs that two rows of one district are one project, strongest first. */
 export const SIGNS: RowTest[] = [
   (a, b) => sameName(a, b) && sameLot(a, b),
@@ -62,7 +81,10 @@ export const SIGNS: RowTest[] = [
       sameApproval(a, b) ||
       /\d$/.test(a.nameKey)) &&
     couldBeOne(a, b),
-  (a, b) => sameLotNumber(a, b) && likeName(a, b) && couldBeOne(a, b),
+  (a, b) =>
+    sameLotNumber(a, b) &&
+    (sameName(a, b) || likeName(a, b)) &&
+    couldBeOne(a, b),
   (a, b) =>
     sameLot(a, b) &&
     a.stage === b.stage &&
@@ -74,6 +96,7 @@ export const SIGNS: RowTest[] = [
     sameArea(a, b) && (sameDong(a, b) || likeName(a, b)) && couldBeOne(a, b),
   (a, b) =>
     sameDong(a, b) && (likeName(a, b) || samePlan(a, b)) && couldBeOne(a, b),
+  wasRedrawn,
   // A table's next edition renamed it.
   (a, b) =>
     a.source === b.source &&
@@ -98,5 +121,5 @@ export const areDistinct: RowTest = (a, b) => {
   const isRepeat = sameLot(a, b)
     ? sameName(a, b) || likeName(a, b) || isEarlierPage(a, b)
     : sameName(a, b) && lacksLot(a, b) && sameArea(a, b);
-  return !isRepeat;
+  return !isRepeat && !wasRedrawn(a, b);
 };
