@@ -40,8 +40,24 @@ describeOnSeoul("zones", () => {
     expect((await onlyZone("마천1재정비")).areaM2).toBeGreaterThan(140_000);
   });
 
+  it.each(["신사동200", "목동7단지", "신반포 25차"])(
+    "lists %s once",
+    async (words) => {
+      expect((await onlyZone(words)).status).toBe("active");
+    },
+  );
+
+  it("estimates no house, and nothing appraised before the loaded sales", async () => {
+    const { id } = await onlyZone("장위14");
+    const estimates = await getAll(`/zones/${id}/estimates`);
+    expect(new Set(estimates.map((each) => each.propertyType))).toEqual(
+      new Set(["villa"]),
+    );
+    expect((await onlyZone("노량진1")).entitlement).toBeNull();
+  });
+
   it("values villas within 18%, a quarter better than the dong's median", async () => {
-    const { accuracy } = (await onlyZone("노량진1")).entitlement;
+    const { accuracy } = (await onlyZone("장위14")).entitlement;
     const villas = accuracy.find(
       ({ propertyType }) => propertyType === "villa",
     );

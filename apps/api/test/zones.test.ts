@@ -30,6 +30,7 @@ const estimate = (main, won) => ({
   appraisal_won: won,
   low_won: won * 0.8,
   high_won: won * 1.2,
+  valued_on: "2026-06-30",
 });
 
 beforeAll(async () => {
@@ -73,7 +74,7 @@ beforeAll(async () => {
     zoneRow("g", {
       ...rebuilt,
       name: "나루7",
-      district: "한빛구",
+      district: "한빛시 들녘구",
       stage: "construction",
     }),
   );
@@ -127,7 +128,7 @@ describe("/zones", () => {
     ["statuses=canceled", "f"],
     ["projectTypes=reconstruction", "c,d,g"],
     ["projectTypes=rapidIntegrated,moaTown", "b,c"],
-    ["districts=한빛구", "g"],
+    ["districts=한빛시", "g"],
     ["contractors=들녘건설", "a"],
     ["householdsMin=900&householdsMax=900", "a"],
     ["generalUnitsMax=0", "c"],
@@ -157,7 +158,7 @@ describe("/zones", () => {
 
   it("lists districts with their live zones", async () => {
     expect(await get("/zones/districts")).toMatchObject({
-      items: [{ zones: 4 }, { name: "한빛구", zones: 1 }],
+      items: [{ zones: 4 }, { name: "한빛시", zones: 1 }],
       total: 2,
     });
   });

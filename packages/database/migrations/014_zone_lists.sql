@@ -9,7 +9,7 @@ CREATE INDEX zone_by_progress ON zone (
 CREATE INDEX zone_by_popularity ON zone_market (popularity DESC, zone_id) WHERE popularity > 0;
 CREATE INDEX zone_by_price ON zone_market ((price ->> 'propertyType'), (price ->> 'basis'), (price -> 'wonPerPyeong') DESC, zone_id);
 CREATE INDEX zone_by_investment ON zone_market ((investment -> 'won') DESC, zone_id) WHERE investment IS NOT NULL;
-CREATE INDEX zone_district ON zone (district);
+CREATE INDEX zone_district ON zone (split_part(district, ' ', 1)); -- a city without its ward, which not every zone has
 CREATE INDEX zone_shape ON zone USING gist (coalesce(geom, point));
 
 -- Derived: the deals of each zone.
@@ -67,7 +67,7 @@ CREATE UNIQUE INDEX new_deal_tally_day ON new_deal_tally (confirmed_on, id);
 CREATE MATERIALIZED VIEW zone_choice AS
 SELECT 'district' AS filter, row_number() OVER (ORDER BY sido COLLATE "C" DESC, district COLLATE "C") AS place,
   sido, district AS name, count(*) FILTER (WHERE is_live) AS zones
-FROM zone GROUP BY sido, district
+FROM (SELECT sido, split_part(district, ' ', 1) AS district, is_live FROM zone) city GROUP BY sido, district
 UNION ALL
 SELECT 'contractor', row_number() OVER (ORDER BY count(*) FILTER (WHERE is_live) DESC, company COLLATE "C"),
   NULL, company, count(*) FILTER (WHERE is_live)

@@ -43,7 +43,7 @@ const SECTIONS = [
     note: "Median error on sale prices held out by time and parcel, since appraisals are not published. The baseline is the dong's median price per m².",
     sql: `SELECT CASE property_type WHEN 'villa' THEN 'villas' ELSE 'houses' END AS homes, sales, tested_sales AS tested,
         round(median_error_pct::numeric, 1) AS "error %", round(baseline_error_pct::numeric, 1) AS "baseline %",
-        CASE WHEN passes THEN 'shown' ELSE 'hidden' END AS premiums
+        CASE WHEN passes THEN 'shown' ELSE 'hidden' END AS estimates
       FROM appraisal_model ORDER BY property_type DESC`,
   },
 ];

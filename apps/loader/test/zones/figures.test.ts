@@ -200,7 +200,8 @@ it("appraises a zone's homes from the sales outside it, and keeps the model over
     ]),
   });
   const model = await only("appraisal_model");
-  expect(model).toMatchObject({ sales: 300, tested_sales: 60, passes: true });
+  // Eleven lots lie on the zone's edge.
+  expect(model).toMatchObject({ sales: 289, tested_sales: 58, passes: true });
   expect((await only("zone_estimate")).appraisal_won / 500e6).toBeCloseTo(1, 1);
   expect((await only("zone_sale_appraisal")).appraisal_won / 500e6).toBeCloseTo(
     1,
@@ -212,8 +213,32 @@ it("appraises a zone's homes from the sales outside it, and keeps the model over
   expect(await db.query("SELECT FROM zone_sale_appraisal")).toHaveLength(2);
   const audit = await withConnection(db.url(), auditZones);
   expect(audit.at(-1).rows).toMatchObject([
-    { homes: "villas", premiums: "shown" },
+    { homes: "villas", estimates: "shown" },
   ]);
+
+  await load({
+    "progress_202509.csv": progress({
+      BIZ_STAGE: "사업시행",
+      BIZ_IMPLEMENTATION_INIT_YMD: "2021-06-01",
+    }),
+  });
+  expect(await only("zone_estimate")).toBeUndefined();
+  expect(await only("zone_sale_appraisal")).toBeUndefined();
+  await load({
+    "earlier.csv": villaSales(
+      outside
+        .slice(0, 60)
+        .map((sale) => ({
+          ...sale,
+          date: "2021-07-01",
+          manwon: Math.round(sale.manwon / 2),
+        })),
+    ),
+  });
+  const fixed = await only("zone_estimate");
+  expect(fixed.valued_on).toBe("2021-06-01");
+  for (const { appraisal_won } of [fixed, await only("zone_sale_appraisal")])
+    expect(appraisal_won / 250e6).toBeCloseTo(1, 1);
 
   await load({ "progress_202512.csv": progress({ BIZ_STAGE: "착공" }) });
   expect(await only("zone_estimate")).toBeUndefined();

@@ -8,6 +8,8 @@ export interface EntitlementEstimateDto {
   propertyType: PropertyType;
   /** True for villas, whose figures are for one typical unit. */
   perUnit: boolean;
+  /** That unit's exclusive area, or a house's land. */
+  areaM2?: number | null;
   rank: number;
   appraisalWon: number;
   /** The appraisal times the 비례율, between `lowWon` and `highWon`. */
@@ -30,14 +32,16 @@ export interface SalePremium {
 }
 
 export interface Entitlement {
+  /** The day whose prices are estimated: that of implementation approval, once there is one. */
   asOf: IsoDate;
   proportionalRatePct: number;
   /** No 비례율 is published, so 100% was taken. */
   rateIsAssumed: boolean;
   /** The first page of `GET /zones/{id}/estimates`, which also takes `pnu`. */
   estimates: Page<EntitlementEstimateDto>;
-  /** The past year's, for the types that pass the accuracy test. */
+  /** The past year's. */
   premiums: SalePremium[];
+  /** A type that does not pass has no estimates and no premiums. */
   accuracy: {
     propertyType: PropertyType;
     medianErrorPct: number;

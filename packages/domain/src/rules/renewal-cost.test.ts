@@ -88,6 +88,16 @@ it("takes the designation day where no cut-off is published", () => {
   expect(
     latestRightsCutoff({ rightsCutoffDate: null, stageDates: [] }),
   ).toBeNull();
+  const chosen = (projectType) =>
+    latestRightsCutoff({
+      projectType,
+      rightsCutoffDate: null,
+      stageDates: [{ stage: "candidate", date: "2019-12-27" }, ...stageDates],
+    });
+  expect(["rapidIntegrated", "redevelopment"].map(chosen)).toEqual([
+    "2019-12-27",
+    "2021-06-15",
+  ]);
 });
 
 it.each([

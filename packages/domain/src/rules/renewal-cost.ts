@@ -1,6 +1,7 @@
 import type { IsoDate } from "../api/common.js";
 import type { BuildingDto } from "../api/parcels.js";
 import type { ZoneDto } from "../api/zones.js";
+import { stageDateOf } from "./zone-law.js";
 
 export interface CostInputs {
   priceWon: number | null;
@@ -55,14 +56,20 @@ export function renewalCost({
   };
 }
 
-/** 권리산정기준일. Where none is published, it is the designation day at the latest (도시정비법 77). */
+/**
+ * 권리산정기준일. Where none is published, it is the designation day at the latest (도시정비법 77).
+ * 신속통합기획 and 도심복합 set it by the day that they choose a site.
+ */
 export function latestRightsCutoff(
-  zone: Pick<ZoneDto, "rightsCutoffDate" | "stageDates">,
+  zone: Pick<ZoneDto, "projectType" | "rightsCutoffDate" | "stageDates">,
 ): IsoDate | null {
+  const setsItEarly = ["rapidIntegrated", "urbanPublic"].includes(
+    zone.projectType,
+  );
   return (
     zone.rightsCutoffDate ??
-    zone.stageDates.find(({ stage }) => stage === "designated")?.date ??
-    null
+    (setsItEarly ? stageDateOf(zone, "candidate") : null) ??
+    stageDateOf(zone, "designated")
   );
 }
 

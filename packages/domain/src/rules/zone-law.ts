@@ -3,6 +3,7 @@ import {
   STAGES,
   type ProjectMethod,
   type Stage,
+  type ZoneDto,
   type ZoneLink,
 } from "../api/zones.js";
 import { addDays, isoDate } from "./dates.js";
@@ -36,12 +37,15 @@ export const ZONE_FIGURES = {
 /** The 비례율 taken where none is published. */
 export const ASSUMED_RATE_PCT = 100;
 
-/** The twelve months that end on this day. */
-export function pricePeriod(to: IsoDate): Period {
+/** The twelve months, or several years, that end on this day. */
+export function pricePeriod(to: IsoDate, years = 1): Period {
   const [year = NaN, month = NaN, day = NaN] = addDays(to, 1)
     .split("-")
     .map(Number);
-  return { from: isoDate(year - 1, month, day) ?? `${year - 1}-03-01`, to };
+  return {
+    from: isoDate(year - years, month, day) ?? `${year - years}-03-01`,
+    to,
+  };
 }
 
 export function popularityPeriod(to: IsoDate): Period {
@@ -50,6 +54,13 @@ export function popularityPeriod(to: IsoDate): Period {
 
 export function hasReached(stage: Stage, milestone: Stage): boolean {
   return STAGES.indexOf(stage) >= STAGES.indexOf(milestone);
+}
+
+export function stageDateOf(
+  { stageDates }: Pick<ZoneDto, "stageDates">,
+  stage: Stage,
+): IsoDate | null {
+  return stageDates.find((dated) => dated.stage === stage)?.date ?? null;
 }
 
 const TRANSFER_CUT_OFFS: Record<ProjectMethod, Stage> = {

@@ -49,9 +49,9 @@ export class EntitlementRepository {
          SELECT zone_id AS "zoneId", pnu, (SELECT place_name FROM region WHERE code = left(pnu, 10)) AS "placeName",
            property_type AS "propertyType", property_type = 'villa' AS "perUnit", rank, appraisal_won AS "appraisalWon",
            ${entitled("appraisal_won")} AS "estimatedWon", ${entitled("low_won")} AS "lowWon", ${entitled("high_won")} AS "highWon",
-           "premiumWon", as_of AS "asOf"
+           "premiumWon", valued_on AS "asOf", area_m2 AS "areaM2"
          FROM (SELECT * FROM matching ORDER BY rank, pnu OFFSET $3 LIMIT $4) page
-         JOIN appraisal_model USING (property_type) LEFT JOIN latest USING (pnu)) item`,
+         LEFT JOIN latest USING (pnu)) item`,
       [zoneId, query.pnu ?? null, offset, size],
     );
     return positionedPage({ items: items.map(labelled), total }, offset);

@@ -9,7 +9,7 @@ function ownConditions(filter: ZonesQuery, sql: SqlValues): string[] {
     most !== undefined && `z.${column} <= ${sql.add(most)}`,
   ];
   return [
-    districts && `z.district = ANY (${sql.add(districts)})`,
+    districts && `split_part(z.district, ' ', 1) = ANY (${sql.add(districts)})`,
     contractors && `z.contractors && ${sql.add(contractors)}`,
     ...range("total_households", filter.householdsMin, filter.householdsMax),
     ...range(

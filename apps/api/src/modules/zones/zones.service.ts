@@ -5,6 +5,7 @@ import {
   isPermitArea,
   koreanDate,
   regulationsOf,
+  stageDateOf,
   transferMayBeRestricted,
 } from "@piljido/domain";
 import type {
@@ -39,9 +40,6 @@ function asOfDay(
         .map(({ kind }) => kind),
     ),
   ];
-  const implementation = zone.stageDates.find(
-    ({ stage }) => stage === "implementationApproved",
-  );
   const isLive = zone.stage !== "completed" && zone.status !== "canceled";
   return {
     ...zone,
@@ -60,7 +58,7 @@ function asOfDay(
     transferMayBeRestricted: transferMayBeRestricted(
       zone,
       regulationDetails.some(({ kind }) => kind === "speculationZone"),
-      implementation?.date ?? null,
+      stageDateOf(zone, "implementationApproved"),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { addDays } from "@piljido/domain";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { holdOut, measureAccuracy } from "./accuracy.js";
+import { holdOut, measureAccuracy, measurePriceLevel } from "./accuracy.js";
 import { appraiser, train } from "./model.js";
 
 const UNKNOWN = {
@@ -59,6 +59,35 @@ it("passes where place explains prices, and fails where nothing does", () => {
   expect(measureAccuracy(street(unexplained)).passes).toBe(false);
 });
 
+it("fails a small median error whose range is wide", () => {
+  const wild = (home, n) => byPlace(home) * ((n > 320 && [0.5, 2][n % 7]) || 1);
+  const { medianErrorPct, passes } = measureAccuracy(street(wild));
+  expect([medianErrorPct < 10, passes]).toEqual([true, false]);
+});
+
+it("finds the price level of another time, unless the model misses its sales", () => {
+  const appraise = appraiser(train(street(byPlace)));
+  const cheaper = street((home) => 0.6 * byPlace(home));
+  expect(measurePriceLevel(appraise, cheaper).level).toBeCloseTo(0.6, 1);
+  expect(measurePriceLevel(appraise, cheaper.slice(0, 20))).toBeNull();
+  expect(measurePriceLevel(appraise, street(unexplained))).toBeNull();
+});
+
+it("is hardly moved by a few sales next door at three times the price", () => {
+  const sales = street(
+    (home, n) => byPlace(home) * (unexplained(home, n) / 5e6) ** 0.2,
+  );
+  const home = { ...sales[50], pnu: "next door", y: 60 };
+  const hyped = [1, 2, 3].map((n) => ({
+    ...home,
+    pnu: `hyped ${n}`,
+    priceWon: 3 * home.priceWon,
+  }));
+  expect(
+    appraiser(train([...sales, ...hyped]))(home) / home.priceWon,
+  ).toBeLessThan(1.2);
+});
+
 it("uses official prices where they are loaded", () => {
   const sales = street(unexplained).map((sale) => ({
     ...sale,
@@ -67,8 +96,9 @@ it("uses official prices where they are loaded", () => {
   expect(measureAccuracy(sales).medianErrorPct).toBeLessThan(2);
 });
 
-it("gives nothing for too few sales, or far from any", () => {
+it("gives nothing for too few sales, far from any, or far larger than any", () => {
   const sales = street(byPlace);
   expect(measureAccuracy(sales.slice(0, 100))).toBeNull();
   expect(appraiser(train(sales))({ ...sales[0], y: 10_000 })).toBeNull();
+  expect(appraiser(train(sales))({ ...sales[0], areaM2: 210 })).toBeNull();
 });

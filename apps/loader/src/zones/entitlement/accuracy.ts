@@ -18,6 +18,25 @@ const MIN_TRAINING_SALES = 100;
 const MIN_TESTED_SALES = 30;
 const MAX_ERROR_PCT = 18;
 const MAX_SHARE_OF_BASELINE = 0.75;
+/** A range whose top is more than this many times its bottom tells a buyer nothing. */
+const MAX_SPAN = 2.5;
+
+/** Takes each estimate as a multiple of its sale's price. */
+function fitOf(
+  ratios: number[],
+): Pick<Accuracy, "medianErrorPct" | "range" | "passes"> {
+  const medianErrorPct =
+    100 * median(ratios.map((ratio) => Math.abs(ratio - 1)));
+  const [low = 1, high = 1] = quantile(
+    ratios.map((ratio) => 1 / ratio),
+    [0.1, 0.9],
+  );
+  return {
+    medianErrorPct,
+    range: [Math.min(1, low), Math.max(1, high)],
+    passes: medianErrorPct <= MAX_ERROR_PCT && high <= MAX_SPAN * low,
+  };
+}
 
 /** The newest fifth is tested. Training sees nothing from those days or those parcels. */
 export function holdOut(sales: Sale[]): { training: Sale[]; tested: Sale[] } {
@@ -64,23 +83,31 @@ export function measureAccuracy(sales: Sale[]): Accuracy | null {
   });
   if (results.length < MIN_TESTED_SALES) return null;
 
-  const errorOf = (by: "model" | "baseline") =>
-    100 * median(results.map((result) => Math.abs(result[by] - 1)));
-  const [medianErrorPct, baselineErrorPct] = [
-    errorOf("model"),
-    errorOf("baseline"),
-  ];
-  const [low = 1, high = 1] = quantile(
-    results.map(({ model }) => 1 / model),
-    [0.1, 0.9],
-  );
+  const fit = fitOf(results.map(({ model }) => model));
+  const baselineErrorPct = fitOf(
+    results.map(({ baseline }) => baseline),
+  ).medianErrorPct;
   return {
+    ...fit,
     testedSales: results.length,
-    medianErrorPct,
     baselineErrorPct,
     passes:
-      medianErrorPct <=
-      Math.min(MAX_ERROR_PCT, MAX_SHARE_OF_BASELINE * baselineErrorPct),
-    range: [Math.min(1, low), Math.max(1, high)],
+      fit.passes &&
+      fit.medianErrorPct <= MAX_SHARE_OF_BASELINE * baselineErrorPct,
   };
+}
+
+/** What brings a model's estimates to the prices of these sales. Null where they are too few, or it still misses them. */
+export function measurePriceLevel(
+  appraise: (sale: Sale) => number | null,
+  sales: Sale[],
+): { level: number; range: Accuracy["range"] } | null {
+  const ratios = sales.flatMap((sale) => {
+    const estimate = appraise(sale);
+    return estimate === null ? [] : estimate / sale.priceWon;
+  });
+  if (ratios.length < MIN_TESTED_SALES) return null;
+  const level = 1 / median(ratios);
+  const { passes, range } = fitOf(ratios.map((ratio) => ratio * level));
+  return passes ? { level, range } : null;
 }

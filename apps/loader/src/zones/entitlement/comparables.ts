@@ -15,6 +15,8 @@ const NEIGHBOURS = 80;
 const MIN_NEIGHBOURS = 5;
 const MAX_METERS = 3000;
 const REACHES_METERS = [60, 200, 700];
+/** At each end, this share of the neighbours counts as the next one in. A few sales next door may carry an unmapped project's premium. */
+const EXTREME_SHARE = 0.1;
 const LIKE_AGE_YEARS = 8;
 const LIKE_LOG_AREA = 0.4;
 
@@ -50,13 +52,16 @@ export function placeReader(
             Math.abs(Math.log(sale.areaM2 / home.areaM2)) / LIKE_LOG_AREA,
         ),
       }));
+    const sorted = Float64Array.from(neighbours, ({ excess }) => excess).sort();
+    const extremes = Math.floor(sorted.length * EXTREME_SHARE);
+    const [least = 0, most = 0] = [sorted[extremes], sorted.at(-1 - extremes)];
     const levelOf = (reach: number, byLikeness: boolean) => {
       let [total, weights] = [0, 0];
       for (const { excess, squareMeters, likeness } of neighbours) {
         const weight =
           (byLikeness ? likeness : 1) /
           (1 + squareMeters / (reach * reach)) ** 2;
-        total += weight * excess;
+        total += weight * Math.min(most, Math.max(least, excess));
         weights += weight;
       }
       return weights > 0 ? total / weights : null;

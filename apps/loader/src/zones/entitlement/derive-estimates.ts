@@ -1,14 +1,16 @@
 import type { Queryable } from "@piljido/database";
-import type { IsoDate } from "@piljido/domain";
+import { pricePeriod, type IsoDate } from "@piljido/domain";
+import { groupBy } from "../../collections.js";
 import type { Step } from "../../pipeline/step.js";
-import { haveZonesChanged, newestContractDate } from "../figures/changes.js";
+import { syncRows } from "../../sql/sync-rows.js";
 import { syncTable } from "../../sql/sync-table.js";
-import type { Home } from "./features.js";
-import { readZoneHomes, readZoneSales } from "./homes.js";
+import { haveZonesChanged, newestContractDate } from "../figures/changes.js";
+import { measurePriceLevel } from "./accuracy.js";
+import { readSalesAround, readZoneHomes, readZoneSales } from "./homes.js";
 import { appraiser } from "./model.js";
 import {
   isTrainingDue,
-  readModels,
+  readPassingModels,
   trainModels,
   type StoredModel,
 } from "./stored-models.js";
@@ -18,64 +20,91 @@ function toMillions(won: number): number {
   return Math.round(won / 1e6) * 1e6;
 }
 
-function appraised<Valued extends Home>(
-  models: StoredModel[],
-  homes: Valued[],
-) {
-  return models.flatMap(({ type, fitted }) => {
-    const appraise = appraiser(fitted);
-    return homes.flatMap((home) => {
-      const won = home.type === type ? appraise(home) : null;
-      return won === null ? [] : { home, won, range: fitted.range };
-    });
-  });
+async function estimatesBy(db: Queryable, { type, asOf, fitted }: StoredModel) {
+  const appraise = appraiser(fitted);
+  const zones = groupBy(
+    await readZoneHomes(db, type, asOf),
+    (home) => home.zone_id,
+  );
+  const estimates = [];
+  for (const homes of zones.values()) {
+    const [first] = homes;
+    const prices = first?.isFixed
+      ? measurePriceLevel(appraise, await readSalesAround(db, first))
+      : { level: null, range: fitted.range };
+    if (!prices) continue;
+    const [low, high] = prices.range;
+    for (const home of homes) {
+      const won = (appraise(home) ?? 0) * (prices.level ?? 1);
+      if (won > 0)
+        estimates.push({
+          zone_id: home.zone_id,
+          pnu: home.pnu,
+          property_type: type,
+          appraisal_won: toMillions(won),
+          low_won: toMillions(won * low),
+          high_won: toMillions(won * high),
+          valued_on: home.date,
+          price_level: prices.level,
+          area_m2: home.areaM2,
+        });
+    }
+  }
+  return estimates;
 }
 
 async function writeEstimates(
   db: Queryable,
   models: StoredModel[],
 ): Promise<void> {
-  const homes = models[0] ? await readZoneHomes(db, models[0].asOf) : [];
-  const estimates = appraised(models, homes).map(
-    ({ home, won, range: [low, high] }) => ({
-      zone_id: home.zone_id,
-      pnu: home.pnu,
-      property_type: home.type,
-      appraisal_won: toMillions(won),
-      low_won: toMillions(won * low),
-      high_won: toMillions(won * high),
-    }),
-  );
-  await syncTable(db, "zone_estimate", ["zone_id", "pnu"], estimates);
+  const estimates = [];
+  for (const model of models) estimates.push(await estimatesBy(db, model));
+  await syncTable(db, "zone_estimate", ["zone_id", "pnu"], estimates.flat());
 }
 
 async function writeSaleAppraisals(
   db: Queryable,
   models: StoredModel[],
-  end: IsoDate,
+  since: IsoDate,
+  redoesAll: boolean,
 ): Promise<void> {
-  const passing = models.filter(({ passes }) => passes);
-  const sales = appraised(passing, await readZoneSales(db, end)).map(
-    ({ home, won }) => ({
-      zone_id: home.zone_id,
-      deal_id: home.id,
-      appraisal_won: toMillions(won),
-    }),
+  const isStale = redoesAll
+    ? "true"
+    : "pnu IN (SELECT pnu FROM changed_deal_parcel)";
+  const sales = await readZoneSales(db, since, isStale);
+  const appraisals = models.flatMap(({ type, fitted }) => {
+    const appraise = appraiser(fitted);
+    return sales.flatMap(({ zone_id, id, priceLevel, ...sale }) => {
+      const won = sale.type === type ? appraise(sale) : null;
+      return won === null
+        ? []
+        : { zone_id, deal_id: id, appraisal_won: toMillions(won * priceLevel) };
+    });
+  });
+  await syncRows(
+    db,
+    {
+      table: "zone_sale_appraisal",
+      keys: ["zone_id", "deal_id"],
+      values: ["appraisal_won"],
+      wanted:
+        "SELECT * FROM json_populate_recordset(NULL::zone_sale_appraisal, $1)",
+      scope: `NOT EXISTS (SELECT FROM deal WHERE id = known.deal_id AND contract_date >= $2 AND NOT ${isStale})`,
+    },
+    [JSON.stringify(appraisals), since],
   );
-  await syncTable(db, "zone_sale_appraisal", ["zone_id", "deal_id"], sales);
 }
 
 export const deriveEstimates: Step = {
   title: "Estimating entitlements",
   async run(context) {
     const { db } = context;
-    const zonesChanged = await haveZonesChanged(context);
-    if (!zonesChanged && context.changedDongs().length === 0) return;
     const end = (await newestContractDate(context)) ?? context.asOf;
     const isDue = await isTrainingDue(context, end);
     if (isDue) await trainModels(db, end);
-    const models = await readModels(db);
-    if (isDue || zonesChanged) await writeEstimates(db, models);
-    await writeSaleAppraisals(db, models, end);
+    const models = await readPassingModels(db);
+    const redoesAll = isDue || (await haveZonesChanged(context));
+    if (redoesAll) await writeEstimates(db, models);
+    await writeSaleAppraisals(db, models, pricePeriod(end).from, redoesAll);
   },
 };

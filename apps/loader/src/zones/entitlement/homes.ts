@@ -1,17 +1,25 @@
 import type { Queryable } from "@piljido/database";
-import { pricePeriod, ZONE_THRESHOLDS, type IsoDate } from "@piljido/domain";
+import { ZONE_THRESHOLDS, type IsoDate } from "@piljido/domain";
 import { IS_PRICED_SALE } from "../figures/history.js";
-import type { Home, Sale } from "./features.js";
+import type { Home, ModelledType, Sale } from "./features.js";
 
 const MAX_SALES_OF_A_TYPE = 30_000;
+const MAX_SALES_AROUND_A_DAY = 200;
 /** A building of unknown use passes for a house up to this floor and lot area. */
 const MAX_PRESUMED_HOUSE_M2 = 330;
 
-/** 재개발 with a disclosed plan, from designation until its homes are gone, and with its parcels loaded. */
+/**
+ * 재개발 with a disclosed plan, from designation until its homes are gone, and with its parcels loaded.
+ * The law fixes appraisals on the day of implementation approval, so from then on that day must be known.
+ */
 const ESTIMATED_PARCELS = `
-  SELECT zone_id, pnu FROM zone JOIN zone_analysis ON zone_id = id JOIN parcel_zone USING (zone_id)
-  WHERE is_live AND method = 'redevelopment' AND total_households IS NOT NULL AND stage NOT IN ('candidate', 'construction')
-    AND is_mapped`;
+  SELECT zone_id, pnu, fixed_on FROM zone JOIN zone_analysis ON zone_id = id JOIN parcel_zone USING (zone_id),
+    CAST(jsonb_path_query_first(stage_dates, '$[*] ? (@.stage == "implementationApproved")') ->> 'date' AS date) fixed_on
+  WHERE is_live AND method = 'redevelopment' AND total_households IS NOT NULL AND is_mapped
+    AND (stage IN ('designated', 'association') OR stage IN ('implementationApproved', 'dispositionApproved') AND fixed_on IS NOT NULL)`;
+
+/** A lot on a zone's edge may belong to it, and then sells at its premium. The margin is about 10 m. */
+const IS_CLEAR_OF_ZONES = `NOT EXISTS (SELECT FROM zone WHERE status <> 'canceled' AND ST_DWithin(zone.geom, p.point, 1e-4))`;
 
 /** Sales around a live project without an outline may lie inside it, and carry its premium. A degree is taken as 100 km. */
 const NEAR_UNDRAWN_ZONES = `
@@ -51,27 +59,63 @@ export async function readTrainingSales(
          JOIN (${SOLD_HOMES}) sold ON in_dong(sold.dong_code, district.code) AND date > $1::date - 730
          WHERE NOT EXISTS (SELECT FROM parcel_zone WHERE pnu = sold.pnu AND is_label)
            AND sold.pnu NOT IN (${NEAR_UNDRAWN_ZONES})) outside
-       WHERE drawn <= ${MAX_SALES_OF_A_TYPE}`)} ORDER BY id`,
+       WHERE drawn <= ${MAX_SALES_OF_A_TYPE}`)} AND ${IS_CLEAR_OF_ZONES} ORDER BY id`,
     [end],
   );
   return rows;
 }
 
-export async function readZoneSales(db: Queryable, end: IsoDate) {
-  const { rows } = await db.query<Sale & { id: string; zone_id: string }>(
-    withLots(
-      `SELECT * FROM (${ESTIMATED_PARCELS}) member JOIN (${SOLD_HOMES}) sold USING (pnu) WHERE date >= $1`,
-    ),
-    [pricePeriod(end).from],
+/** The nearest sales of a home's type and district, outside zones and within half a year of its day. */
+export async function readSalesAround(
+  db: Queryable,
+  { type, pnu, date }: Home,
+): Promise<Sale[]> {
+  const { rows } = await db.query<Sale>(
+    withLots(`
+      SELECT sold.* FROM (${SOLD_HOMES}) sold JOIN parcel p USING (pnu)
+      WHERE dong_code = ANY (ARRAY(SELECT code FROM region WHERE in_dong(code, left($2, 5))))
+        AND type = $1 AND date BETWEEN $3::date - 183 AND $3::date + 183 AND ${IS_CLEAR_OF_ZONES}
+      ORDER BY ST_Distance(p.point, (SELECT point FROM parcel WHERE pnu = $2)), id LIMIT ${MAX_SALES_AROUND_A_DAY}`),
+    [type, pnu, date],
   );
   return rows;
 }
 
-/** For each parcel of the estimated zones, its house or its villa's middle unit. */
-export async function readZoneHomes(db: Queryable, day: IsoDate) {
-  const { rows } = await db.query<Home & { zone_id: string }>(
+/** Sales on estimated lots that meet a condition, each dated as its appraisal would be. */
+export async function readZoneSales(
+  db: Queryable,
+  since: IsoDate,
+  condition: string,
+) {
+  const { rows } = await db.query<
+    Sale & {
+      id: string;
+      zone_id: string;
+      priceLevel: number;
+      fixedOn: IsoDate | null;
+    }
+  >(
     withLots(`
-      SELECT zone_id, p.pnu, $1::date AS date, NULL::smallint AS floor, false AS "isDirect", coalesce(dealt.build_year, b.approval_year) AS "buildYear", kind.*
+      SELECT sold.*, zone_id, coalesce(price_level, 1) AS "priceLevel", CASE WHEN price_level IS NOT NULL THEN valued_on END AS "fixedOn"
+      FROM zone_estimate JOIN (${SOLD_HOMES}) sold USING (pnu) WHERE type = property_type::text AND date >= $1 AND ${condition}`),
+    [since],
+  );
+  return rows.map(({ fixedOn, ...sale }) => ({
+    ...sale,
+    date: fixedOn ?? sale.date,
+  }));
+}
+
+/** For each parcel of the estimated zones, its house or its villa's middle unit. */
+export async function readZoneHomes(
+  db: Queryable,
+  type: ModelledType,
+  day: IsoDate,
+) {
+  const { rows } = await db.query<Home & { zone_id: string; isFixed: boolean }>(
+    `${withLots(`
+      SELECT zone_id, p.pnu, coalesce(fixed_on, $1) AS date, fixed_on IS NOT NULL AS "isFixed", NULL::smallint AS floor, false AS "isDirect",
+        coalesce(dealt.build_year, b.approval_year) AS "buildYear", kind.*
       FROM (${ESTIMATED_PARCELS}) member JOIN parcel p USING (pnu) LEFT JOIN building b ON b.id = p.building_id,
       LATERAL (
         SELECT mode() WITHIN GROUP (ORDER BY property_type) AS type, ${middle("area_m2")} AS area_m2,
@@ -84,13 +128,14 @@ export async function readZoneHomes(db: Queryable, day: IsoDate) {
         SELECT 'villa' AS type, area AS "areaM2", area * coalesce(units.land_per_m2, dealt.land_per_m2) AS "otherAreaM2"
         FROM coalesce(units.area_m2, dealt.area_m2) area
         WHERE coalesce(dealt.type = 'villa', b.use_class = 'multiUnit' AND b.floors_above <= 5)
+          AND (area > b.floor_area_m2 / 2) IS NOT TRUE -- a lease of the whole building is no unit
         UNION ALL
         SELECT 'detached', p.area_m2, b.floor_area_m2
         WHERE coalesce(dealt.type IN ('detached', 'multiFamily'), b.use_class = 'house',
           units.area_m2 IS NULL AND b.is_strata IS NOT TRUE AND p.land_category = '대'
             AND b.floor_area_m2 <= ${MAX_PRESUMED_HOUSE_M2} AND p.area_m2 <= ${MAX_PRESUMED_HOUSE_M2})) kind
-      WHERE p.retired_on IS NULL`),
-    [day],
+      WHERE p.retired_on IS NULL AND kind.type = $2`)} ORDER BY zone_id, pnu`,
+    [day, type],
   );
   return rows;
 }

@@ -1,3 +1,4 @@
+import { quantile } from "simple-statistics";
 import { placeReader, type Comparable } from "./comparables.js";
 import { ageOf, featuresOf, type Home, type Sale } from "./features.js";
 import { fitRegression, predict, type Regression } from "./regression.js";
@@ -38,13 +39,18 @@ export function train(sales: Sale[]): Model {
   };
 }
 
-/** Gives a home's value in won, or null where too few sales lie near it. */
+/** Gives a home's value in won, or null where too few sales lie near it or are of its size. */
 export function appraiser({
   comparables,
   regression,
 }: Model): (home: Home) => number | null {
   const placeOf = placeReader(comparables);
+  const [smallest = 0, largest = 0] = quantile(
+    comparables.map(({ areaM2 }) => areaM2),
+    [0.01, 0.99],
+  );
   return (home) => {
+    if (home.areaM2 < smallest || home.areaM2 > largest) return null;
     const { levels, isWellKnown } = placeOf(home);
     return isWellKnown
       ? home.areaM2 *

@@ -9,7 +9,6 @@ import { train, type Model } from "./model.js";
 export interface StoredModel {
   type: ModelledType;
   asOf: IsoDate;
-  passes: boolean;
   fitted: Model & Pick<Accuracy, "range">;
 }
 
@@ -60,10 +59,10 @@ export async function trainModels(db: Queryable, end: IsoDate): Promise<void> {
   }
 }
 
-export async function readModels(db: Queryable): Promise<StoredModel[]> {
+export async function readPassingModels(db: Queryable): Promise<StoredModel[]> {
   return (
     await db.query<StoredModel>(
-      `SELECT property_type AS type, as_of AS "asOf", passes, fitted FROM appraisal_model`,
+      `SELECT property_type AS type, as_of AS "asOf", fitted FROM appraisal_model WHERE passes`,
     )
   ).rows;
 }
