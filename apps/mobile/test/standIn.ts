@@ -33,6 +33,7 @@ const REPLIES = {
   zones: pageOf([zone]),
   zone: ({ id }) => (id === zone.id ? zone : undefined),
   zoneEstimates: pageOf([]),
+  districts: pageOf([{ sido: zone.sido, name: zone.district, zones: 1 }]),
   contractors: pageOf(zone.contractors.map((name) => ({ name, zones: 1 }))),
   rankings: {
     ...pageOf([{ ...zone, rank: 1 }]),

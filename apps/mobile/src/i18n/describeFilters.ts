@@ -40,6 +40,7 @@ export function describeFilters(filters: Filters, t: TFunction): string {
   }
 
   const parts = [
+    [...(filters.districts ?? [])].sort().join(", "),
     list(PROJECT_TYPES, filters.projectTypes, (type) =>
       t(`terms.projectType.${type}`),
     ),

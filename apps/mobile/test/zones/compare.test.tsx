@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { parse } from "papaparse";
+import { fittingVariant } from "../../src/screens/Zones/compare/fit";
 import { addToCompare, useCompare } from "../../src/stores/compare";
 import { pass, press, renderApp } from "../renderApp";
 import { backendOf, bareZone, expectTexts, fullZone, trend } from "./zones";
@@ -85,6 +86,23 @@ test("the export has numbers with their units and bases, and no zero for the unk
     ]),
   );
 });
+
+test("words that every zone shares are said once", async () => {
+  await compare([flats.id, fullZone.id, villas.id]);
+  expectTexts("All: Redevelopment");
+  expect(screen.getAllByText("₩61,230,000")).toHaveLength(3);
+});
+
+test.each([
+  ["93%", 83, "bodyStrong"],
+  ["145,358 m²", 83, "captionStrong"],
+  ["사업시행인가", 80, "captionStrong"],
+  ["사업시행인가", 83 / 1.3, null],
+  ["Implementation approved", 83, null],
+  ["₩124,980,000", 90, null],
+])("%s in a column of %d dp is set in %s", (text, width, variant) =>
+  expect(fittingVariant([{ text, notes: [] }], width)).toBe(variant),
+);
 
 test("a zone that is gone leaves the others standing, and can be removed", async () => {
   await compare([fullZone.id, "gone"]);

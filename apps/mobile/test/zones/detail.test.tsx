@@ -113,7 +113,7 @@ test("a lapsed permit area needs checking", async () => {
     "Needs checking",
     "Apartments only · Until Jun 30, 2026",
     "공고 제1호",
-    /designation day, Jun 15, 2021, or earlier/,
+    "Normally Jun 15, 2021 or earlier",
   );
 });
 
@@ -123,14 +123,10 @@ test("estimates are ranges, labelled wherever they show", async () => {
     "Reference estimate",
     /tested on sale prices/,
     "₩201M – ₩312M",
+    /^Houses are left out/,
     "Assumed, as none is published",
   ];
-  expectTexts(
-    ...always,
-    "+₩90.6M",
-    "Median error 14%",
-    /Too rough for premiums/,
-  );
+  expectTexts(...always, "+₩90.6M", "Median error 14%", /Too rough to show/);
   await press("See all 230 parcels");
   expect(screen.queryByText("Method and accuracy")).toBeNull();
   expectTexts(...always);

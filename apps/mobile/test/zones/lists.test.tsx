@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { setFilters } from "../../src/stores/filters";
+import { setFilters, useFilters } from "../../src/stores/filters";
 import { pass, press, renderApp } from "../renderApp";
 import { fixtures, pageOf } from "../standIn";
 import {
@@ -41,8 +41,12 @@ test("each ranking states its rule and its minimum sample", async () => {
   );
   await press("Reconstruction", "tab");
   expectTexts(/furthest stage/, "Apr 12, 2023");
-  await press("Price per pyeong", "tab");
-  expectTexts("1 zone · At least 5 sales · Sep 2025 – Aug 2026", "₩61,230,000");
+  await press("Price", "tab");
+  expectTexts(
+    "1 zone",
+    "At least 5 sales · Sep 2025 – Aug 2026",
+    "₩61,230,000",
+  );
   await press("Apartment · Exclusive area", "radio");
   expect(backend.callsTo("rankings").at(-1)).toEqual({
     tab: "price",
@@ -73,6 +77,18 @@ test("the filters govern every list, and say so", async () => {
   });
   await press("Reset");
   expect(screen.queryByText(/^Filters:/)).toBeNull();
+});
+
+test("a ranking is narrowed by district, and widened again", async () => {
+  const { backend } = await open("rankings");
+  const asked = () => backend.callsTo("rankings").at(-1).districts;
+  await press("All districts");
+  await press(fullZone.district, "checkbox");
+  await press("Done");
+  expect(asked()).toEqual([fullZone.district]);
+  await press(fullZone.district);
+  await press("Any district");
+  expect(useFilters.getState().filters).toStrictEqual({});
 });
 
 test("a zone with no outline and no deals can be found and opened", async () => {

@@ -93,7 +93,10 @@ const READERS = {
         ),
   averageAge: figure("years", (zone) => zone.avgAgeYears),
   smallParcels: (zone, wording) => share(zone.smallParcels, wording),
-  roadAccess: (zone, wording) => share(zone.roadAccess, wording),
+  roadAccess: (zone, wording) =>
+    zone.deterioration && !zone.roadAccess
+      ? { text: null, notes: [wording.t("zones.frontageNotLoaded")] }
+      : share(zone.roadAccess, wording),
 
   permitArea({ permitArea, regulationDetails }, wording) {
     if (permitArea === null)
@@ -152,4 +155,9 @@ export function readFact(name: FactName, zone: ZoneDto, wording: Wording) {
     notes,
     isBlank,
   };
+}
+
+/** A fact's notes on at most two lines, with the sample's size last. */
+export function noteLines(notes: string[]): string[] {
+  return [dotted(...notes.slice(0, -1)), ...notes.slice(-1)].filter(Boolean);
 }

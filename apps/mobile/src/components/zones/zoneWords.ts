@@ -1,4 +1,5 @@
 import type {
+  EntitlementEstimateDto,
   InvestmentScale,
   PriceFigure,
   PriceGroup,
@@ -51,6 +52,17 @@ export function sampleOf(
     ...("basis" in figure ? [t(`terms.basis.${figure.basis}`)] : []),
     t("zones.medianOf", { sales: figure.count }),
   ];
+}
+
+/** The home that an estimate is for. */
+export function estimatedHome(
+  { perUnit, areaM2 }: EntitlementEstimateDto,
+  { t, format }: Wording,
+): string {
+  return dotted(
+    t(`zones.entitlement.${perUnit ? "perUnit" : "wholeHouse"}`),
+    !!areaM2 && format.shortArea(Math.round(areaM2)),
+  );
 }
 
 /** Prices are reported in 만, but a median can fall between two. */

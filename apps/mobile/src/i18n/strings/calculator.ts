@@ -18,7 +18,8 @@ export const calculator = defineStrings({
       sale: "This lot's sale on {{date}}",
       median: "This zone's typical price",
       estimate: "Reference estimate, tested on sale prices",
-      tooRough: "Too rough to fill in for you",
+      appraised:
+        "Appraised as of {{date}}. Ask the seller for the association's notice.",
       jeonse: "Jeonse of the same size on {{date}}",
       noDeposit: "Assumes no tenant and no loan",
     },
@@ -55,13 +56,15 @@ export const calculator = defineStrings({
     needsInput: "Needs more figures",
     beforeTax:
       "Tax, fees and interest are not included. The rate and the member price can change until the project ends.",
+    halted: "This project is not under way, so a new flat may never come.",
+    permit:
+      "A land transaction permit may require you to live in the home, and so rule out taking over a tenant.",
     flat: "Will I get a flat?",
     cutoff: {
       laterTitle: "A building here may be newer than the rights cut-off",
       approved: "Approved {{date}}",
       published: "Cut-off {{date}}",
-      assumed:
-        "Cut-off not disclosed; normally {{date}} (designation) or earlier",
+      assumed: "Cut-off not disclosed; normally {{date}} or earlier",
       unknown: "Cut-off not disclosed",
       unchecked: "This lot's approval date could not be checked",
       title: "Check the rights cut-off date",
@@ -87,7 +90,8 @@ export const calculator = defineStrings({
       sale: "이 필지의 {{date}} 매매",
       median: "이 구역 매매가",
       estimate: "실거래가로 검증한 참고용 추정치",
-      tooRough: "오차가 커서 직접 입력이 필요해요",
+      appraised:
+        "{{date}} 기준으로 평가돼요. 매도인이 받은 통지서를 확인해 보세요.",
       jeonse: "같은 면적의 {{date}} 전세",
       noDeposit: "세입자와 대출이 없다고 가정",
     },
@@ -123,12 +127,15 @@ export const calculator = defineStrings({
     needsInput: "입력 필요",
     beforeTax:
       "세금, 수수료, 이자는 포함하지 않았어요. 비례율과 조합원 분양가는 사업이 끝날 때까지 바뀔 수 있어요.",
+    halted: "진행 중인 사업이 아니어서 새 아파트를 받지 못할 수 있어요.",
+    permit:
+      "토지거래허가 대상이면 실거주해야 해서 보증금을 승계하지 못할 수 있어요.",
     flat: "입주권을 받을 수 있을까요?",
     cutoff: {
       laterTitle: "권리산정기준일 뒤에 지은 건물일 수 있어요",
       approved: "사용승인 {{date}}",
       published: "기준일 {{date}}",
-      assumed: "기준일 미공개, 보통 구역지정일({{date}}) 또는 그 이전",
+      assumed: "기준일 미공개, 보통 {{date}} 또는 그 이전",
       unknown: "기준일 미공개",
       unchecked: "이 필지의 사용승인일은 확인하지 못함",
       title: "권리산정기준일을 확인하세요",

@@ -94,6 +94,9 @@ export function CalculatorScreen({
                       style={styles.field}
                     />
                   ))}
+                  {!!inputs.depositWon && loaded.permitArea !== false && (
+                    <Notice message={t("calculator.permit")} />
+                  )}
                   {loaded.entitlement && !pnu && (
                     <Button
                       variant="secondary"

@@ -3,6 +3,7 @@ import { Footnote, Section } from "../../components";
 import { dotted } from "../../i18n/dotted";
 import { Notice } from "../../components/Notice";
 import { TransferWarning } from "../../components/zones/TransferWarning";
+import { statusOf } from "../../components/zones/zoneWords";
 import { useWording } from "../../i18n/wording";
 import type { Known } from "./prefill";
 
@@ -15,8 +16,13 @@ function lateBuilding({ zone, parcel }: Known) {
 
 /** What may stand between this buyer and a flat. */
 export function Warnings(known: Known) {
+  const { t } = useWording();
+  const status = statusOf(known.zone, t);
   return (
     <>
+      {status && (
+        <Notice warning title={status} message={t("calculator.halted")} />
+      )}
       <TransferWarning zone={known.zone} />
       {lateBuilding(known) && <Cutoff {...known} />}
     </>

@@ -1,6 +1,7 @@
 import {
   ASSUMED_RATE_PCT,
   monthsBetween,
+  stageDateOf,
   ZONE_FIGURES,
   type CostInputs,
   type DealType,
@@ -11,7 +12,11 @@ import {
 } from "@piljido/domain";
 import { dotted } from "../../i18n/dotted";
 import type { Wording } from "../../i18n/wording";
-import { sampleOf, typicalPrice } from "../../components/zones/zoneWords";
+import {
+  estimatedHome,
+  sampleOf,
+  typicalPrice,
+} from "../../components/zones/zoneWords";
 
 export interface Known {
   zone: ZoneDto;
@@ -22,7 +27,7 @@ export interface Known {
 }
 
 interface Start {
-  /** Null where the source is too rough to fill the field. */
+  /** Null where the source only tells whom to ask. */
   value: number | null;
   source: string;
 }
@@ -94,29 +99,26 @@ export function prefillOf(
       ({ dealId }) => dealId === sale?.id,
     );
     if (ofSale) return { value: appraised(ofSale.estimatedWon), source };
-    if (!estimate) return undefined;
+    if (!estimate) {
+      const fixedOn = stageDateOf(zone, "implementationApproved");
+      return fixedOn
+        ? {
+            value: null,
+            source: t("calculator.source.appraised", {
+              date: format.fullDate(fixedOn),
+            }),
+          }
+        : undefined;
+    }
 
     const range = t("zones.range", {
       min: format.shortMoney(appraised(estimate.lowWon)),
       max: format.shortMoney(appraised(estimate.highWon)),
     });
-    const isTrusted = zone.entitlement?.accuracy.some(
-      ({ propertyType, passes }) =>
-        passes && propertyType === estimate.propertyType,
-    );
-    return isTrusted
-      ? {
-          value: appraised(estimate.estimatedWon),
-          source: dotted(
-            source,
-            range,
-            estimate.perUnit && t("zones.entitlement.perUnit"),
-          ),
-        }
-      : {
-          value: null,
-          source: dotted(source, range, t("calculator.source.tooRough")),
-        };
+    return {
+      value: appraised(estimate.estimatedWon),
+      source: dotted(source, range, estimatedHome(estimate, wording)),
+    };
   }
 
   return {

@@ -6,7 +6,8 @@ import {
   ZONE_STATUSES,
 } from "@piljido/domain";
 import { StyleSheet, View } from "react-native";
-import { Section, TextField } from "../../components";
+import { ChipRow, Section, TextField } from "../../components";
+import { DistrictChip } from "../../components/zones/DistrictChip";
 import { useT } from "../../i18n";
 import { ZONE_COLORS } from "../../theme/zoneColors";
 import { dealTypesOf } from "../../stores/filters";
@@ -33,6 +34,14 @@ export function FilterForm(props: Props) {
   const { scheme } = useTheme();
   return (
     <>
+      <Section title={t("filters.districts")}>
+        <ChipRow wrap label={t("filters.districts")}>
+          <DistrictChip
+            chosen={draft.districts}
+            onChange={(districts) => onChange({ districts })}
+          />
+        </ChipRow>
+      </Section>
       <ChoiceSection
         title={t("filters.projectTypes")}
         all={PROJECT_TYPES}

@@ -9,6 +9,7 @@ export const COUNT_RANGES = [
 export const YEAR_RANGE = ["from", "to"] as const;
 const RANGES = [...COUNT_RANGES, YEAR_RANGE];
 const LISTS = [
+  "districts",
   "projectTypes",
   "stages",
   "statuses",

@@ -6,6 +6,7 @@ import { dotted } from "../../i18n/dotted";
 import { useOpen, useRootNavigation } from "../../navigation";
 import { Notice } from "../../components/Notice";
 import { Rank } from "../../components/zones/Rank";
+import { estimatedHome } from "../../components/zones/zoneWords";
 import { useWording } from "../../i18n/wording";
 
 /** Three digits at most, since more would claim a precision that an estimate lacks. */
@@ -29,7 +30,8 @@ export function EstimateRow({
 }: {
   estimate: EntitlementEstimateDto;
 }) {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const navigation = useRootNavigation();
   const { openParcel } = useOpen();
   const { zoneId, pnu, lotLabel, premiumWon } = estimate;
@@ -40,14 +42,7 @@ export function EstimateRow({
         min: format.shortMoney(estimate.lowWon),
         max: format.shortMoney(estimate.highWon),
       })}
-      subtitle={dotted(
-        lotLabel,
-        t(`zones.entitlement.${estimate.perUnit ? "perUnit" : "wholeHouse"}`),
-        premiumWon !== null &&
-          t("zones.entitlement.lastPremium", {
-            amount: roughGain(premiumWon, format),
-          }),
-      )}
+      subtitle={dotted(lotLabel, estimatedHome(estimate, wording))}
       onPress={() =>
         navigation.navigate("Calculator", { zoneId, pnu }, { pop: true })
       }
@@ -60,7 +55,15 @@ export function EstimateRow({
           onPress={() => openParcel(pnu)}
         />
       }
-    />
+    >
+      {premiumWon !== null && (
+        <Text variant="caption" color="secondary">
+          {t("zones.entitlement.lastPremium", {
+            amount: roughGain(premiumWon, format),
+          })}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

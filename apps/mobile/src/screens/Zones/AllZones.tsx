@@ -2,14 +2,13 @@ import { LIMITS } from "@piljido/domain";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { usePagedRead } from "../../api";
-import { EmptyState, Footnote, TextField } from "../../components";
+import { EmptyState, Text, TextField } from "../../components";
 import { useDebounced } from "../../hooks/useDebounced";
-import { dotted } from "../../i18n/dotted";
 import { useFilters, zoneFilterOf } from "../../stores/filters";
 import { SPACE } from "../../theme";
 import { PagedList } from "../../components/PagedList";
-import { ActiveFilters } from "../../components/zones/ActiveFilters";
 import { useWording } from "../../i18n/wording";
+import { ListHead } from "./ListHead";
 import { ROW_FIGURES } from "./rowFigures";
 import { ZoneRow } from "./ZoneRow";
 import type { ZoneChoice } from "./ZoneSplit";
@@ -51,15 +50,12 @@ export function AllZones({ choice }: { choice: ZoneChoice }) {
             returnKeyType="search"
             style={{ marginVertical: SPACE.xs }}
           />
-          <ActiveFilters filters={filters} />
-          {read.data && (
-            <Footnote>
-              {dotted(
-                t("zones.zones", { count: read.data.total }),
-                t("zones.all.order"),
-              )}
-            </Footnote>
-          )}
+          <ListHead
+            title={read.data && t("zones.zones", { count: read.data.total })}
+          />
+          <Text variant="caption" color="muted">
+            {t("zones.all.order")}
+          </Text>
         </>
       }
       empty={

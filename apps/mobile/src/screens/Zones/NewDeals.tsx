@@ -5,16 +5,16 @@ import {
 } from "@piljido/domain";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { usePagedRead } from "../../api";
 import { Button, EmptyState, TabStrip, Text } from "../../components";
 import { DealRow } from "../../components/deals";
 import { dotted } from "../../i18n/dotted";
 import { dealTypesOf, useFilters } from "../../stores/filters";
-import { SPACE, TOUCH_TARGET, useLayout } from "../../theme";
+import { SPACE, useLayout } from "../../theme";
 import { PagedList } from "../../components/PagedList";
-import { ActiveFilters } from "../../components/zones/ActiveFilters";
 import { useWording } from "../../i18n/wording";
+import { ListHead } from "./ListHead";
 import type { ZoneChoice } from "./ZoneSplit";
 
 export function NewDeals({ choice }: { choice: ZoneChoice }) {
@@ -83,32 +83,25 @@ function DealsOfDay({
       )}
       header={
         <>
-          <ActiveFilters filters={filters} />
-          <View style={styles.head}>
-            <Text
-              variant="heading"
-              role="heading"
-              aria-level={2}
-              style={styles.title}
-            >
-              {dotted(
-                title,
-                !!read.data?.total &&
-                  t("common.deals", { count: read.data.total }),
-              )}
-            </Text>
-            {date ? (
-              <Button
-                variant="plain"
-                label={t("zones.newDeals.backToToday")}
-                onPress={() => setDate(undefined)}
-              />
-            ) : null}
-          </View>
+          <ListHead
+            title={dotted(
+              title,
+              !!read.data?.total &&
+                t("common.deals", { count: read.data.total }),
+            )}
+          />
           <Text variant="caption" color="muted">
             {t(`zones.newDeals.note.${kind}`)}
             {date && ` ${t("zones.newDeals.backfilled")}`}
           </Text>
+          {date ? (
+            <Button
+              variant="plain"
+              label={t("zones.newDeals.backToToday")}
+              onPress={() => setDate(undefined)}
+              style={styles.today}
+            />
+          ) : null}
         </>
       }
       empty={
@@ -137,11 +130,6 @@ function DealsOfDay({
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: TOUCH_TARGET - SPACE.sm,
-  },
-  title: { flex: 1 },
+  today: { alignSelf: "flex-start", marginLeft: -SPACE.sm },
   earlier: { marginTop: SPACE.lg },
 });

@@ -7,15 +7,14 @@ import {
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState } from "react";
 import { usePagedRead } from "../../api";
-import { EmptyState, TabStrip } from "../../components";
+import { EmptyState, TabStrip, Text } from "../../components";
 import { dotted } from "../../i18n/dotted";
 import { useFilters, zoneFilterOf, type Filters } from "../../stores/filters";
 import { useLayout } from "../../theme";
 import { PagedList } from "../../components/PagedList";
-import { ActiveFilters } from "../../components/zones/ActiveFilters";
-import { Notice } from "../../components/Notice";
 import { PriceGroupChips } from "../../components/zones/PriceGroupChips";
 import { useWording } from "../../i18n/wording";
+import { ListHead } from "./ListHead";
 import { ROW_FIGURES } from "./rowFigures";
 import { ZoneRow } from "./ZoneRow";
 import type { ZoneChoice } from "./ZoneSplit";
@@ -71,7 +70,6 @@ function Ranking({ tab, filters, choice }: Props) {
   const sample =
     ranking &&
     dotted(
-      t("zones.zones", { count: ranking.total }),
       ranking.minimumSales !== null &&
         t("zones.ranking.minimum", { count: ranking.minimumSales }),
       ranking.period && format.period(ranking.period),
@@ -90,7 +88,9 @@ function Ranking({ tab, filters, choice }: Props) {
       )}
       header={
         <>
-          <ActiveFilters filters={filters} />
+          <ListHead
+            title={ranking && t("zones.zones", { count: ranking.total })}
+          />
           {ranking?.group && (
             <PriceGroupChips
               groups={ranking.groups}
@@ -98,14 +98,15 @@ function Ranking({ tab, filters, choice }: Props) {
               onChange={setGroup}
             />
           )}
-          <Notice
-            facts={sample}
-            message={
-              tab === "reconstruction"
-                ? rule
-                : `${rule} ${t("zones.ranking.loadedOnly")}`
-            }
-          />
+          {sample ? (
+            <Text variant="captionStrong" color="secondary">
+              {sample}
+            </Text>
+          ) : null}
+          <Text variant="caption" color="muted">
+            {rule}
+            {tab !== "reconstruction" && ` ${t("zones.ranking.loadedOnly")}`}
+          </Text>
         </>
       }
       empty={

@@ -15,6 +15,7 @@ export const compare = defineStrings({
     addZone: "Add a zone",
     oneMore: "Add one more zone to compare side by side.",
     chosen: "{{zones}} of {{max}} zones",
+    allAlike: "All: {{words}}",
     notCharted: "No line of this type and basis: {{names}}",
     mixedBases:
       "These prices differ in type or basis, so they cannot be compared directly. The chart shows one basis at a time.",
@@ -37,6 +38,7 @@ export const compare = defineStrings({
     addZone: "구역 담기",
     oneMore: "구역을 하나 더 담으면 나란히 비교할 수 있어요.",
     chosen: "{{zones}}/{{max}}개 구역",
+    allAlike: "모두 {{words}}",
     notCharted: "이 유형·기준의 추이가 없는 구역: {{names}}",
     mixedBases:
       "구역마다 유형이나 면적 기준이 달라 평당가를 그대로 비교할 수 없어요. 차트는 한 가지 기준만 보여줘요.",

@@ -98,7 +98,7 @@ export const detail = defineStrings({
       checkedOn: "Last checked {{date}}",
       advice:
         "Districts also designate permit areas of their own. Ask the district office before you sign.",
-      cutoffAtLatest: "Normally the designation day, {{date}}, or earlier",
+      cutoffAtLatest: "Normally {{date}} or earlier",
       transferTitle: "Membership transfer may be restricted",
       transferBody:
         "At this stage a buyer may be paid out in cash instead of getting a flat. Exceptions depend on the seller, so ask the association and the district office.",
@@ -197,7 +197,7 @@ export const detail = defineStrings({
       checkedOn: "{{date}} 확인 기준",
       advice:
         "구역별로 따로 지정된 허가구역이 있을 수 있어요. 계약 전에 관할 구청에 확인하세요.",
-      cutoffAtLatest: "보통 구역지정일({{date}}) 또는 그 이전",
+      cutoffAtLatest: "보통 {{date}} 또는 그 이전",
       transferTitle: "조합원 지위 양도가 제한될 수 있어요",
       transferBody:
         "이 단계에서 매수하면 입주권 없이 현금청산될 수 있어요. 매도인의 사정에 따라 예외가 있으니 조합과 구청에 확인하세요.",

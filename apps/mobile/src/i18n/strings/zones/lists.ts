@@ -21,7 +21,7 @@ export const lists = defineStrings({
     ranking: {
       tab: {
         popularity: "Popularity",
-        price: "Price per pyeong",
+        price: "Price",
         investment: "Investment",
         reconstruction: "Reconstruction",
       },
@@ -29,7 +29,7 @@ export const lists = defineStrings({
         popularity:
           "Most sales in the {{days}} days up to the newest contract. A bulk sale counts once, and views are never tracked.",
         price:
-          "Highest {{months}}-month median, within one property type and basis. Zones under construction are left out.",
+          "Highest {{months}}-month median price per pyeong, within one property type and basis. Zones under construction are left out.",
         investment:
           "Highest {{months}}-month median price of each zone's most traded home type. It is a price, not the cash needed.",
         reconstruction:

@@ -1,6 +1,12 @@
-import type { Entitlement as EntitlementDto } from "@piljido/domain";
+import {
+  stageDateOf,
+  type Entitlement as EntitlementDto,
+  type PropertyType,
+} from "@piljido/domain";
+import type { TFunction } from "i18next";
 import { useState } from "react";
 import { FactRow, Section } from "../../../components";
+import { Notice } from "../../../components/Notice";
 import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
 import { useWording } from "../../../i18n/wording";
@@ -9,6 +15,9 @@ import { MoreButton, Subheading, type SectionProps } from "./pieces";
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
+
+const homesOf = (type: PropertyType, t: TFunction) =>
+  t(`zones.entitlement.${type === "villa" ? "villas" : "houses"}`);
 
 export function Entitlement({ zone }: SectionProps) {
   const { t, format } = useWording();
@@ -21,7 +30,12 @@ export function Entitlement({ zone }: SectionProps) {
   return (
     <Section
       title={t("zones.section.entitlement")}
-      note={t("zones.sources.asOf", { date: format.fullDate(asOf) })}
+      note={t(
+        asOf === stageDateOf(zone, "implementationApproved")
+          ? "zones.entitlement.fixedOn"
+          : "zones.entitlement.pricedOn",
+        { date: format.fullDate(asOf) },
+      )}
     >
       <ReferenceLabel />
       <RateRow entitlement={zone.entitlement} />
@@ -30,6 +44,7 @@ export function Entitlement({ zone }: SectionProps) {
         title={t("zones.entitlement.ranking")}
         note={t("zones.entitlement.rankingNote", { total })}
       />
+      <Unranked entitlement={zone.entitlement} />
       {estimates.items.slice(0, FIRST_ROWS).map((estimate) => (
         <EstimateRow key={estimate.pnu} estimate={estimate} />
       ))}
@@ -69,11 +84,7 @@ export function Entitlement({ zone }: SectionProps) {
         }) => (
           <FactRow
             key={propertyType}
-            label={t(
-              propertyType === "detached"
-                ? "zones.entitlement.houses"
-                : `terms.propertyType.${propertyType}`,
-            )}
+            label={homesOf(propertyType, t)}
             value={t("zones.entitlement.error", {
               error: format.percent(medianErrorPct),
             })}
@@ -89,6 +100,22 @@ export function Entitlement({ zone }: SectionProps) {
       )}
     </Section>
   );
+}
+
+/** Says which homes the ranking lacks, since a first place among villas is not the zone's. */
+export function Unranked({ entitlement }: { entitlement: EntitlementDto }) {
+  const { t } = useWording();
+  const lacking = (["villa", "detached"] as const).find(
+    (type) =>
+      !entitlement.accuracy.some(
+        ({ propertyType, passes }) => passes && propertyType === type,
+      ),
+  );
+  return lacking ? (
+    <Notice
+      message={t("zones.entitlement.unranked", { homes: homesOf(lacking, t) })}
+    />
+  ) : null;
 }
 
 export function RateRow({ entitlement }: { entitlement: EntitlementDto }) {

@@ -1,7 +1,6 @@
 import Calculator from "lucide-react-native/icons/calculator";
 import { StyleSheet, View } from "react-native";
 import { Card, ListRow, Tag, Text } from "../../../components";
-import { dotted } from "../../../i18n/dotted";
 import { useRootNavigation } from "../../../navigation";
 import { SPACE, useLayout } from "../../../theme";
 import { Notice } from "../../../components/Notice";
@@ -9,6 +8,7 @@ import { StageMeter } from "../../../components/zones/StageMeter";
 import { useWording } from "../../../i18n/wording";
 import {
   factLabel,
+  noteLines,
   readFact,
   type FactName,
 } from "../../../components/zones/zoneFacts";
@@ -88,7 +88,7 @@ function KeyFact({ zone, name }: SectionProps & { name: FactName }) {
   const { isRoomy, isCramped } = useLayout();
   const size =
     !isRoomy && text.length > MAX_LARGE_LENGTH ? "bodyStrong" : "heading";
-  const lines = [dotted(...notes.slice(0, -1)), notes.at(-1), period];
+  const lines = [...noteLines(notes), period];
   return (
     <View style={[styles.fact, !isCramped && styles.half]}>
       <Text variant="captionStrong" color="secondary">

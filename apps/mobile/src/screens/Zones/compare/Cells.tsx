@@ -3,6 +3,10 @@ import { View } from "react-native";
 import { themedStyles } from "../../../theme";
 import type { Column } from "./useColumns";
 
+const PADDING = 3;
+/** What a cell's padding and rule take of its width. */
+export const CELL_INSETS = 2 * PADDING + 1;
+
 interface Props {
   columns: Column[];
   children: (column: Column) => ReactNode;
@@ -24,6 +28,6 @@ export function Cells({ columns, children }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   cells: { flexDirection: "row" },
-  cell: { flex: 1, paddingHorizontal: 2 },
+  cell: { flex: 1, paddingHorizontal: PADDING },
   parted: { borderLeftWidth: 1, borderColor: colors.hairline },
 }));

@@ -8,6 +8,9 @@ import { SPACE, themedStyles } from "../../../theme";
 import { Cells } from "./Cells";
 import type { Column } from "./useColumns";
 
+/** The heads stay in sight, so larger text would leave no room for the table. */
+const MAX_FONT_SCALE = 1.3;
+
 function useTitleOf() {
   const t = useT();
   return ({ data, failure }: Column) =>
@@ -32,6 +35,7 @@ export function ColumnNames({ columns }: { columns: Column[] }) {
               variant={column.data ? "captionStrong" : "caption"}
               align="center"
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {titleOf(column)}
             </Text>
@@ -60,7 +64,11 @@ export function RemoveButtons({ columns }: { columns: Column[] }) {
           style={styles.remove}
         >
           <Icon icon={X} size={14} color="muted" />
-          <Text variant="caption" color="muted">
+          <Text
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t("zones.compare.removeShort")}
           </Text>
         </Touchable>

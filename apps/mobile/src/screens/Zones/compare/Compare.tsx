@@ -1,8 +1,13 @@
 import { MAX_COMPARED_ZONES } from "@piljido/domain";
 import Columns3 from "lucide-react-native/icons/columns-3";
 import Plus from "lucide-react-native/icons/plus";
-import { Fragment } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Fragment, useState } from "react";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import {
   Button,
   EmptyState,
@@ -30,6 +35,7 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
   const { t } = wording;
   const { gutter, isWide } = useLayout();
   const columns = useColumns();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const add = { label: t("zones.compare.addZone"), onPress: onAdd };
   if (columns.length === 0)
     return (
@@ -61,6 +67,7 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
         <OfflineBanner cachedAt={Math.min(...cachedAt)} />
       )}
       <ScrollView
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
         stickyHeaderIndices={[NAMES_ROW]}
         contentContainerStyle={styles.content}
       >
@@ -109,7 +116,12 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
               )}
               <View style={table}>
                 {facts.map((name) => (
-                  <ComparedFact key={name} name={name} columns={columns} />
+                  <ComparedFact
+                    key={name}
+                    name={name}
+                    columns={columns}
+                    tableWidth={isWide ? width - 2 * gutter : width}
+                  />
                 ))}
               </View>
               {section === "deals" && (
@@ -128,9 +140,10 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
 const styles = StyleSheet.create({
   tools: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     minHeight: TOUCH_TARGET,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
   content: { paddingBottom: SPACE.xxl },
 });
