@@ -139,6 +139,23 @@ test("a style that was only slow is tried again when the app resumes", async () 
   expect(map().props.styleURL).toMatch(/light/);
 });
 
+test("a style chosen over the blank one is the next to load, so no other can pass for it", async () => {
+  await openMap();
+  await pass(5000);
+  const { render } = MapView.prototype;
+  const asked = new Set();
+  const renders = jest
+    .spyOn(MapView.prototype, "render")
+    .mockImplementation(function () {
+      asked.add(this.props.styleURL);
+      return render.call(this);
+    });
+  act(() => updateSettings({ mapStyle: "dark" }));
+  await pass();
+  renders.mockRestore();
+  expect([...asked]).toEqual([expect.stringMatching(/dark/)]);
+});
+
 test("a loaded style outlives a failed tile", async () => {
   await openMap();
   await send("onDidFinishLoadingStyle");

@@ -40,6 +40,12 @@ export function useBaseMap(
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">(
     "loading",
   );
+  // An effect would first send the blank style anew, and its loading would pass for the chosen one's.
+  const [triedStyle, setTriedStyle] = useState(baseStyle);
+  if (triedStyle !== baseStyle) {
+    setTriedStyle(baseStyle);
+    setStatus("loading");
+  }
   const hasTiles = hasToken && status !== "failed";
 
   // Android never reports a style that fails to load.
@@ -48,8 +54,6 @@ export function useBaseMap(
     const timer = setTimeout(() => setStatus("failed"), STYLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [hasToken, status, baseStyle]);
-
-  useEffect(() => setStatus("loading"), [baseStyle]);
 
   useEffect(() => {
     if (status !== "failed") return;
