@@ -20,10 +20,10 @@ async function neighbour(deals: Record<string, unknown>[], columns = {}) {
 
 async function comparables(query = "") {
   await api.query(`
-    DELETE FROM marker;
-    INSERT INTO marker (pnu, is_sales_only, zone_id, point, lng, lat, feature)
-    SELECT pnu, true, zone_id, point, ST_X(point), ST_Y(point), ''
-    FROM parcel LEFT JOIN parcel_zone USING (pnu) WHERE pnu IN (SELECT pnu FROM deal)`);
+    DELETE FROM marker_summary;
+    INSERT INTO marker_summary (pnu, property_type, deal_type, year, zone_id, point, lng, lat, deal_count, newest_rank, confirmed_on, price)
+    SELECT pnu, property_type, deal_type, date_part('year', contract_date), zone_id, point, ST_X(point), ST_Y(point), count(*), 0, max(confirmed_on), ''
+    FROM parcel JOIN deal USING (pnu) LEFT JOIN parcel_zone USING (pnu) GROUP BY 1, 2, 3, 4, 5, 6`);
   return (await api.get(`/parcels/${SUBJECT}/comparables?${query}`)).body;
 }
 

@@ -41,15 +41,17 @@ const LOT = `
   FROM parcel p
   WHERE p.pnu = (SELECT current_code($1))`;
 
-// Most lots were never sold, so the search starts from the markers. Taken nearest first, it ends once it has enough.
+// Most lots had no such sale, so the search starts from the markers' summary. Taken nearest first, it ends once it has enough.
 const salesWithin = (radiusM: number) => `
   SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(lot.point) AS lat, ST_X(lot.point) AS lng, chosen.meters
   FROM (
     SELECT sale.*, near.meters
     FROM (
-      SELECT sold.pnu, ${metersBetweenSql("subject.point", "sold.point")} AS meters
-      FROM parcel subject JOIN marker sold ON sold.is_sales_only AND sold.point && ${boxAroundSql("subject.point", radiusM)}
-      WHERE subject.pnu = $1 AND (sold.zone_id IS NOT NULL) = $7 ORDER BY meters OFFSET 0) near,
+      SELECT DISTINCT sold.pnu, ${metersBetweenSql("subject.point", "sold.point")} AS meters
+      FROM parcel subject JOIN marker_summary sold ON sold.point && ${boxAroundSql("subject.point", radiusM)}
+      WHERE subject.pnu = $1 AND (sold.zone_id IS NOT NULL) = $7 AND sold.property_type = $4 AND sold.deal_type = 'sale'
+        AND sold.year >= (SELECT date_part('year', $2::date))
+      ORDER BY meters OFFSET 0) near,
     LATERAL (
       SELECT d.id, d.contract_date, priced.area_m2
       FROM deal d, priced_areas(d) priced
