@@ -26,6 +26,10 @@ export default defineConfig({
           globalSetup: "real-data/global-setup.ts",
         },
       },
+      {
+        extends: true,
+        test: { name: "upgrade", include: ["upgrade/*.test.ts"] },
+      },
     ],
   },
 });
