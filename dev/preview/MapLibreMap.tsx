@@ -90,8 +90,9 @@ export function MapLibreMap(props: MapViewProps) {
   }, [map, scene]);
 
   useEffect(() => {
+    // A map that was hidden until now has not yet noticed its size.
     if (move)
-      map?.easeTo({
+      map?.resize().easeTo({
         center: move.center,
         zoom: move.zoom,
         duration: move.durationMs,

@@ -12,6 +12,7 @@ import type {
   Map as MapLibre,
   StyleSpecification,
 } from "maplibre-gl";
+import { sendFeatures } from "./sendFeatures";
 
 /** With no `glyphs` in the style, MapLibre draws text from the font that the app has loaded. */
 const FONT = ["Pretendard-Bold"];
@@ -72,9 +73,12 @@ export function drawScene(
   drawn: Scene | null,
 ): void {
   for (const [id, data] of Object.entries(scene.sources)) {
-    if (!drawn) map.addSource(id, { type: "geojson", data });
-    else if (data !== drawn.sources[id])
-      map.getSource<GeoJSONSource>(id)?.setData(data);
+    const sent = drawn?.sources[id];
+    if (!sent)
+      map.addSource(id, { type: "geojson", data: { ...data, features: [] } });
+    const source = map.getSource<GeoJSONSource>(id);
+    if (source && data !== sent)
+      sendFeatures(source, data.features, sent?.features ?? []);
   }
   if (scene.background !== drawn?.background)
     map.setPaintProperty("background", "background-color", scene.background);

@@ -18,7 +18,9 @@ const markerPlaces = (page) =>
   page.evaluate(() =>
     window.previewMap
       .queryRenderedFeatures({ layers: ["price-dots"] })
-      .map(({ geometry }) => geometry.coordinates),
+      .flatMap(({ geometry: { type, coordinates } }) =>
+        type === "Point" ? [coordinates] : coordinates,
+      ),
   );
 
 test("acceptance 5: Redevelopment Mode leaves only the markers inside zones", async () => {

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import {
   DEFAULT_CACHE_BYTES,
   deleteCached,
@@ -17,6 +17,9 @@ import {
 } from "./routes";
 
 const FRESH_MS = 5 * 60_000;
+
+// By default a reply waits for a timer, and so for the next frame, before a screen hears of it.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export interface Loaded<Data> {
   data: Data;
@@ -127,6 +130,9 @@ export function createReader(
       params: Params<Name>,
     ): Promise<Loaded<Reply<Name>>> =>
       queryClient.fetchQuery(queryOf(route, params)),
+    /** Starts a read that a screen is about to make. */
+    readAhead: <Name extends Route>(route: Name, params: Params<Name>) =>
+      void queryClient.prefetchQuery(queryOf(route, params)),
     /** Tells callers of `read` when to read again. */
     onRefresh(listener: () => void): () => void {
       refreshListeners.add(listener);

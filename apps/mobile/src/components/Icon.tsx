@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { useTheme, type ColorRole } from "../theme";
 
@@ -12,7 +13,7 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Shape,
   size = 20,
   color = "text",
@@ -24,4 +25,4 @@ export function Icon({
       <Shape size={size} color={ink} fill={filled ? ink : "none"} />
     </View>
   );
-}
+});

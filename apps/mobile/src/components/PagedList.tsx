@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Paging, Read } from "../api";
+import { List } from "./List";
 import { OfflineBanner } from "./OfflineBanner";
 import { PagingFooter, ReadState } from "./ReadState";
 import { SPACE, useLayout } from "../theme";
@@ -29,13 +29,12 @@ export function PagedList<Item>({
   return (
     <>
       <OfflineBanner cachedAt={read.cachedAt} />
-      <FlashList
+      <List
         data={read.items}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderRow(item)}
         onEndReached={read.loadMore}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: gutter,
           paddingBottom: SPACE.xxl,

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import {
+  themedStyles,
   TYPE_SCALE,
-  useTheme,
   type ColorRole,
   type TextVariant,
 } from "../theme";
@@ -22,16 +22,17 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       // A headline is large already, and any larger its figure would break across lines.
       maxFontSizeMultiplier={variant === "headline" ? 1.2 : 2}
       lineBreakStrategyIOS="hangul-word"
       style={[
-        TYPE_SCALE[variant],
+        faces[variant],
         styles.figures,
-        { color: colors[struck ? "muted" : color], textAlign: align },
+        inks[struck ? "muted" : color],
+        align && styles[align],
         struck && styles.struck,
         style,
       ]}
@@ -40,7 +41,17 @@ export function Text({
   );
 }
 
+const faces = StyleSheet.create(TYPE_SCALE);
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([role, color]) => [role, { color }]),
+  ),
+);
+
 const styles = StyleSheet.create({
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
   figures: { fontVariant: ["tabular-nums"] },
   struck: { textDecorationLine: "line-through" },
 });

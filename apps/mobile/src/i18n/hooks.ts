@@ -1,34 +1,32 @@
 import { useLocales } from "expo-localization";
-import { useLayoutEffect, useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { use, useLayoutEffect, useMemo } from "react";
 import { useSettings } from "../stores/settings";
-import { createFormatter, type Formatter } from "./format";
+import type { Formatter } from "./format";
 import { i18n } from "./i18n";
 import type { Language } from "./resources";
+import { useWording, WordingContext, wordingFor } from "./wording";
 
 export function useT() {
-  return useTranslation().t;
-}
-
-export function useLanguage(): Language {
-  return useTranslation().i18n.language === "ko" ? "ko" : "en";
+  return useWording().t;
 }
 
 export function useFormat(): Formatter {
-  const language = useLanguage();
-  const areaUnit = useSettings((settings) => settings.areaUnit);
-  return useMemo(
-    () => createFormatter(language, areaUnit),
-    [language, areaUnit],
-  );
+  return useWording().format;
 }
 
-/** Keeps the app in the chosen language, or in the first of the device's that it speaks. */
-export function useLanguageSetting(): void {
+export function useLanguage(): Language {
+  return use(WordingContext).language;
+}
+
+/** In the chosen language, or in the first of the device's that the app speaks. */
+export function useChosenWording() {
   const chosen = useSettings((settings) => settings.language);
+  const areaUnit = useSettings((settings) => settings.areaUnit);
   const preferred = useLocales()
     .map((locale) => locale.languageCode)
     .find((code) => code === "ko" || code === "en");
   const language = chosen === "device" ? (preferred ?? "en") : chosen;
+  // For what is worded outside React.
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  return useMemo(() => wordingFor(language, areaUnit), [language, areaUnit]);
 }

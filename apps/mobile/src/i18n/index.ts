@@ -1,3 +1,3 @@
 export { createFormatter, type Formatter } from "./format";
-export { useFormat, useLanguage, useLanguageSetting, useT } from "./hooks";
+export { useChosenWording, useFormat, useLanguage, useT } from "./hooks";
 export type { Language } from "./resources";

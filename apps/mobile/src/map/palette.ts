@@ -2,7 +2,7 @@ import type { Theme } from "@piljido/domain";
 import type { BaseStyle } from "./mapView";
 
 export const SCHEMES = ["light", "dark"] as const;
-export type Scheme = (typeof SCHEMES)[number];
+type Scheme = (typeof SCHEMES)[number];
 
 const LIGHT = {
   beyond: "#e8eaee",
@@ -33,7 +33,7 @@ const LIGHT = {
   onBubbleWarning: "#fde68a",
 };
 
-export type MapColors = Record<keyof typeof LIGHT, string>;
+type MapColors = Record<keyof typeof LIGHT, string>;
 
 const DARK: MapColors = {
   beyond: "#080d18",

@@ -71,13 +71,14 @@ function useParcelSources(
   const fromCells = useMemo(
     () =>
       pnu
-        ? mergeCells(loaded).find(({ properties }) => properties.pnu === pnu)
-            ?.geometry
+        ? loaded
+            .flatMap(({ data }) => data.features)
+            .find(({ properties }) => properties.pnu === pnu)?.geometry
         : undefined,
     [loaded, pnu],
   );
-  const outline =
-    useRead("parcel", pnu ? { pnu } : null).data?.geometry ?? fromCells;
+  const parcel = useRead("parcel", pnu && !fromCells ? { pnu } : null).data;
+  const outline = fromCells ?? parcel?.geometry;
   return {
     ...useMemo(
       () => (shards.current = shardParcels(loaded, shards.current)),

@@ -30,8 +30,9 @@ export const useMapSelection = create<MapSelection>(() => ({
 
 /** Opens a parcel's panel, or closes it with null. Highlighted places go with the earlier parcel. */
 export function selectParcel(pnu: string | null): void {
+  const { places } = useMapSelection.getInitialState();
   if (pnu !== useMapSelection.getState().pnu)
-    useMapSelection.setState({ pnu, places: [] });
+    useMapSelection.setState({ pnu, places });
 }
 
 export function highlightZone(zoneId: string | null): void {

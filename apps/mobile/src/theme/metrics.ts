@@ -12,6 +12,20 @@ export const TOUCH_TARGET = 44;
 export const CONTENT_MAX_WIDTH = 960;
 export const MOTION_MS = { sheetLeave: 200, camera: 800 } as const;
 
+export const SHEET_MOTION = {
+  // Comes to rest in about 300 ms. The library's own spring creeps on for a second.
+  animationConfigs: {
+    mass: 1,
+    stiffness: 700,
+    damping: 53,
+    overshootClamping: true,
+    energyThreshold: 1e-5,
+  },
+  // Room for over-dragging would lay the content out anew on every frame of a move.
+  enableOverDrag: false,
+  overDragResistanceFactor: 0,
+};
+
 /** Only for what floats over the map or a screen. */
 export const FLOATING = {
   boxShadow: "0 2px 10px rgba(11, 18, 32, 0.18)",

@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
 import { useSettings } from "../stores/settings";
 import { COLORS, SERIES_COLORS, type Colors } from "./colors";
@@ -18,8 +19,15 @@ function themeOf(scheme: AppTheme["scheme"]): AppTheme {
 
 const THEMES = { light: themeOf("light"), dark: themeOf("dark") };
 
-/** Dark when the map style is. */
+/** Every text reads the theme, and a context costs each far less than a subscription. */
+export const ThemeContext = createContext(THEMES.light);
+
 export function useTheme(): AppTheme {
+  return use(ThemeContext);
+}
+
+/** Dark when the map style is. */
+export function useChosenTheme(): AppTheme {
   return useSettings(({ mapStyle }) =>
     mapStyle === "dark" ? THEMES.dark : THEMES.light,
   );

@@ -1,9 +1,10 @@
 import type { DealDto } from "@piljido/domain";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import { useCallback, type ReactElement } from "react";
 import type { PagedRead } from "../../api";
 import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
+import { List } from "../List";
 import { ListEnd } from "../ListEnd";
 import { DealRow } from "./DealRow";
 
@@ -32,13 +33,12 @@ export function DealList({
     [place],
   );
   return (
-    <FlashList
+    <List
       data={read.items}
       keyExtractor={idOf}
+      getItemType={shapeOf}
       renderItem={renderItem}
       renderScrollComponent={renderScrollComponent}
-      // Otherwise a change of filter scrolls to wherever the first row went.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={read.loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={{
@@ -60,3 +60,5 @@ export function DealList({
 }
 
 const idOf = (deal: DealDto) => deal.id;
+/** Rows of one deal type have much the same lines, so recycling only changes their text. */
+const shapeOf = (deal: DealDto) => deal.dealType;

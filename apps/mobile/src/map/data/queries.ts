@@ -9,7 +9,7 @@ import {
 } from "@piljido/domain";
 import type { CellQuery } from "./useCells";
 
-export const THEME_ZOOM = { points: 15, rent: 13 };
+const THEME_ZOOM = { points: 15, rent: 13 };
 
 /** Outlines come in a few levels of detail, so that zooming reuses replies. */
 function detailAt(zoom: number): { cellZoom: number; zoom: number } {

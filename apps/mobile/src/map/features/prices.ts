@@ -5,10 +5,10 @@ import {
   type MarkerProperties,
   type MarkersDto,
 } from "@piljido/domain";
-import { featureCollection, feature } from "@turf/helpers";
+import { feature, featureCollection, multiPoint } from "@turf/helpers";
 import type { Feature, Point } from "geojson";
 import { project } from "../camera";
-import type { BubbleTone } from "../spriteFrames";
+import { BUBBLE_TONES, type BubbleTone } from "../spriteFrames";
 import type { Wording } from "../../i18n/wording";
 import { dotted } from "../../i18n/dotted";
 import { onNewLine } from "../mapText";
@@ -55,23 +55,18 @@ export function bubbleMaker(
   today: IsoDate,
 ): (marker: Marker) => Bubble {
   const bubbles = new WeakMap<Marker, Bubble>();
-  // Thousands of markers share a few dozen phrases, and translating is the slow part.
-  const phrases: Record<string, string> = {};
+  // Thousands of markers share a few dozen counts, and translating is the slow part.
+  const counts: Record<number, string> = {};
 
   function propertiesOf(marker: MarkerProperties): Bubble["properties"] {
     const { pnu, propertyType, priceTag, count, canceled } = marker;
     const isNew = isNewDeal(marker, today);
     const year = format.year(marker.contractDate);
-    const type = (phrases[propertyType] ??= t(
-      `map.propertyType.${propertyType}`,
-    ));
-    const deals = (phrases[count] ??= t("common.deals", { count }));
+    const type = t(`map.propertyType.${propertyType}`);
+    const deals = (counts[count] ??= t("common.deals", { count }));
     const tags = dotted(
       isNew && t("common.new"),
-      priceTag &&
-        (phrases[priceTag] ??= t(
-          priceTag === "share" ? "map.shareSale" : "common.canceled",
-        )),
+      priceTag && t(priceTag === "share" ? "map.shareSale" : "common.canceled"),
     );
     const detail = dotted(year, count > 1 && deals);
     return {
@@ -85,7 +80,7 @@ export function bubbleMaker(
       fullDetail: onNewLine(`${type} ${detail}`),
       warning:
         canceled && priceTag !== "canceled"
-          ? onNewLine((phrases.warning ??= t("map.latestCanceled")))
+          ? onNewLine(t("map.latestCanceled"))
           : "",
     };
   }
@@ -119,13 +114,19 @@ function contenders(bubbles: Bubble[], zoom: number): Bubble[] {
   return [...best.values()];
 }
 
+/** One feature for all of a tone, which is a fraction of the bytes to send to the map. */
+function dotsOf(bubbles: Bubble[], tone: BubbleTone) {
+  const places = bubbles
+    .filter(({ properties }) => properties.tone === tone)
+    .map(({ geometry }) => geometry.coordinates);
+  return places.length > 0 ? multiPoint(places, { tone }) : [];
+}
+
 export function priceSources(bubbles: Bubble[], zoom: number) {
   return {
     prices: featureCollection(contenders(bubbles, zoom)),
     priceDots: featureCollection(
-      bubbles.map(({ geometry, properties }) =>
-        feature(geometry, { tone: properties.tone }),
-      ),
+      BUBBLE_TONES.flatMap((tone) => dotsOf(bubbles, tone)),
     ),
   };
 }

@@ -48,7 +48,6 @@ export function zoneSources(
   chosenId: string | null,
   wording: Wording,
 ) {
-  const phrases: Record<string, string> = {};
   const described = zones.map(({ geometry, properties: zone }) => {
     const { id, projectType, areaM2, lng, lat } = zone;
     return {
@@ -56,10 +55,8 @@ export function zoneSources(
       outline: geometry.type === "Point" ? null : geometry,
       place: lng === null || lat === null ? null : [lng, lat],
       name: mapName(zone.name),
-      stage: (phrases[zone.stage + zone.status] ??= stageOf(zone, wording)),
-      type: (phrases[projectType] ??= wording.t(
-        `terms.projectType.${projectType}`,
-      )),
+      stage: stageOf(zone, wording),
+      type: wording.t(`terms.projectType.${projectType}`),
       shared: { tap: "zone", id, projectType, areaM2, chosen: id === chosenId },
     };
   });

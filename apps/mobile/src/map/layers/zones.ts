@@ -13,7 +13,7 @@ import {
   type LayerOptions,
 } from "./style";
 
-export const ZONE_EDGE_NAME_ZOOM = 16;
+const ZONE_EDGE_NAME_ZOOM = 16;
 const PROJECT_TYPE_ZOOM = 14;
 
 function zoneColor(palette: Palette): StyleValue {

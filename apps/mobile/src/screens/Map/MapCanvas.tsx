@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useReader } from "../../api";
 import { useT } from "../../i18n";
 import { cameraAround, cameraOn, CAPITAL, isInSight } from "../../map/camera";
 import { useMapData } from "../../map/data/useMapData";
@@ -36,6 +37,7 @@ export function MapCanvas({ frames }: { frames: MapFrames }) {
   const t = useT();
   const { MapView } = useParts();
   const { openZone } = useOpen();
+  const reader = useReader();
   const isFocused = useIsFocused();
   const [initialCamera] = useState(
     () => useSettings.getState().lastCamera ?? CAPITAL,
@@ -78,6 +80,8 @@ export function MapCanvas({ frames }: { frames: MapFrames }) {
       case "zone":
         return openZone(target.id);
       case "parcel":
+        // The server works while the panel opens.
+        reader.readAhead("parcel", { pnu: target.pnu });
         selectParcel(target.pnu);
         if (!isInSight(tap.lngLat, camera, withPanel))
           moveCamera(cameraOn(tap.lngLat, zoom, withPanel), NUDGE_MS);

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Deferred } from "../../components";
 import { selectParcel, useMapSelection } from "../../stores/mapSelection";
 import { useLayout } from "../../theme";
 import { LayersSheet } from "./layers/LayersSheet";
@@ -36,7 +37,9 @@ export function MapScreen() {
       <MapCanvas frames={frames} />
       <TopFade height={isWide ? top : frames.now.top} />
       <MapControls frame={frames.now} hasPanel={pnu !== null} />
-      {pnu && <ParcelPanel pnu={pnu} onClose={closePanel} />}
+      <Deferred>
+        <ParcelPanel pnu={pnu} onClose={closePanel} />
+      </Deferred>
       {layersOpen && <LayersSheet onClose={closeLayers} />}
     </View>
   );

@@ -7,13 +7,14 @@ import {
   useState,
   type ReactNode,
 } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../../i18n";
 import {
   FLOATING,
   MOTION_MS,
   RADIUS,
+  SHEET_MOTION,
   SPACE,
   themedStyles,
   useLayout,
@@ -21,20 +22,23 @@ import {
 import { SheetContext } from "./panelContext";
 
 interface Props {
-  /** The sheet comes back to rest when this changes. */
-  pnu: string;
+  /** The sheet comes back to rest when this changes, and is gone while it is null. */
+  pnu: string | null;
   onClose: () => void;
   children: (close: () => void) => ReactNode;
 }
 
+/** Stays mounted while closed, so that a tap need not wait for it to be built and measured. */
 export function PanelSheet({ pnu, onClose, children }: Props) {
   const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const { sheetRestingHeight } = useLayout();
   const sheet = useRef<BottomSheet>(null);
   const [isExpanded, setExpanded] = useState(false);
+  const [isMeasured, setMeasured] = useState(false);
+  const movedFor = useRef<string>(null);
+  const isOpen = pnu !== null;
 
   const snapPoints = useMemo(
     () => [sheetRestingHeight, "100%"],
@@ -48,27 +52,38 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
     }),
     [],
   );
-  useEffect(() => moves.rest(), [moves, pnu]);
+  useEffect(() => {
+    // The sheet ignores what it is told before it has been measured.
+    if (!isMeasured || pnu === movedFor.current) return;
+    movedFor.current = pnu;
+    if (pnu) moves.rest();
+    else sheet.current?.close({ duration: 0 });
+  }, [isMeasured, moves, pnu]);
 
   const Handle = useCallback(
-    () => (
-      <Pressable
-        role="button"
-        aria-label={t(isExpanded ? "parcel.collapse" : "parcel.expand")}
-        hitSlop={SPACE.md}
-        onPress={isExpanded ? moves.rest : moves.expand}
-        style={styles.handle}
-      >
-        <View style={styles.grip} />
-      </Pressable>
-    ),
-    [isExpanded, moves, styles, t],
+    () =>
+      isOpen ? (
+        <Pressable
+          role="button"
+          aria-label={t(isExpanded ? "parcel.collapse" : "parcel.expand")}
+          hitSlop={SPACE.md}
+          onPress={isExpanded ? moves.rest : moves.expand}
+          style={styles.handle}
+        >
+          <View style={styles.grip} />
+        </Pressable>
+      ) : (
+        <View style={styles.handle} />
+      ),
+    [isOpen, isExpanded, moves, styles, t],
   );
 
   return (
     <BottomSheet
       ref={sheet}
+      index={-1}
       snapPoints={snapPoints}
+      {...SHEET_MOTION}
       enableDynamicSizing={false}
       enablePanDownToClose
       // Sideways drags belong to the tabs and chips.
@@ -79,15 +94,18 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
       accessibilityLabel={null}
       handleComponent={Handle}
       backgroundComponent={null}
-      style={styles.surface}
+      style={isOpen ? styles.surface : styles.closed}
       onChange={(index) => setExpanded(index > 0)}
       onClose={onClose}
     >
-      {/* Bounded from the first frame, or a list would mount all its rows. */}
+      {/* With no height of its own, it gets one only once the sheet is measured. */}
       <View
-        role="region"
-        aria-label={t("parcel.title")}
-        style={{ flex: 1, maxHeight: height }}
+        role={isOpen ? "region" : undefined}
+        aria-label={isOpen ? t("parcel.title") : undefined}
+        onLayout={({ nativeEvent }) =>
+          setMeasured(nativeEvent.layout.height > 0)
+        }
+        style={StyleSheet.absoluteFill}
       >
         <SheetContext value={moves}>{children(moves.close)}</SheetContext>
       </View>
@@ -104,11 +122,12 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  closed: { pointerEvents: "none" },
   handle: {
+    height: 14,
     alignSelf: "center",
     paddingHorizontal: SPACE.xxl,
     paddingTop: SPACE.sm,
-    paddingBottom: 2,
   },
   grip: {
     width: 40,

@@ -6,7 +6,8 @@ import { PanelContent } from "./PanelContent";
 import { PanelSheet } from "./PanelSheet";
 
 interface Props {
-  pnu: string;
+  /** Null while no parcel is open. */
+  pnu: string | null;
   onClose: () => void;
 }
 
@@ -20,10 +21,11 @@ export function ParcelPanel({ pnu, onClose }: Props) {
   if (!isWide) {
     return (
       <PanelSheet pnu={pnu} onClose={onClose}>
-        {(close) => <PanelContent key={pnu} pnu={pnu} onClose={close} />}
+        {(close) => pnu && <PanelContent key={pnu} pnu={pnu} onClose={close} />}
       </PanelSheet>
     );
   }
+  if (!pnu) return null;
   return (
     <View
       role="region"

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { Deferred } from "../../../components";
 import { TabPage } from "../TabPage";
 import type { TabProps } from "../tabs";
 import { LatestDeal } from "./LatestDeal";
@@ -8,20 +8,21 @@ import { RecentDeals } from "./RecentDeals";
 import { UnplacedDealsLink } from "./UnplacedDealsLink";
 
 export function HistoryTab({ parcel, openTab }: TabProps) {
-  // All else waits until the price is on screen.
-  const isSettled = useDeferredValue(true, false);
+  const hasDeals = parcel.history.counts.total > 0;
   return (
     <TabPage>
-      {parcel.history.counts.total === 0 ? (
-        <NoDeals parcel={parcel} openTab={openTab} />
-      ) : (
+      {hasDeals ? (
         <>
           <LatestDeal parcel={parcel} />
-          {isSettled && <PriceSummary history={parcel.history} />}
-          {isSettled && <RecentDeals parcel={parcel} />}
+          <PriceSummary history={parcel.history} />
         </>
+      ) : (
+        <NoDeals parcel={parcel} openTab={openTab} />
       )}
-      {isSettled && <UnplacedDealsLink parcel={parcel} />}
+      <Deferred>
+        {hasDeals && <RecentDeals parcel={parcel} />}
+        <UnplacedDealsLink parcel={parcel} />
+      </Deferred>
     </TabPage>
   );
 }

@@ -1,6 +1,12 @@
 import type { ParcelHistory, PropertyType } from "@piljido/domain";
 import { useState } from "react";
-import { Chip, ChipRow, PriceTrendChart, Section } from "../../../components";
+import {
+  Chip,
+  ChipRow,
+  Deferred,
+  PriceTrendChart,
+  Section,
+} from "../../../components";
 import { useT } from "../../../i18n";
 import { Averages } from "./Averages";
 
@@ -39,9 +45,14 @@ export function PriceSummary({ history }: { history: ParcelHistory }) {
       )}
       <Averages averages={averages} />
       {trends.some(({ points }) => points.length > 1) && (
-        <Section title={t("parcel.history.trend")}>
-          <PriceTrendChart label={t("parcel.history.trend")} trends={trends} />
-        </Section>
+        <Deferred>
+          <Section title={t("parcel.history.trend")}>
+            <PriceTrendChart
+              label={t("parcel.history.trend")}
+              trends={trends}
+            />
+          </Section>
+        </Deferred>
       )}
     </>
   );
