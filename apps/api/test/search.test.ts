@@ -95,7 +95,7 @@ test.each([
     "들녘군 나루동 37",
     { pnu: pnuOf(37, FAR_DONG), subtitle: "충청북도 솔뫼시 나루동" },
   ],
-  ["들녘군", { kind: "address", title: "솔뫼시" }],
+  ["들녘군", { kind: "address", title: "솔뫼시", region: FAR_DONG }],
   [pnuOf(37, FORMER_DONG), { pnu: pnuOf(37, FAR_DONG) }],
   ["산 12", { title: "나루동 산12" }],
   ["ㄴㄹㄷ", { kind: "address", title: "나루동", zoom: 15, pnu: null }],
@@ -107,6 +107,8 @@ test.each([
   ["새빛팤", { title: "새빛파크타워" }],
   ["새빛파크", { title: "새빛파크" }],
   ["새빛파크 아파트", { title: "새빛파크" }],
+  ["파크타워아파트", { title: "새빛파크타워" }],
+  ["새빛파크타워 오피스텔 101동 1203호", { title: "새빛파크타워" }],
   ["솔뫼 파크", { title: "새빛파크", subtitle: "충청북도 솔뫼시 나루동 37" }],
 ])("%s leads with its target", async (q, target) => {
   expect((await search(q))[0].items[0]).toMatchObject(target);

@@ -41,6 +41,14 @@ test("a long group folds, unless it is the last", async () => {
   expect(rows(/^address/)).toBe(5);
 });
 
+test("a lot that is not found offers its dong", async () => {
+  await renderApp({ url });
+  await type("가람동 999-1번지");
+  await press("Search for 가람동");
+  await pass(200);
+  expect(screen.getByRole("heading", { name: "Lots" })).toBeOnTheScreen();
+});
+
 test("a late reply never replaces a newer one", async () => {
   const { backend } = await renderApp({ url });
   backend.delay(3000, "search");

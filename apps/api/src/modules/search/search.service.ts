@@ -1,5 +1,10 @@
 import { Injectable } from "@nestjs/common";
-import { parseSearchQuery, searchFit, type SearchDto } from "@piljido/domain";
+import {
+  normalizeSearchText,
+  parseSearchQuery,
+  searchFit,
+  type SearchDto,
+} from "@piljido/domain";
 import { DataVersion } from "../../infra/database/data-version.js";
 import { attemptsFor, type Attempt } from "./attempts.js";
 import { DISTANCE, GROUP_SIZE, groupHits, type Hit } from "./hits.js";
@@ -7,6 +12,10 @@ import { foundItem, regionItem, type FoundRow } from "./items.js";
 import { RegionFinder } from "./region-finder.js";
 import type { Region } from "./regions.js";
 import { SearchRepository } from "./search.repository.js";
+
+/** What people add after a building's name: its kind, block, floor and unit. */
+const AFTER_NAME =
+  /(?<=.\S)\s*(아파트|오피스텔|빌딩|빌라)?([\s,]*\d+[동층호])*$/;
 
 function liesIn(
   { name, bbox: [west, south, east, north] }: Region,
@@ -46,6 +55,15 @@ export class SearchService {
   ) {}
 
   async find(query: string): Promise<SearchDto> {
+    const typed = normalizeSearchText(query);
+    const name = typed.replace(AFTER_NAME, "");
+    const found = await this.findAsTyped(query);
+    return found.groups.length > 0 || name === typed
+      ? found
+      : this.findAsTyped(name);
+  }
+
+  private async findAsTyped(query: string): Promise<SearchDto> {
     const readings = parseSearchQuery(query);
     if (readings.letters === "") return { groups: [] };
     const finder = await this.regionFinder();

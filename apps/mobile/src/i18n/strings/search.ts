@@ -24,6 +24,7 @@ export const search = defineStrings({
       initials: "Initial consonants",
     },
     none: "No results for “{{query}}”",
+    instead: "Search for {{place}}",
     noneAdvice:
       "Names are in Korean. Try a dong with its lot number, or a shorter name.",
   },
@@ -50,6 +51,7 @@ export const search = defineStrings({
       initials: "초성",
     },
     none: "‘{{query}}’ 검색 결과가 없어요",
+    instead: "‘{{place}}’ 검색",
     noneAdvice: "동 이름과 지번을 함께 쓰거나 더 짧은 이름으로 검색해 보세요.",
   },
 });

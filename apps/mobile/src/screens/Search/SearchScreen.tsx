@@ -1,3 +1,4 @@
+import { parseSearchQuery } from "@piljido/domain";
 import { useIsFocused } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState } from "react";
@@ -31,6 +32,9 @@ export function SearchScreen() {
     setSubmitted(false);
   }
 
+  // A lot that is mistyped, merged or not loaded can still be looked for on the map.
+  const place = parseSearchQuery(query).lots.at(-1)?.place;
+
   return (
     <Screen
       back
@@ -51,6 +55,12 @@ export function SearchScreen() {
             icon: SearchX,
             title: t("search.none", { query }),
             message: t("search.noneAdvice"),
+            action: place
+              ? {
+                  label: t("search.instead", { place }),
+                  onPress: () => edit(place),
+                }
+              : undefined,
           }}
         >
           {({ groups }) =>
