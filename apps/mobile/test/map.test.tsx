@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { featureCollection, point } from "@turf/helpers";
+import { feature, featureCollection, point } from "@turf/helpers";
 import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 import { BackHandler, Platform, ScrollView } from "react-native";
@@ -143,6 +143,21 @@ test("a view without parcels offers the busiest place", async () => {
     expect.closeTo(127.5),
     expect.closeTo(36.5),
   ]);
+});
+
+test("a theme with nothing to show says so", async () => {
+  await openMap(
+    createStandIn({
+      parcelLayer: featureCollection([
+        feature(fixtures.parcel.geometry, { pnu: fixtures.parcel.pnu }),
+      ]),
+    }),
+  );
+  expect(screen.queryByText(/these themes/)).toBeNull();
+  await press("Layers");
+  await press("Medical", "checkbox");
+  await pass(200);
+  expect(screen.getByText(/these themes/)).toBeVisible();
 });
 
 test("an empty first view gives way to the part of the capital that has deals", async () => {

@@ -54,7 +54,7 @@ const openThemes = () =>
 
 test("cases stand under their year of sale, with construction labelled as an estimate", async () => {
   await openThemes();
-  expectTexts("Sold in 2026", "Sold in 2024");
+  expectTexts("Sold in 2026", "Sold in 2024", "₩25,420,000 → ₩42,380,000");
   const [first, second] = screen.getAllByTestId("case-row");
   expect(first).toHaveTextContent(
     /Held 5 years 2 months.*₩3,000,000,000Construction \(estimate\)₩1,000,000,000.*₩5,000,000,000Profit before tax \+25%\+₩1,000,000,000/,

@@ -1,5 +1,5 @@
 import {
-  addDays,
+  pricePeriod,
   type ComparablesDto,
   type IsoDate,
   type Period,
@@ -15,9 +15,7 @@ export const MAX_SALES_PER_NEIGHBOUR = 3;
 
 /** Whole properties sell too rarely for a single year. */
 export function periodEnding(to: IsoDate, { basis }: Subject): Period {
-  const years = basis === "exclusiveArea" ? 1 : 3;
-  const day = to.slice(4).replace("-02-29", "-02-28");
-  return { from: addDays(`${Number(to.slice(0, 4)) - years}${day}`, 1), to };
+  return pricePeriod(to, basis === "exclusiveArea" ? 1 : 3);
 }
 
 export function quartiles(prices: number[]): ComparablesDto["range"] {

@@ -74,11 +74,6 @@ export function parcelCard(
       parcel.history.averages.find(({ dealType }) => dealType === "sale"),
       words,
     ),
-    {
-      label: words.landArea,
-      value: areaText(parcel.areaM2, words),
-      notes: parcel.areaIsRegistered ? [] : [words.measured],
-    },
     assessed
       ? {
           label: words.assessed,
@@ -86,6 +81,11 @@ export function parcelCard(
           notes: [String(assessed.year)],
         }
       : null,
+    {
+      label: words.landArea,
+      value: areaText(parcel.areaM2, words),
+      notes: parcel.areaIsRegistered ? [] : [words.measured],
+    },
     parcel.landUse
       ? { label: words.zoning, value: words.zoningName(parcel.landUse) }
       : null,

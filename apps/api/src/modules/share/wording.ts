@@ -37,7 +37,7 @@ const en = {
   amount: englishAmount,
   sales: (count: number) =>
     `${groupDigits(count)} ${count === 1 ? "sale" : "sales"}`,
-  area: (m2: string, pyeong: string) => `${m2} m² (${pyeong} pyeong)`,
+  area: (m2: string, pyeong: string) => `${m2} m² (${pyeong}\u00A0pyeong)`,
 };
 
 export type Wording = typeof en;

@@ -21,6 +21,7 @@ export const map = defineStrings({
       goToDeals: "Go to deals",
       noMatches: "No deals here match the filters",
       noZoneDeals: "No deals inside zones here",
+      noThemes: "Nothing on record here for these themes",
       noImagery: "Satellite imagery is unavailable",
     },
     locate: {
@@ -99,6 +100,7 @@ export const map = defineStrings({
       goToDeals: "거래 많은 곳으로",
       noMatches: "이 주변에는 조건에 맞는 거래가 없어요",
       noZoneDeals: "이 주변에는 구역 안 거래가 없어요",
+      noThemes: "이 주변에는 고른 테마의 자료가 없어요",
       noImagery: "위성 사진을 불러올 수 없어요",
     },
     locate: {

@@ -82,7 +82,7 @@ export function MapControls({ frame, hasPanel }: Props) {
             <ToolCard drawing={drawing} />
           ) : (
             <>
-              <Legend />
+              <Legend hasPanel={hasPanel} />
               <View style={styles.buttons}>
                 <View style={styles.zoom}>
                   <IconButton

@@ -69,6 +69,7 @@ function useNotice(hasPanel: boolean): Notice | null {
     return { message: t("map.notice.noMatches") };
   if (status?.lacksDeals && redevMode)
     return { message: t("map.notice.noZoneDeals") };
+  if (status?.lacksThemes) return { message: t("map.notice.noThemes") };
   return status?.lacksImagery ? { message: t("map.notice.noImagery") } : null;
 }
 

@@ -15,6 +15,7 @@ export interface MapStatus {
   hasFailed: boolean;
   lacksParcels: boolean;
   lacksDeals: boolean;
+  lacksThemes: boolean;
   lacksImagery: boolean;
   /** When the oldest of what is drawn was fetched. */
   fetchedAt: number | undefined;

@@ -31,11 +31,15 @@ export function useStatusReports(
     const times = reads.flatMap(({ loaded }) =>
       loaded.map((cell) => cell.fetchedAt),
     );
+    const themes = [data.themePoints, data.rent].filter(
+      ({ isLoading, loaded }) => isLoading || loaded.length > 0,
+    );
     const status: MapStatus = {
       isLoading: reads.some((read) => read.isLoading),
       hasFailed: reads.some((read) => read.hasFailed),
       lacksParcels: isKnownEmpty(data.parcels),
       lacksDeals: isKnownEmpty(data.markers),
+      lacksThemes: themes.length > 0 && themes.every(isKnownEmpty),
       lacksImagery: scene.baseStyle === "satellite" && !hasTiles,
       fetchedAt: times.length > 0 ? Math.min(...times) : undefined,
     };

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactElement } from "react";
 import { IconButton, NameDialog } from "../../components";
+import { List } from "../../components/List";
 import { useT } from "../../i18n";
 import { useLayout } from "../../theme";
 
@@ -55,13 +55,11 @@ export function SavedList<Item extends { id: string }>({
 
   return (
     <>
-      <FlashList
+      <List
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderRow(item, actionsOf(item))}
         ListEmptyComponent={empty}
-        // A new or restored first row must come into sight.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: gutter,
           paddingBottom: END_PADDING,

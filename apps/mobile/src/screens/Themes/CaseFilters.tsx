@@ -6,7 +6,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow, SegmentedControl } from "../../components";
 import { useFormat, useT } from "../../i18n";
-import { SPACE } from "../../theme";
+import { SPACE, useLayout } from "../../theme";
 
 export type CaseChoice = Pick<ThemeCasesQuery, "kind" | "year">;
 type Years = ThemeCasesDto["years"];
@@ -29,6 +29,7 @@ interface Props {
 export function CaseFilters({ years, choice, onChange }: Props) {
   const t = useT();
   const format = useFormat();
+  const { isWide } = useLayout();
   const kinds = [undefined, ...CASE_KINDS].map((kind) => ({
     value: kind ?? ("all" as const),
     label: `${kind ? t(`terms.caseKind.${kind}`) : t("common.all")} ${format.number(countOf(years, { ...choice, kind }))}`,
@@ -45,7 +46,7 @@ export function CaseFilters({ years, choice, onChange }: Props) {
           }
         />
       </View>
-      <ChipRow role="radiogroup" label={t("themes.saleYear")}>
+      <ChipRow wrap={isWide} role="radiogroup" label={t("themes.saleYear")}>
         {[undefined, ...years.map(({ year }) => year)].map((year) => (
           <Chip
             key={year ?? "all"}

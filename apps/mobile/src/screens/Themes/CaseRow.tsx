@@ -1,4 +1,4 @@
-import type { ThemeCaseDto } from "@piljido/domain";
+import { pricePerPyeong, type ThemeCaseDto } from "@piljido/domain";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 import { View } from "react-native";
@@ -62,6 +62,18 @@ export const CaseRow = memo(function CaseRow({ themeCase }: Props) {
                 `${t("parcel.basisShort.landArea")} ${format.shortArea(landAreaM2)}`,
             )}
           </Text>
+          {landAreaM2 ? (
+            <Text variant="caption" color="muted">
+              {t("parcel.perPyeongBy.landArea")}{" "}
+              <Text variant="captionStrong">
+                {[themeCase.purchaseWon, themeCase.saleWon]
+                  .map((won) =>
+                    format.perPyeongAmount(pricePerPyeong(won, landAreaM2)),
+                  )
+                  .join(" → ")}
+              </Text>
+            </Text>
+          ) : null}
         </View>
         <Icon icon={ChevronRight} size={18} color="muted" />
       </View>

@@ -1,5 +1,4 @@
 import type { SearchItem, ThemeCaseDto } from "@piljido/domain";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { usePagedRead } from "../../api";
 import {
@@ -10,6 +9,7 @@ import {
   Section,
   Text,
 } from "../../components";
+import { List } from "../../components/List";
 import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
 import { CaseFilters, countOf, type CaseChoice } from "./CaseFilters";
@@ -59,7 +59,7 @@ export function ThemesScreen() {
       }
     >
       <OfflineBanner cachedAt={read.cachedAt} />
-      <FlashList
+      <List
         data={entries}
         getItemType={(entry) => typeof entry}
         keyExtractor={(entry) =>
@@ -84,7 +84,6 @@ export function ThemesScreen() {
             <CaseRow themeCase={item} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={read.loadMore}
         contentContainerStyle={{
           paddingHorizontal: gutter,

@@ -2,6 +2,7 @@ import { MIN_ZOOM } from "@piljido/domain";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Pentagon from "lucide-react-native/icons/pentagon";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, Icon, Text, Touchable } from "../../../components";
 import { useT } from "../../../i18n";
@@ -13,10 +14,13 @@ import { PriceKey, ThemeKey, ZoneKey } from "./SymbolKeys";
 import { RAISED } from "../raised";
 
 /** Explains what the view is mainly about: the colour layer, or else the zones or the prices. */
-export function Legend() {
+export function Legend({ hasPanel }: { hasPanel: boolean }) {
   const t = useT();
   const styles = useStyles();
-  const isFolded = useSettings((settings) => settings.legendFolded);
+  const wasFolded = useSettings((settings) => settings.legendFolded);
+  // A side panel pushes it over the map, where it could cover the chosen lot.
+  const [opensBesidePanel, openBesidePanel] = useState(false);
+  const isFolded = hasPanel ? !opensBesidePanel : wasFolded;
   const layer = useSettings((settings) => settings.activeLayer);
   const isFarOut = useMapState(
     ({ viewport }) => viewport !== null && viewport.zoom < MIN_ZOOM.colorLayers,
@@ -27,7 +31,11 @@ export function Legend() {
       <Touchable
         aria-expanded={!isFolded}
         style={styles.head}
-        onPress={() => updateSettings({ legendFolded: !isFolded })}
+        onPress={() =>
+          hasPanel
+            ? openBesidePanel(isFolded)
+            : updateSettings({ legendFolded: !isFolded })
+        }
       >
         <Text variant="captionStrong">
           {layer === "none" ? t("layers.legend") : t(`layers.name.${layer}`)}

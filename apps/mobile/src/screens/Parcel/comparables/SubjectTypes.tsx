@@ -15,11 +15,7 @@ export function SubjectTypes({ type, onChange }: Props) {
   const t = useT();
   return (
     <View style={styles.types}>
-      <ChipRow
-        wrap={!type}
-        role="radiogroup"
-        label={t("parcel.field.propertyType")}
-      >
+      <ChipRow wrap role="radiogroup" label={t("parcel.field.propertyType")}>
         {WHOLE_PROPERTY_TYPES.map((each) => (
           <Chip
             key={each}

@@ -23,17 +23,19 @@ export function FoldingFact({ label, value, color, children }: Props) {
         onPress={() => setOpen(!isOpen)}
         style={styles.head}
       >
-        <Text color="secondary" style={styles.label}>
-          {label}
-        </Text>
-        <Text
-          variant="bodyStrong"
-          color={color}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
+        <View style={styles.words}>
+          <Text color="secondary" style={styles.label}>
+            {label}
+          </Text>
+          <Text
+            variant="bodyStrong"
+            color={color}
+            align="right"
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        </View>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} size={16} color="muted" />
       </Touchable>
       {isOpen && <View style={styles.body}>{children}</View>}
@@ -44,7 +46,14 @@ export function FoldingFact({ label, value, color, children }: Props) {
 const useStyles = themedStyles((colors) => ({
   fact: { borderBottomWidth: 1, borderColor: colors.hairline },
   head: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  label: { maxWidth: "60%" },
-  value: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.md,
+    paddingVertical: 10,
+  },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
   body: { paddingBottom: SPACE.md },
 }));

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { PickerField } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
-import { SPACE } from "../../../theme";
+import { SPACE, useLayout } from "../../../theme";
 import { areaOf, keyOf } from "./sizes";
 
 export interface UnitChoice {
@@ -27,6 +27,7 @@ interface Props {
 export function UnitFilters({ sizes, choice, onChange }: Props) {
   const t = useT();
   const format = useFormat();
+  const { isCramped } = useLayout();
   const types = [...new Set(sizes.map((size) => size.propertyType))];
   const counted = choice.dealType === "all" ? "total" : choice.dealType;
   const areas = sizes
@@ -41,7 +42,7 @@ export function UnitFilters({ sizes, choice, onChange }: Props) {
 
   return (
     <View style={styles.filters}>
-      <View style={styles.pair}>
+      <View style={[styles.pair, !isCramped && styles.sideBySide]}>
         <PickerField
           label={t("parcel.units.type")}
           options={types.map((value) => ({
@@ -50,7 +51,7 @@ export function UnitFilters({ sizes, choice, onChange }: Props) {
           }))}
           value={choice.type}
           onChange={(type) => onChange({ ...choice, type, sizeKey: "all" })}
-          style={styles.half}
+          style={!isCramped && styles.half}
         />
         <PickerField
           label={t("parcel.field.dealType")}
@@ -63,7 +64,7 @@ export function UnitFilters({ sizes, choice, onChange }: Props) {
           ]}
           value={choice.dealType}
           onChange={(dealType) => onChange({ ...choice, dealType })}
-          style={styles.half}
+          style={!isCramped && styles.half}
         />
       </View>
       <PickerField
@@ -81,6 +82,7 @@ export function UnitFilters({ sizes, choice, onChange }: Props) {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-  pair: { flexDirection: "row", gap: SPACE.sm },
+  pair: { gap: SPACE.sm },
+  sideBySide: { flexDirection: "row" },
   half: { flex: 1 },
 });
