@@ -28,7 +28,6 @@ export interface ScratchDatabase {
 export async function openScratchDatabase(
   name = `piljido_test_${randomBytes(6).toString("hex")}`,
 ): Promise<ScratchDatabase> {
-  const identifier = pg.escapeIdentifier(name);
   await withConnection(serverUrl(), async (server) => {
     const existing = await server.query(
       "SELECT FROM pg_database WHERE datname = $1",
@@ -36,9 +35,13 @@ export async function openScratchDatabase(
     );
     if (existing.rowCount === 0)
       await server.query(
-        `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`,
+        `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`,
       );
   });
+  return databaseNamed(name);
+}
+
+export function databaseNamed(name: string): ScratchDatabase {
   const url = Object.assign(new URL(serverUrl()), {
     pathname: `/${name}`,
   }).href;
@@ -52,7 +55,7 @@ export async function openScratchDatabase(
     drop: () =>
       withConnection(serverUrl(), async (server) => {
         await server.query(
-          `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`,
+          `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`,
         );
       }),
   };
