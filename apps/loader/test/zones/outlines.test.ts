@@ -24,6 +24,19 @@ describe("a project's outline", () => {
       (zone) => zone.outline_rule,
     );
   const UNNAMED = { DGM_NM: "주택재개발사업구역" };
+  const EARLY = { NTFC_SN: "11000NTC201104010001" };
+  const SIZED = {
+    "plans.csv": zonePlanTable([
+      {
+        사업명: "가람1",
+        위치: "가람동 1",
+        사업세부분류: "재개발",
+        자치구: "새빛구",
+        추진단계: "구역지정",
+        면적: "990 ㎡",
+      },
+    ]),
+  };
 
   it.each([
     [
@@ -34,6 +47,11 @@ describe("a project's outline", () => {
     [
       "a unique name, however often the shape is repeated",
       outlines({}, {}),
+      "name",
+    ],
+    [
+      "its name and area, despite an early notice",
+      { ...outlines(EARLY), ...SIZED },
       "name",
     ],
     [
@@ -53,10 +71,7 @@ describe("a project's outline", () => {
       "the record's area is over 5% off",
       { ...outlines(UNNAMED), "records.csv": records({ 면적변경후: 1100 }) },
     ],
-    [
-      "its notice is over a year older than the designation",
-      outlines({ NTFC_SN: "11000NTC201104010001" }),
-    ],
+    ["its notice is over a year older than the designation", outlines(EARLY)],
     [
       "the lot lies elsewhere",
       { ...parcels(1), ...outlines({ rings: block(11, 20) }) },
@@ -66,6 +81,14 @@ describe("a project's outline", () => {
       {
         ...outlines({ DGM_NM: "가람구역" }),
         "records.csv": records({ 지역명: "가람구역" }),
+      },
+    ],
+    [
+      "its name and area agree, but neither its notice nor the lot",
+      {
+        ...parcels(1),
+        ...SIZED,
+        ...outlines({ ...EARLY, rings: block(11, 20) }),
       },
     ],
     ["two sites have the name", outlines({}, { rings: block(41, 50) })],

@@ -45,7 +45,13 @@ const ACT_BEGAN = "2003-07-01";
 /** The oldest notice that an outline of this project could carry. */
 function earliestNotice(group: Group): IsoDate {
   const designated = group
-    .flatMap(({ dates }) => dates?.designated ?? [])
+    // 신속통합기획 draws its outline when it chooses the site, years before designation.
+    .flatMap(
+      ({ dates, programme }) =>
+        (programme === "rapidIntegrated" ? dates?.candidate : null) ??
+        dates?.designated ??
+        [],
+    )
     .sort()[0];
   if (designated) return addDays(designated, -YEAR);
   const latest = group.find(({ stage }) => stage);
@@ -109,6 +115,12 @@ function evidenceOf(group: Group, { places, lotPlaces }: Geography) {
     !isStale(outline) &&
     !isOtherSize(outline) &&
     !isOtherMethod(outline);
+  // The same name and area outweigh one doubt: an early notice, or a lot that is just outside.
+  const isConfirmedByArea = (outline: Outline) =>
+    hasArea(outline) &&
+    !isOtherMethod(outline) &&
+    (!isElsewhere(outline) ||
+      (!isStale(outline) && shareAny(dongs, outline.dongKeys)));
 
   return {
     "own row": (outline) => group.some(({ key }) => key === outline.key),
@@ -127,7 +139,7 @@ function evidenceOf(group: Group, { places, lotPlaces }: Geography) {
       }),
     name: (outline) =>
       (shareAny(outline.nameKeys, names) || shareAny(outline.lots, lots)) &&
-      isPlausible(outline),
+      (isPlausible(outline) || isConfirmedByArea(outline)),
     "notice and area": (outline) =>
       noticeDates.includes(outline.notice?.date) &&
       hasArea(outline) &&

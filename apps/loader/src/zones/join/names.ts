@@ -91,6 +91,7 @@ export function displayName(name: string): string {
       /\s?((주택|도시)\s?정비형|도시환경\s?정비|(공공)?(주택)?\s?재(개발|건축)|조합설립|추진위|조합$).*/,
       "",
     )
+    .replace(/아파트지구\s?특별계획구역\s?(\d+)/, "$1구역")
     .replace(/가로주택\s?정비.*/, "가로주택")
     .replace(/\s?\([^)]*$/, "")
     .replace(/\s+/g, " ")

@@ -39,6 +39,7 @@ describe("names", () => {
     expect(
       displayName("7. 별빛아파트 주택재건축정비사업 조합설립추진위원회"),
     ).toBe("별빛아파트");
+    expect(displayName("가람아파트지구특별계획구역3")).toBe("가람3구역");
   });
 });
 
