@@ -24,9 +24,13 @@ const RANKINGS: Record<
   (query: RankingQuery, sql: SqlValues) => ZoneSelection
 > = {
   popularity(query, sql) {
-    const popularity = query.types
-      ? `(SELECT coalesce(sum(value::integer), 0) FROM jsonb_each(m.sales_by_type) WHERE ${ofTypes("key", query, sql)})`
-      : "m.popularity";
+    const popularity =
+      query.types
+        ?.map(
+          (type) =>
+            `coalesce((m.sales_by_type -> ${sql.add(type)})::integer, 0)`,
+        )
+        .join(" + ") ?? "m.popularity";
     return {
       where: `m.popularity IS NOT NULL AND ${popularity} > 0`,
       rankBy: `${popularity} DESC`,

@@ -26,7 +26,8 @@ const entitled = (won: string) =>
 const PREMIUMS = `
   SELECT d.id AS "dealId", d.pnu, d.property_type AS "propertyType", d.contract_date AS "contractDate", d.price_won AS "priceWon",
     ${entitled("appraisal_won")} AS "estimatedWon", d.price_won - ${entitled("appraisal_won")} AS "premiumWon"
-  FROM zone_sale_appraisal JOIN deal d ON d.id = deal_id WHERE zone_id = $1`;
+  FROM zone_sale_appraisal JOIN deal d ON d.id = deal_id
+  WHERE zone_id = $1 AND d.contract_date > (SELECT window_end - interval '1 year' FROM zone_market WHERE zone_id = $1)`;
 
 @Injectable()
 export class EntitlementRepository {

@@ -67,7 +67,7 @@ export class ZonesController {
   @ApiOperation({
     summary: "Zone outlines with their badges, as GeoJSON, largest first",
   })
-  layer(@Query() query: ZoneLayerQueryDto): Promise<string> {
+  layer(@Query() query: ZoneLayerQueryDto): Promise<Buffer> {
     return this.zones.layer(query);
   }
 }

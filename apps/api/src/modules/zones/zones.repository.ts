@@ -10,7 +10,7 @@ import type {
   ZonesQuery,
   ZoneSummaryDto,
 } from "@piljido/domain";
-import { featureCollectionSql } from "../../common/index.js";
+import { featureSql, readFeatureCollection } from "../../common/index.js";
 import { Database } from "../../infra/database/database.js";
 import type { Reader } from "../../infra/database/reader.js";
 import { SqlValues } from "../../infra/database/sql-values.js";
@@ -54,25 +54,23 @@ export class ZonesRepository {
     });
   }
 
-  async layer({
+  layer({
     bbox,
     zoom = DEFAULT_ZOOM,
     ...filter
-  }: ZoneLayerQuery): Promise<string> {
+  }: ZoneLayerQuery): Promise<Buffer> {
     const sql = new SqlValues();
     const halfPixel = sql.add(DEGREES_PER_PIXEL_AT_ZOOM_0 / 2 ** (zoom + 1));
     const inView = bbox
       ? `coalesce(z.geom, z.point) && ST_MakeEnvelope(${bbox.map((edge) => sql.add(edge)).join()})`
-      : "true";
-    const { layer } = await this.database.one<{ layer: string }>(
-      `SELECT ${featureCollectionSql("shape", "badge")} AS layer FROM (
-         SELECT coalesce(ST_Simplify(z.geom, ${halfPixel}, true), z.point) AS shape, json_build_object(${BADGE_FIELDS}) AS badge
-         FROM ${ZONE_TABLES}
-         WHERE coalesce(z.point, z.geom) IS NOT NULL AND ${inView} AND ${zoneCondition(filter, sql)}
-         ORDER BY z.outline_m2 DESC NULLS LAST, z.id) largest_first`,
+      : "coalesce(z.geom, z.point) IS NOT NULL";
+    return readFeatureCollection(
+      this.database,
+      `SELECT ${featureSql(`coalesce(ST_Simplify(z.geom, ${halfPixel}, true), z.point)`, `json_build_object(${BADGE_FIELDS})`)}
+       FROM ${ZONE_TABLES} WHERE ${inView} AND ${zoneCondition(filter, sql)}
+       ORDER BY z.outline_m2 DESC NULLS LAST, z.id`,
       sql.values,
     );
-    return layer;
   }
 
   contractors(query: PageQuery): Promise<Page<ContractorDto>> {

@@ -75,7 +75,7 @@ export class ZonesService {
     return this.zones.list(query);
   }
 
-  layer(query: ZoneLayerQuery): Promise<string> {
+  layer(query: ZoneLayerQuery): Promise<Buffer> {
     return this.zones.layer(query);
   }
 

@@ -89,9 +89,12 @@ async function writeSaleAppraisals(
       values: ["appraisal_won"],
       wanted:
         "SELECT * FROM json_populate_recordset(NULL::zone_sale_appraisal, $1)",
-      scope: `NOT EXISTS (SELECT FROM deal WHERE id = known.deal_id AND contract_date >= $2 AND NOT ${isStale})`,
+      scope: redoesAll
+        ? "true"
+        : `known.zone_id IN (SELECT zone_id FROM parcel_zone WHERE ${isStale})
+          AND NOT EXISTS (SELECT FROM deal WHERE id = known.deal_id AND pnu IS NOT NULL AND NOT ${isStale})`,
     },
-    [JSON.stringify(appraisals), since],
+    [JSON.stringify(appraisals)],
   );
 }
 
