@@ -32,6 +32,9 @@ test.each([
     }
 
     await inspect("rankings", /At least|건 이상/);
+    await button(page, /All districts|모든 지역/).click();
+    await inspect("districts", /^가온구$/);
+    await button(page, /^(Done|완료)$/).click();
     for (const { name } of (await getJson("/rankings/popularity?limit=4"))
       .items)
       await page

@@ -174,7 +174,9 @@ test("the calculator takes a parcel's estimate and keeps what was typed", async 
   await button(page, /^Take an estimate/).click();
   await button(page, new RegExp(`^1 .*${first.lotLabel}`)).click();
   await expect
-    .poll(async () => Number(await field("Appraisal").inputValue()))
+    .poll(async () =>
+      Number((await field("Appraisal").inputValue()).replace(",", "")),
+    )
     .toBe(Number((first.appraisalWon / 1e6).toPrecision(3)));
 
   await field("Purchase price").fill("600");

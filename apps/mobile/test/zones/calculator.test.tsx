@@ -57,7 +57,7 @@ test("a parcel starts from its latest standing sale and that home's estimate", a
   await open(fullZone, fixtures.parcel);
   expectTexts(
     /^₩330,580,000 · This lot's sale on Aug 22, 2026/,
-    /^₩240,000,000 · Reference estimate/,
+    /^₩240,000,000 · Reference estimate.* ₩193M – ₩299M$/,
     "₩90,580,000",
   );
 });

@@ -43,7 +43,8 @@ export function readFields(
     const max = isRate ? MAX_RATE_PCT : MAX_WON / unit;
     const start = prefill[name];
     const known = start?.value ?? null;
-    const text = edits[name] ?? (known === null ? "" : String(known / unit));
+    const text =
+      edits[name] ?? (known === null ? "" : format.number(known / unit, 6));
     const typed = typedNumber(text);
     const blank = {
       text,

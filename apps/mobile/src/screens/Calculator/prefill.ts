@@ -91,14 +91,6 @@ export function prefillOf(
   }
 
   function appraisal(): Start | undefined {
-    const source = t("calculator.source.estimate");
-    const appraised = (entitledWon: number) =>
-      Number(((entitledWon * 100) / ratePct).toPrecision(3));
-    // The estimate for the very home that was sold fits its price better than the lot's typical unit.
-    const ofSale = zone.entitlement?.premiums.find(
-      ({ dealId }) => dealId === sale?.id,
-    );
-    if (ofSale) return { value: appraised(ofSale.estimatedWon), source };
     if (!estimate) {
       const fixedOn = stageDateOf(zone, "implementationApproved");
       return fixedOn
@@ -111,13 +103,24 @@ export function prefillOf(
         : undefined;
     }
 
+    // The estimate for the very home that was sold fits its price better than the lot's typical unit.
+    const ofSale = zone.entitlement?.premiums.find(
+      ({ dealId }) => dealId === sale?.id,
+    );
+    const scale = (ofSale ?? estimate).estimatedWon / estimate.estimatedWon;
+    const appraised = (entitledWon: number) =>
+      Number(((entitledWon * scale * 100) / ratePct).toPrecision(3));
     const range = t("zones.range", {
       min: format.shortMoney(appraised(estimate.lowWon)),
       max: format.shortMoney(appraised(estimate.highWon)),
     });
     return {
       value: appraised(estimate.estimatedWon),
-      source: dotted(source, range, estimatedHome(estimate, wording)),
+      source: dotted(
+        t("calculator.source.estimate"),
+        range,
+        !ofSale && estimatedHome(estimate, wording),
+      ),
     };
   }
 

@@ -11,7 +11,7 @@ import { Button, EmptyState, TabStrip, Text } from "../../components";
 import { DealRow } from "../../components/deals";
 import { dotted } from "../../i18n/dotted";
 import { dealTypesOf, useFilters } from "../../stores/filters";
-import { SPACE, useLayout } from "../../theme";
+import { SPACE } from "../../theme";
 import { PagedList } from "../../components/PagedList";
 import { useWording } from "../../i18n/wording";
 import { ListHead } from "./ListHead";
@@ -19,7 +19,6 @@ import type { ZoneChoice } from "./ZoneSplit";
 
 export function NewDeals({ choice }: { choice: ZoneChoice }) {
   const { t } = useWording();
-  const { gutter } = useLayout();
   const [kind, setKind] = useState<NewDealKind>("redevelopment");
   return (
     <>
@@ -31,7 +30,7 @@ export function NewDeals({ choice }: { choice: ZoneChoice }) {
         }))}
         value={kind}
         onChange={setKind}
-        inset={gutter}
+        fit
       />
       <DealsOfDay key={kind} kind={kind} choice={choice} />
     </>

@@ -10,7 +10,6 @@ import { usePagedRead } from "../../api";
 import { EmptyState, TabStrip, Text } from "../../components";
 import { dotted } from "../../i18n/dotted";
 import { useFilters, zoneFilterOf, type Filters } from "../../stores/filters";
-import { useLayout } from "../../theme";
 import { PagedList } from "../../components/PagedList";
 import { PriceGroupChips } from "../../components/zones/PriceGroupChips";
 import { useWording } from "../../i18n/wording";
@@ -21,7 +20,6 @@ import type { ZoneChoice } from "./ZoneSplit";
 
 export function Rankings({ choice }: { choice: ZoneChoice }) {
   const { t } = useWording();
-  const { gutter } = useLayout();
   const filters = useFilters((state) => state.filters);
   const [tab, setTab] = useState<RankingTab>("popularity");
   return (
@@ -34,7 +32,7 @@ export function Rankings({ choice }: { choice: ZoneChoice }) {
         }))}
         value={tab}
         onChange={setTab}
-        inset={gutter}
+        fit
       />
       {/* Other filters may leave no zone in the chosen price group, so they start afresh. */}
       <Ranking

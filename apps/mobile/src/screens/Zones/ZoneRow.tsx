@@ -94,10 +94,11 @@ const useStyles = themedStyles((colors) => ({
   lines: { flex: 1, gap: 2 },
   line: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "space-between",
     columnGap: SPACE.sm,
   },
-  name: { flex: 1 },
-  notes: { flexWrap: "wrap", marginBottom: SPACE.xs },
+  name: { flexShrink: 1, minWidth: 0 },
+  notes: { marginBottom: SPACE.xs },
   compare: { marginRight: -SPACE.md },
 }));

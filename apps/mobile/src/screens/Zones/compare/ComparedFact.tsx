@@ -12,7 +12,7 @@ import { dotted } from "../../../i18n/dotted";
 import { useWording } from "../../../i18n/wording";
 import { SPACE, themedStyles, type TextVariant } from "../../../theme";
 import { CELL_INSETS, Cells } from "./Cells";
-import { fittingVariant } from "./fit";
+import { fittingVariant, withUnitsAttached } from "./fit";
 import type { Column } from "./useColumns";
 
 interface Props {
@@ -142,7 +142,7 @@ function Value({ zone, name, variant, align }: ValueProps) {
         color={isBlank ? "muted" : "text"}
         align={align}
       >
-        {text}
+        {withUnitsAttached(text)}
       </Text>
       {notes.length > 0 && (
         <Text variant="caption" color="muted" align={align}>
@@ -167,6 +167,6 @@ const useStyles = themedStyles((colors) => ({
   },
   parted: { borderTopWidth: 1, borderColor: colors.hairline },
   swatch: { width: 4, height: 16, borderRadius: 2 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   inLine: { maxWidth: "68%" },
 }));

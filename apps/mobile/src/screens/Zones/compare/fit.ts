@@ -7,9 +7,14 @@ interface Written {
 
 /** The widths of Pretendard's semibold letters, in ems, erring on the wide side. */
 function emsOf(letter: string): number {
-  if (/[ ,.·()/ilftrI-]/.test(letter)) return 0.34;
+  if (/[\s,.·()/ilftrI-]/.test(letter)) return 0.34;
   if (/[a-ln-vx-z\d]/.test(letter)) return 0.62;
   return /[A-Z]/.test(letter) ? 0.72 : 0.92;
+}
+
+/** So that a line never ends between "8" and "months". */
+export function withUnitsAttached(text: string): string {
+  return text.replace(/(\d) /g, "$1\u00a0");
 }
 
 /** The type in which these facts fit columns of this width. Null where a word or a figure would break. */
@@ -21,7 +26,7 @@ export function fittingVariant(facts: Written[], width: number) {
         width,
     );
   const words = facts.flatMap(({ text, notes }) =>
-    [text, ...notes].join(" ").split(" "),
+    [withUnitsAttached(text), ...notes].join(" ").split(" "),
   );
   if (!fits(words, TYPE_SCALE.captionStrong)) return null;
   return fits(
