@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util";
-import { SetupError, withConnection } from "@piljido/database";
+import { requireMigrated, SetupError, withConnection } from "@piljido/database";
 import { auditDeals } from "../audit/deals.js";
 import { printTable } from "../audit/table.js";
 import { auditPlacement } from "../placement/audit.js";
@@ -29,13 +29,7 @@ await runCommand(async () => {
     await db.query(
       "SET jit = off; BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY",
     );
-    const migrated = await db.query(
-      "SELECT WHERE to_regclass('deal') IS NOT NULL",
-    );
-    if (migrated.rowCount === 0)
-      throw new SetupError(
-        "This database is empty. Fill it with npm run load.",
-      );
+    await requireMigrated(db);
     (await auditDeals(db)).forEach(printTable);
     (await auditPlacement(db, scope)).forEach(printTable);
     (await auditZones(db)).forEach(printTable);

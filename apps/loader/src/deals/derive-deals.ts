@@ -1,18 +1,22 @@
 import { inBatches, type LoadContext, type Step } from "../pipeline/step.js";
+import { listDoubledDeals } from "./doubled-deals.js";
 import { PUBLISHED_COLUMNS, publishedDeals } from "./published-deals.js";
 import { analyseRoughly, byIndex, tempTable } from "../sql/temp-table.js";
 
 const DONGS_PER_BATCH = 100;
 
-/** A bulk sale is counted by the day, so a dong's day is the least that can be redone. */
+/** A bulk sale is counted by the day, so a dong's day is the least that can be redone. A waiting deal may double any of its day. */
 async function listChangedDays(context: LoadContext): Promise<string[]> {
   const { db } = context;
   await analyseRoughly(db, "changed_deal");
   await tempTable(
     db,
     "changed_day",
-    `SELECT dong_code, array_agg(contract_date) AS days FROM (
-       SELECT dong_code, contract_date FROM changed_deal JOIN deal_source USING (id)
+    `WITH changed AS (SELECT DISTINCT dong_code, contract_date FROM changed_deal JOIN deal_source USING (id))
+     SELECT dong_code, array_agg(contract_date ORDER BY contract_date) AS days FROM (
+       TABLE changed
+       UNION
+       SELECT dong_code, contract_date FROM deal_source WHERE dong_code = '' AND contract_date IN (SELECT contract_date FROM changed)
        UNION
        SELECT dong_code, contract_date FROM deal
        WHERE dong_code = ANY($1) AND pnu IS NOT NULL AND NOT on_map AND EXISTS (SELECT FROM parcel WHERE pnu = deal.pnu)
@@ -30,8 +34,11 @@ async function listChangedDays(context: LoadContext): Promise<string[]> {
 /** What later steps need to know of a deal that came or went. A revised one does both. */
 const NOTED = [
   "pnu",
+  "lot",
   "dong_code",
   "contract_date",
+  "property_type",
+  "deal_type",
   "is_canceled",
   "placement",
   "on_map",
@@ -45,9 +52,9 @@ function removeWithdrawn(context: LoadContext): Promise<void> {
   return context.markChangedBy(
     "deals",
     `WITH touched AS (
-       DELETE FROM deal USING changed_deal
-       WHERE deal.id = changed_deal.id
-         AND NOT EXISTS (SELECT FROM deal_source WHERE id = changed_deal.id AND withdrawn_on IS NULL)
+       DELETE FROM deal WHERE id IN (
+         SELECT id FROM changed_deal WHERE NOT EXISTS (SELECT FROM deal_source WHERE id = changed_deal.id AND withdrawn_on IS NULL)
+         UNION ALL TABLE doubled_deal)
        RETURNING -1, ${NOTED.join()}),
      ${NOTE_TOUCHED}`,
   );
@@ -91,6 +98,7 @@ export const deriveDeals: Step = {
       `SELECT 1 AS sign, ${NOTED.join()} FROM deal LIMIT 0`,
     );
     const dongs = await listChangedDays(context);
+    await listDoubledDeals(context.db);
     await removeWithdrawn(context);
     await byIndex(context.db, async () => {
       for (const batch of inBatches(dongs, DONGS_PER_BATCH))

@@ -12,13 +12,10 @@ const COPIED =
   building_use, zoning, land_category`.split(/,\s+/);
 
 /** An unknown floor fits any. Each case is an index range, which matters in a complex of 10,000 units. */
-const UNITS_OF_FLOOR = [
-  "floor = located.floor",
-  "floor IS NULL AND located.floor IS NOT NULL",
-  "located.floor IS NULL",
-]
-  .map((fits) => `(SELECT * FROM unit WHERE ${fits})`)
-  .join(" UNION ALL ");
+const UNITS_OF_FLOOR = `
+  SELECT pnu, area_m2, block, 1 AS units, id, land_share_m2 FROM unit WHERE floor = located.floor
+  UNION ALL
+  SELECT pnu, area_m2, nullif(block, ''), units, id, land_share_m2 FROM unit_pool WHERE is_floorless = (located.floor IS NOT NULL)`;
 
 const IS_LIVE_SALE = "deal_type = 'sale' AND NOT is_canceled";
 
@@ -54,15 +51,17 @@ export function publishedDeals(days: string): string {
     FROM (
       SELECT source.*, placed.evidence, placed.unplaced_reason,
         coalesce(moved_lot.new_code, nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
-      FROM (${days}) day JOIN deal_source source USING (dong_code, contract_date)
+      FROM (${days}) day (code, date)
+      CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) source
       LEFT JOIN lot_successor moved_lot ON moved_lot.old_code = dong_code || lot_key
       LEFT JOIN LATERAL (
         SELECT * FROM deal_placement WHERE lot_form <> 'full' AND deal_id = source.id OFFSET 0) placed ON true
-      WHERE withdrawn_on IS NULL AND (contract_date >= '${FIRST_METROPOLITAN_DAY}'
+      WHERE withdrawn_on IS NULL AND NOT EXISTS (SELECT FROM doubled_deal WHERE id = source.id)
+        AND (contract_date >= '${FIRST_METROPOLITAN_DAY}'
         OR place_key !~ '^(${METROPOLITAN_SIDO_CODES.join("|")}|서울|인천|경기)')) located
     LEFT JOIN LATERAL (
       SELECT * FROM (
-        SELECT CASE WHEN count(*) = 1 THEN min(unit.id) END AS unit_id,
+        SELECT CASE WHEN sum(unit.units) = 1 THEN min(unit.id) END AS unit_id,
           CASE WHEN count(unit.land_share_m2) = count(*) AND min(unit.land_share_m2) = max(unit.land_share_m2)
             THEN min(unit.land_share_m2) END AS land_share_m2
         FROM (${UNITS_OF_FLOOR}) unit

@@ -1,4 +1,5 @@
 import { isoDate, koreanDate, type IsoDate } from "@piljido/domain";
+import { rememberingLast } from "../collections.js";
 import { quoted, RowError } from "../errors.js";
 import { readInteger } from "../values/numbers.js";
 import { required, textOrNull } from "../values/text.js";
@@ -30,6 +31,8 @@ function parseMonth(cell: string): string | null {
     : null;
 }
 
+const dayInKoreaAt = rememberingLast((time: number) => koreanDate(new Date(time)));
+
 export function readContractDate(monthCell: string, dayCell: string): IsoDate {
   const month = parseMonth(
     required(textOrNull(monthCell), "the contract month"),
@@ -45,7 +48,7 @@ export function readContractDate(monthCell: string, dayCell: string): IsoDate {
   const date = isoDate(Number(month.slice(0, 4)), Number(month.slice(5)), day);
   if (!date || date < EARLIEST_CONTRACT)
     throw new RowError(`contract date ${month}-${day} is not a possible day`);
-  if (date > koreanDate(new Date()))
+  if (date > dayInKoreaAt(Date.now()))
     throw new RowError(`contract date ${date} lies in the future`);
   return date;
 }

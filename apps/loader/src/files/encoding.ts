@@ -5,11 +5,14 @@ const KOREAN_ENCODINGS = ["UTF-8", "EUC-KR", "UTF-16LE", "UTF-16BE"];
 
 export const ENCODING_SAMPLE_BYTES = 16 * 1024;
 
-/** Declarations are absent or false in real downloads, so the bytes decide. EUC-KR decodes as CP949. */
+/**
+ * Declarations are absent or false in real downloads, so the bytes decide. EUC-KR decodes as CP949,
+ * which passes for none of these where it has many syllables of its own, such as 똠 and 샾.
+ */
 export function encodingOf(sample: Buffer): string {
   const matches = analyse(sample.subarray(0, ENCODING_SAMPLE_BYTES));
   return (
-    matches.find(({ name }) => KOREAN_ENCODINGS.includes(name))?.name ?? "UTF-8"
+    matches.find(({ name }) => KOREAN_ENCODINGS.includes(name))?.name ?? "EUC-KR"
   );
 }
 

@@ -1,11 +1,10 @@
 import { createReadStream } from "node:fs";
 import { pipeline, Readable, Transform } from "node:stream";
-import { buffer } from "node:stream/consumers";
 import { crc32, createInflateRaw } from "node:zlib";
 import { FileError } from "../errors.js";
 import { checkSize, type LimitedKind } from "./limits.js";
 
-export interface ZipMember {
+interface ZipMember {
   start: number;
   packedSize: number;
   isDeflated: boolean;
@@ -24,6 +23,8 @@ export interface SourceFile {
   prj?: SourceFile;
   /** Where threads share a large shapefile, the run of its shapes to read. */
   share?: { index: number; of: number };
+  /** See `heldIfSmall`. */
+  bytes?: Buffer;
 }
 
 /** Small enough that a chunk's rows are done with before the next garbage collection. */
@@ -50,7 +51,8 @@ function verifying(checksum: number, size: number): Transform {
   });
 }
 
-export function openBytes({ path, member, size }: SourceFile): Readable {
+export function openBytes({ path, member, size, bytes }: SourceFile): Readable {
+  if (bytes) return Readable.from([bytes]);
   if (size === 0) return Readable.from([]);
   const range = member && {
     start: member.start,
@@ -74,6 +76,7 @@ export async function readHead(
   file: SourceFile,
   bytes: number,
 ): Promise<Buffer> {
+  if (file.bytes) return file.bytes.subarray(0, bytes);
   const chunks: Buffer[] = [];
   let length = 0;
   for await (const chunk of openBytes(file) as AsyncIterable<Buffer>) {
@@ -89,5 +92,12 @@ export function readWhole(
   kind: LimitedKind,
 ): Promise<Buffer> {
   checkSize(kind, file.size);
-  return buffer(openBytes(file));
+  return readHead(file, Infinity);
+}
+
+const HELD_BYTES = 256 * 1024;
+
+/** Knowing a file takes several looks at it, and each opening costs as much as reading a small one. */
+export async function heldIfSmall(file: SourceFile): Promise<SourceFile> {
+  return file.size > HELD_BYTES ? file : { ...file, bytes: await readHead(file, Infinity) };
 }

@@ -4,13 +4,11 @@ export function createContext(
   base: Pick<LoadContext, "db" | "asOf" | "complete" | "warn">,
   filledTables: Set<string>,
 ): LoadContext {
-  const changesByDong = new Map<string, Set<Change>>();
+  const dongsByChange = new Map<Change, Set<string>>();
   const markChanged: LoadContext["markChanged"] = (change, dongCodes) => {
-    for (const code of dongCodes)
-      changesByDong.set(
-        code,
-        (changesByDong.get(code) ?? new Set<Change>()).add(change),
-      );
+    const dongs = dongsByChange.get(change) ?? new Set();
+    for (const code of dongCodes) dongs.add(code);
+    dongsByChange.set(change, dongs);
   };
   return {
     ...base,
@@ -23,13 +21,12 @@ export function createContext(
         rows.map((row) => row.dong_code),
       );
     },
-    changedDongs: (...wanted) =>
-      [...changesByDong]
-        .filter(
-          ([, changes]) =>
-            wanted.length === 0 || wanted.some((change) => changes.has(change)),
-        )
-        .map(([code]) => code)
-        .sort(),
+    changedDongs(...wanted) {
+      const dongs = new Set<string>();
+      for (const [change, codes] of dongsByChange)
+        if (wanted.length === 0 || wanted.includes(change))
+          for (const code of codes) dongs.add(code);
+      return [...dongs].sort();
+    },
   };
 }

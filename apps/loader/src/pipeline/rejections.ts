@@ -1,5 +1,6 @@
 import type { Queryable } from "@piljido/database";
 import { REJECTIONS } from "../reading/stage.js";
+import { inFetches } from "../sql/cursor.js";
 import type { FileReport, Rejection } from "./report.js";
 
 /** Moves each rejected row from its file's kept count to its rejected count, and hands it on. */
@@ -8,16 +9,11 @@ export async function accountForRejections(
   files: FileReport[],
   onRejection: (rejection: Rejection) => void,
 ): Promise<void> {
-  await db.query(
-    `DECLARE rejections CURSOR FOR SELECT file_id, line, cause FROM ${REJECTIONS.table} ORDER BY file_id, line`,
-  );
-  for (;;) {
-    const { rows } = await db.query<{
-      file_id: number;
-      line: number;
-      cause: string;
-    }>("FETCH 10000 FROM rejections");
-    if (rows.length === 0) return;
+  for await (const rows of inFetches<{ file_id: number; line: number; cause: string }>(
+    db,
+    `SELECT file_id, line, cause FROM ${REJECTIONS.table} ORDER BY file_id, line`,
+    10_000,
+  )) {
     for (const { file_id, line, cause } of rows) {
       const file = files[file_id];
       if (!file)

@@ -2,7 +2,7 @@ import type { MessagePort } from "node:worker_threads";
 import { inTransaction, withConnection } from "@piljido/database";
 import pg from "pg";
 import { FileError, messageOf } from "../errors.js";
-import type { SourceFile } from "../files/source-file.js";
+import { heldIfSmall, type SourceFile } from "../files/source-file.js";
 import { Output, StagingError } from "../reading/output.js";
 import { recognise } from "../reading/recognise.js";
 import { unloaded, type FileReport } from "./report.js";
@@ -25,7 +25,7 @@ async function stageFile(
   out: Output,
 ): Promise<FileReport> {
   try {
-    const match = await recognise(file, DATASETS);
+    const match = await recognise(await heldIfSmall(file), DATASETS);
     if (!match)
       return unloaded(
         file.name,

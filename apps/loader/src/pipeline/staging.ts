@@ -10,9 +10,9 @@ export async function dropStaging(db: Queryable): Promise<void> {
 /** Unlogged, so staged rows cost no WAL and never reach a replica. A killed load's leftovers go first. */
 export async function createStaging(db: Queryable): Promise<void> {
   await dropStaging(db);
-  const tables = [REJECTIONS, ...STAGES].map(({ table, columns }) => {
-    const definitions = Object.entries(columns).map(
-      ([name, type]) => `"${name}" ${type}`,
+  const tables = [REJECTIONS, ...STAGES].map(({ table, columnList }) => {
+    const definitions = columnList.map(
+      ({ name, type }) => `"${name}" ${type}`,
     );
     return `CREATE UNLOGGED TABLE ${table} (file_id integer, line integer, ${definitions.join(", ")}) WITH (autovacuum_enabled = false)`;
   });

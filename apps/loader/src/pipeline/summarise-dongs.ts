@@ -19,6 +19,12 @@ const countsBy = (weight: string) =>
 const standing = (table: string) =>
   `(SELECT count(*) FROM ${table} WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND retired_on IS NULL)`;
 
+/** Dongs in which a lot got its first deal or lost its last. */
+const REMARKED = `
+  SELECT left(pnu, 10) FROM (
+    SELECT pnu, sum(sign) AS gain FROM deal_change WHERE on_map AND dong_code <> ALL($2::text[]) GROUP BY pnu) lot
+  WHERE NOT EXISTS (SELECT FROM deal WHERE pnu = lot.pnu OFFSET greatest(gain, 0))`;
+
 /** A dong is counted afresh if it is in $2 or has no summary. Otherwise the load's changes are added to what is known. */
 const SUMMARIES = `
   SELECT * FROM (
@@ -30,9 +36,12 @@ const SUMMARIES = `
     LEFT JOIN dong_summary known ON known.dong_code = dong.code AND known.dong_code <> ALL($2::text[])
     LEFT JOIN (SELECT dong_code, ${countsBy("sign")} FROM deal_change GROUP BY 1) change ON change.dong_code = dong.code,
     LATERAL (SELECT ${countsBy("1")} FROM deal WHERE dong_code = dong.code AND known.dong_code IS NULL) fresh,
+    LATERAL (SELECT known.dong_code IS NULL OR dong.code IN (${REMARKED}) AS is_remarked OFFSET 0) lots,
     LATERAL (
+      SELECT known.marked_parcels, known.center WHERE NOT is_remarked
+      UNION ALL
       SELECT count(*), ST_Centroid(ST_Collect(point ORDER BY pnu)) FROM marker
-      WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND is_sales_only IS FALSE) marked
+      WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND is_sales_only IS FALSE HAVING is_remarked) marked
     OFFSET 0) summary
   WHERE parcels + buildings + deals > 0`;
 

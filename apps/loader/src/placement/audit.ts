@@ -108,7 +108,7 @@ export async function auditPlacement(
     new Map<string, Tally>(),
     new Map<string, Tally>(),
   ];
-  for await (const groups of readGroups(db, [...names.keys()])) {
+  for await (const groups of readGroups(db, masks)) {
     for (const group of groups) {
       for (const trial of trialsOf(group)) {
         const { isSale, contractYear, propertyType } = trial.deal;

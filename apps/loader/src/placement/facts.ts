@@ -45,7 +45,7 @@ function fitsCadastre(
 }
 
 /** Rough outlines, and computed areas passed off as registered ones, seldom equal the building register's. */
-export function withRoughAreasMarked(lots: CandidateLot[]): CandidateLot[] {
+export function areAreasRough(lots: CandidateLot[]): boolean {
   const compared = lots.filter(
     (lot) =>
       lot.parcelM2 !== null &&
@@ -56,10 +56,7 @@ export function withRoughAreasMarked(lots: CandidateLot[]): CandidateLot[] {
       fitsCadastre(siteM2, lot.parcelM2, lot),
     ),
   );
-  const areRough =
-    compared.length >= LEAST_COMPARED_LOTS &&
-    agreeing.length < LEAST_AGREEING_SHARE * compared.length;
-  return areRough ? lots.map((lot) => ({ ...lot, areaIsRough: true })) : lots;
+  return compared.length >= LEAST_COMPARED_LOTS && agreeing.length < LEAST_AGREEING_SHARE * compared.length;
 }
 
 /** The lot with its attached lots, where it has any. */

@@ -25,7 +25,7 @@ export interface MaskedDeal {
   zoning: string | null;
   roadName: string | null;
   roadWidth: string | null;
-  previous: Placed | null;
+  previous: Outcome | null;
 }
 
 /** A building in the register, standing or demolished. */
@@ -38,7 +38,7 @@ export interface Structure {
 }
 
 /** A unit that the register or a fully reported sale puts on the lot. */
-export interface KnownUnit {
+interface KnownUnit {
   areaM2: number;
   year: number | null;
   roadName: string | null;
@@ -61,10 +61,21 @@ export interface CandidateLot {
   units: KnownUnit[];
 }
 
-/** The deals under one mask of one dong, and every lot that the mask could stand for. */
+/** What a deal's outcome needs from all the lots under its mask. */
+export interface Survey {
+  hasParcels: boolean;
+  /** The newest approval in the register; later buildings cannot be in it. */
+  registerYear: number;
+  areasAreRough: boolean;
+  /** What follows the mask's prefix in each PNU, and the slots of that lot's areas. */
+  lots: [ending: string, slots: number[]][];
+}
+
+/** Deals under one mask of one dong, and every lot that they could be on. */
 export interface MaskGroup {
   prefix: string;
   isPartlyLoaded: boolean;
+  survey: Survey;
   deals: MaskedDeal[];
   lots: CandidateLot[];
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { placeGroup } from "./matcher.js";
+import { surveyOf } from "./survey.js";
 
 const deal = (facts = {}) => ({
   id: "deal",
@@ -40,7 +41,7 @@ const lot = (pnu, building, facts = {}) => ({
   ...facts,
 });
 const outcomes = (deals, lots, isPartlyLoaded = false) =>
-  placeGroup({ prefix: "", isPartlyLoaded, deals, lots }).map(
+  placeGroup({ prefix: "", isPartlyLoaded, deals, lots, survey: surveyOf("", lots) }).map(
     ({ outcome }) => outcome,
   );
 const place = (facts, lots, isPartlyLoaded) =>

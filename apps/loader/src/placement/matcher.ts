@@ -2,11 +2,8 @@ import type { MatchedFact, UnplacedReason } from "@piljido/domain";
 import {
   circumstances,
   hasIdenticalFloor,
-  joinedArea,
   siteGap,
   siteMatch,
-  summedFloorArea,
-  withRoughAreasMarked,
 } from "./facts.js";
 import type {
   CandidateLot,
@@ -16,6 +13,7 @@ import type {
   Placed,
 } from "./mask-group.js";
 import { NEAR_SITE, RULES, type Rule, type Surroundings } from "./rules.js";
+import { slotsAround, slotsOf, slotsOfLot } from "./survey.js";
 
 /** Among twins, one whose site is this close wins over those that are not even near. */
 const CLOSE_SITE = 0.02;
@@ -24,11 +22,6 @@ const CLOSE_SITE = 0.02;
 const FACTS_IN_PARTLY_LOADED_DONG = 3;
 
 const unplaced = (reason: UnplacedReason): Outcome => ({ pnu: null, reason });
-
-/** Slots are wider than any area tolerance of the rules, so a match lies in the same slot or the next. */
-function slotOf(areaM2: number): number {
-  return Math.round(Math.log(areaM2 + 20) / 0.004);
-}
 
 function isUncontradicted(deal: MaskedDeal, lot: CandidateLot): boolean {
   return circumstances(deal, lot).every(([, agrees]) => agrees !== false);
@@ -61,26 +54,16 @@ function breakTie(
 
 /** Finds the lots of one mask's deals. */
 export class Matcher implements Surroundings {
-  readonly registerYear: number = 0;
-  private readonly hasParcels: boolean;
+  readonly registerYear: number;
   private readonly lotsBySlot = new Map<number, Set<CandidateLot>>();
   private readonly salesByPnu = new Map<string, MaskedDeal[]>();
 
   constructor(private readonly group: MaskGroup) {
-    this.hasParcels = group.lots.some(({ parcelM2 }) => parcelM2 !== null);
-    const lots = withRoughAreasMarked(group.lots);
-    for (const lot of lots) {
-      this.index(lot, [
-        lot.parcelM2,
-        joinedArea(lot),
-        summedFloorArea(lot),
-        ...lot.units.map(({ areaM2 }) => areaM2),
-      ]);
-      for (const { floorM2, siteM2, year } of lot.structures) {
-        this.index(lot, [floorM2, siteM2]);
-        this.registerYear = Math.max(this.registerYear, year ?? 0);
-      }
-    }
+    this.registerYear = group.survey.registerYear;
+    const lots = group.survey.areasAreRough
+      ? group.lots.map((lot) => ({ ...lot, areaIsRough: true }))
+      : group.lots;
+    for (const lot of lots) this.index(lot, slotsOfLot(lot));
     // All are matched before any is learnt from, so that the order of deals cannot matter.
     const lotsByPnu = new Map(lots.map((lot) => [lot.pnu, lot]));
     const firstPass = group.deals.map((deal) => ({
@@ -91,7 +74,7 @@ export class Matcher implements Surroundings {
       const lot = isByExactRule(outcome) && lotsByPnu.get(outcome.pnu);
       if (!lot) continue;
       this.salesByPnu.set(lot.pnu, [...this.salesOn(lot), deal]);
-      this.index(lot, [deal.areaM2, deal.siteM2]);
+      this.index(lot, slotsOf([deal.areaM2, deal.siteM2]));
     }
   }
 
@@ -101,14 +84,12 @@ export class Matcher implements Surroundings {
 
   /** `hiddenPnu` leaves one lot out, which is how wrong pins are estimated. */
   match(deal: MaskedDeal, hiddenPnu?: string): Outcome {
-    if (!this.hasParcels) return unplaced("parcelsNotLoaded");
+    if (!this.group.survey.hasParcels) return unplaced("parcelsNotLoaded");
     // A lease's area is that of the rooms let, and a share of land has no area to compare.
     if (!deal.isSale || (deal.propertyType === "land" && deal.isShare))
       return unplaced("tooFewFacts");
 
-    const nearby = this.lotsNear([deal.areaM2, deal.siteM2]).filter(
-      ({ pnu }) => pnu !== hiddenPnu,
-    );
+    const nearby = this.lotsNear(deal).filter(({ pnu }) => pnu !== hiddenPnu);
     for (const rule of RULES.filter(({ types }) =>
       types.includes(deal.propertyType),
     )) {
@@ -152,8 +133,8 @@ export class Matcher implements Surroundings {
     };
   }
 
-  private index(lot: CandidateLot, areas: (number | null)[]): void {
-    for (const slot of areas.filter((areaM2) => areaM2 !== null).map(slotOf)) {
+  private index(lot: CandidateLot, slots: number[]): void {
+    for (const slot of slots) {
       this.lotsBySlot.set(
         slot,
         (this.lotsBySlot.get(slot) ?? new Set<CandidateLot>()).add(lot),
@@ -161,16 +142,11 @@ export class Matcher implements Surroundings {
     }
   }
 
-  private lotsNear(areas: (number | null)[]): CandidateLot[] {
-    const slots = areas
-      .filter((areaM2) => areaM2 !== null)
-      .map(slotOf)
-      .flatMap((slot) => [slot - 1, slot, slot + 1]);
-    return [
-      ...new Set(
-        slots.flatMap((slot) => [...(this.lotsBySlot.get(slot) ?? [])]),
-      ),
-    ];
+  private lotsNear(deal: MaskedDeal): CandidateLot[] {
+    const near = new Set<CandidateLot>();
+    for (const slot of slotsAround(deal))
+      for (const lot of this.lotsBySlot.get(slot) ?? []) near.add(lot);
+    return [...near];
   }
 }
 
@@ -185,7 +161,7 @@ export function placeGroup(
   return group.deals.map((deal) => ({
     deal,
     outcome:
-      deal.previous && retired.has(deal.previous.pnu)
+      deal.previous?.pnu && retired.has(deal.previous.pnu)
         ? deal.previous
         : matcher.match(deal),
   }));

@@ -9,12 +9,10 @@ import {
   siteMatch,
   summedFloorArea,
 } from "./facts.js";
-import type { CandidateLot, MaskedDeal, Structure } from "./mask-group.js";
+import type { CandidateLot, MaskedDeal, Structure, Survey } from "./mask-group.js";
 
 /** What is known of a whole mask. */
-export interface Surroundings {
-  /** The newest approval in the register; later buildings cannot be in it. */
-  registerYear: number;
+export interface Surroundings extends Pick<Survey, "registerYear"> {
   /** Sales that the register alone placed on the lot. */
   salesOn(lot: CandidateLot): MaskedDeal[];
 }
@@ -84,6 +82,24 @@ function canShareLot(a: MaskedDeal, b: MaskedDeal): boolean {
   const replaces = (later: MaskedDeal, earlier: MaskedDeal) =>
     (later.buildYear ?? Infinity) >= earlier.contractYear;
   return a.buildYear === b.buildYear || replaces(a, b) || replaces(b, a);
+}
+
+/** Only such a sale can bear on where another is placed. */
+function areRelated(a: MaskedDeal, b: MaskedDeal): boolean {
+  return (
+    a.roadName !== null &&
+    a.roadName === b.roadName &&
+    (isSameArea(a.areaM2, b.areaM2) || isSameArea(a.siteM2, b.siteM2))
+  );
+}
+
+/** The deals with these ids, the sales related to them, and so on. */
+export function withRelatedSales(deals: MaskedDeal[], ids: string[]): MaskedDeal[] {
+  const found = new Set(deals.filter(({ id }) => ids.includes(id)));
+  for (const deal of found)
+    for (const other of deals)
+      if (other.isSale && areRelated(deal, other)) found.add(other);
+  return [...found];
 }
 
 /** The register shows the building before or after the one that was sold. */
@@ -194,11 +210,7 @@ export const RULES: Rule[] = [
     types: BUILDINGS,
     isExact: false,
     matches(deal, lot, around) {
-      const onRoad = around
-        .salesOn(lot)
-        .filter(
-          ({ roadName }) => roadName !== null && roadName === deal.roadName,
-        );
+      const onRoad = around.salesOn(lot).filter((sale) => areRelated(deal, sale));
       if (onRoad.some((sale) => isSameArea(deal.areaM2, sale.areaM2)))
         return ["otherSale", "floorArea"];
       return !deal.isShare &&

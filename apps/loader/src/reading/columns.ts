@@ -72,19 +72,19 @@ export function findHeader<
     );
     if (repeated)
       throw new FileError(`it has two columns named ${row[repeated[1]]}`);
+    const present = positions.filter(([, index]) => index >= 0);
+    const blanks = Object.fromEntries(positions.map(([name]) => [name, ""]));
     return {
       skip: rowIndex + 1,
-      has: (wanted) =>
-        positions.some(([name, index]) => name === wanted && index >= 0),
+      has: (wanted) => present.some(([name]) => name === wanted),
       pick(cells) {
         if (cells.length > row.length && !isBlank(cells.slice(row.length))) {
           throw new RowError(
             `it has ${cells.length} cells but the header has ${row.length}`,
           );
         }
-        const picked: Record<string, string> = {};
-        for (const [name, index] of positions)
-          picked[name] = index < 0 ? "" : plainCell(cells[index]);
+        const picked: Record<string, string> = { ...blanks };
+        for (const [name, index] of present) picked[name] = plainCell(cells[index]);
         return picked;
       },
     };

@@ -65,7 +65,7 @@ export class Output {
   }
 
   put<C extends Stage["columns"]>(stage: Stage<C>, row: StageRow<C>): void {
-    const text = `${this.fileId}\t${this.line}${copyFields(stage, row)}\n`;
+    const text = `${this.fileId}\t${this.line}\t${copyFields(stage, row)}\n`;
     this.justPut.push([stage.table, text]);
     this.pendingCharacters += text.length;
   }

@@ -181,6 +181,11 @@ describe("text tables", () => {
   });
 });
 
+it("reads CP949 that is full of syllables which EUC-KR lacks", async () => {
+  const rows = await read({ "a.csv": cp949(`${HEADER}\n${"똠방 더샾,1,\n".repeat(30)}`) });
+  expect(rows[29].name).toBe("똠방 더샾");
+});
+
 describe("workbooks", () => {
   const workbook = (bookType) =>
     write(

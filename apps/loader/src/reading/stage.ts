@@ -26,13 +26,15 @@ export interface Stage<C extends Columns = Columns> {
   /** Its name in SQL. */
   table: string;
   columns: C;
+  columnList: { name: string; type: keyof ColumnValues }[];
 }
 
 export function defineStage<const C extends Columns>(
   name: string,
   columns: C,
 ): Stage<C> {
-  return { table: `staging.${name}`, columns };
+  const columnList = Object.entries(columns).map(([name, type]) => ({ name, type }));
+  return { table: `staging.${name}`, columns, columnList };
 }
 
 /** A step rejects a staged row by adding it here. */
@@ -41,11 +43,7 @@ export const REJECTIONS = defineStage("rejection", {
   pnu: "code",
 });
 
-const INTEGER_BOUNDS: Partial<Record<keyof ColumnValues, number>> = {
-  smallint: 2 ** 15,
-  integer: 2 ** 31,
-  bigint: 2 ** 53,
-};
+const INTEGER_BOUNDS = new Map([["smallint", 2 ** 15], ["integer", 2 ** 31], ["bigint", 2 ** 53]]);
 const COPY_ESCAPES: Record<string, string> = {
   "\\": "\\\\",
   "\t": "\\t",
@@ -61,33 +59,33 @@ function escaped(text: string): string {
     : text.replace(SPECIAL, (character) => COPY_ESCAPES[character] ?? "");
 }
 
+type Value = ColumnValues[keyof ColumnValues];
+
+function copyField(value: Value, name: string, type: keyof ColumnValues): string {
+  if (typeof value === "string") return type === "geometry" ? value : escaped(value);
+  if (typeof value === "boolean") return value ? "t" : "f";
+  if (typeof value === "number") {
+    const bound = INTEGER_BOUNDS.get(type);
+    const fits = bound
+      ? Number.isInteger(value) && Math.abs(value) < bound
+      : Number.isFinite(value);
+    if (fits) return String(value);
+    throw new RowError(`${name.replaceAll("_", " ")} ${value} is out of range`);
+  }
+  return Buffer.isBuffer(value)
+    ? `\\\\x${value.toString("hex")}`
+    : escaped(JSON.stringify(value).replace(/(?<!\\)\\u0000/g, ""));
+}
+
 /** A row's fields in COPY's text format. A value that its column cannot hold rejects the row, not the file. */
 export function copyFields<C extends Columns>(
-  { columns }: Stage<C>,
+  { columnList }: Stage<C>,
   row: StageRow<C>,
 ): string {
-  let fields = "";
-  for (const name in columns) {
-    const value: ColumnValues[keyof ColumnValues] | null | undefined =
-      row[name];
-    if (value === null || value === undefined) fields += "\t\\N";
-    else if (typeof value === "string")
-      fields += `\t${columns[name] === "geometry" ? value : escaped(value)}`;
-    else if (typeof value === "boolean") fields += value ? "\tt" : "\tf";
-    else if (typeof value === "number") {
-      const bound = INTEGER_BOUNDS[columns[name] as keyof ColumnValues];
-      const fits = bound
-        ? Number.isInteger(value) && Math.abs(value) < bound
-        : Number.isFinite(value);
-      if (!fits)
-        throw new RowError(
-          `${name.replaceAll("_", " ")} ${value} is out of range`,
-        );
-      fields += `\t${value}`;
-    } else
-      fields += Buffer.isBuffer(value)
-        ? `\t\\\\x${value.toString("hex")}`
-        : `\t${escaped(JSON.stringify(value).replace(/(?<!\\)\\u0000/g, ""))}`;
-  }
-  return fields;
+  return columnList
+    .map(({ name, type }) => {
+      const value: Value | null = row[name] ?? null;
+      return value === null ? "\\N" : copyField(value, name, type);
+    })
+    .join("\t");
 }

@@ -19,7 +19,8 @@ const NAMES = `
       SELECT pnu, name, 0, floor_area_m2 FROM building
       WHERE in_dong(pnu, prefix) AND name IS NOT NULL AND retired_on IS NULL
       UNION ALL
-      SELECT pnu, complex_name, 0, 0 FROM unit WHERE in_dong(pnu, prefix) AND complex_name IS NOT NULL
+      (SELECT DISTINCT ON (pnu, complex_name) pnu, complex_name, 0, 0 FROM unit
+       WHERE in_dong(pnu, prefix) AND complex_name IS NOT NULL ORDER BY pnu, complex_name)
       UNION ALL
       SELECT parcel.pnu, building_name, 1, 0 FROM parcel,
         LATERAL (SELECT building_name FROM deal WHERE pnu = parcel.pnu ORDER BY contract_date DESC, id DESC LIMIT ${NEWEST_DEALS}) newest

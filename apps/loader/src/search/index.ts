@@ -1,5 +1,7 @@
 import { inBatches, type LoadContext, type Subject } from "../pipeline/step.js";
+import { STATIONS } from "../places/stages.js";
 import { byIndex } from "../sql/temp-table.js";
+import { haveZonesChanged } from "../zones/figures/changes.js";
 import { indexBuildings } from "./index-buildings.js";
 import { indexRegions, indexStations, indexZones } from "./index-places.js";
 import { indexRoads } from "./index-roads.js";
@@ -46,8 +48,8 @@ async function indexChanges(context: LoadContext): Promise<void> {
     context.changedDongs("regions", "parcels").filter(Boolean),
   );
   // The whole country has only a few thousand of these.
-  await indexStations(db);
-  await indexZones(db);
+  if (context.hasRows(STATIONS)) await indexStations(db);
+  if (await haveZonesChanged(context)) await indexZones(db);
 }
 
 export const search: Subject = {

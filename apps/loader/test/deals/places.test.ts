@@ -48,6 +48,24 @@ test("deals wait for the code table, which then joins their CSV and API rows", a
   ).toEqual([{ dong_code: DONG, deals: 2 }]);
 });
 
+test("a deal in both CSV and API counts once while it waits, and twice if its places prove to be two", async () => {
+  await load(download([{}, {}, { floor: 4 }], { district: "누리구" }));
+  await load(reply([{}, { floor: 4, canceled: true }, { floor: 5 }]));
+  expect(
+    await database.query("SELECT floor, is_canceled FROM deal ORDER BY 1"),
+  ).toEqual([3, 3, 4, 5].map((floor) => ({ floor, is_canceled: floor === 4 })));
+  const counted = () => database.query("SELECT deals FROM dong_summary ORDER BY dong_code");
+  expect(await counted()).toEqual([{ deals: 4 }]);
+  await load(CODES);
+  expect(await counted()).toEqual([{ deals: 3 }, { deals: 3 }]);
+});
+
+test("a waiting deal gives way to the same deal in a known dong", async () => {
+  await load(CODES, reply([{}], { district: "11970" }));
+  await load(download([{}]));
+  expect(await shown("dong_code")).toEqual([{ dong_code: DONG }]);
+});
+
 test.each([
   ["경기도", "한뫼새벌구", "4199110100", "경기도 한뫼시 새벌구 새내동"],
   ["강원도", "한뫼시", "5199010100", "강원특별자치도 한뫼시 새내동"],

@@ -8,7 +8,7 @@ import {
 } from "@piljido/file-writers";
 import { DONG, lot, numberedFields } from "../buildings/files.js";
 
-const PLACE = "서울특별시 새빛구 가람동";
+export const PLACE = "서울특별시 새빛구 가람동";
 const STEP = 0.0001;
 const ROW = 20;
 

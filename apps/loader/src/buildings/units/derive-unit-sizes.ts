@@ -33,6 +33,17 @@ export const deriveUnitSizes: Step = {
         },
         [dong],
       );
+      await syncRows(
+        context.db,
+        {
+          table: "unit_pool",
+          keys: ["pnu", "is_floorless", "area_m2", "block"],
+          values: ["units", "id", "land_share_m2"],
+          wanted: "SELECT * FROM unit_pools($1)",
+          scope: "in_dong(known.pnu, $1)",
+        },
+        [dong],
+      );
     }
   },
 };

@@ -1,4 +1,5 @@
 import { basename } from "node:path";
+import { rememberingLast } from "../../collections.js";
 import { FileError, quoted, RowError } from "../../errors.js";
 import type { TableDataset } from "../../reading/dataset.js";
 import { tidyName } from "../../regions/codes.js";
@@ -15,6 +16,13 @@ import { DownloadRange, readConditions } from "./download-range.js";
 
 const PLACE = /^(\S+(?: \S+){0,2}?) ((?:\S+[읍면] )?\S+)$/;
 const DISTRICT_ENDING = /[시군구]$/;
+
+const readPlace = rememberingLast((cell: string) => {
+  const [place, district, dongName] = PLACE.exec(tidyName(cell)) ?? [];
+  if (!place || !district || !dongName || DISTRICT_ENDING.test(dongName))
+    throw new RowError(`place ${quoted(cell)} does not name a district and a dong`);
+  return { place, district, dongName };
+});
 
 /** Unit downloads repeat the lot as two numbers, which a spreadsheet leaves alone. */
 function lotOf({
@@ -61,12 +69,7 @@ export const download: TableDataset = {
       skip: header.skip,
       read(cells, out) {
         const row = header.pick(cells);
-        const [place, district, dongName] =
-          PLACE.exec(tidyName(row.place)) ?? [];
-        if (!place || !district || !dongName || DISTRICT_ENDING.test(dongName))
-          throw new RowError(
-            `place ${quoted(row.place)} does not name a district and a dong`,
-          );
+        const { place, district, dongName } = readPlace(row.place);
         const family = label === "" ? businessFamilyOf(row.buildingUse) : null;
         const kind =
           family && header.has("buildingType")

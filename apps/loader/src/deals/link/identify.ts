@@ -133,8 +133,9 @@ export async function identify(
     "known_deal",
     `SELECT id, place_group, withdrawn_on IS NOT NULL AS is_withdrawn, first_seen_on > $1 AS is_newer_than_pull, ${TRAITS}
      FROM (SELECT DISTINCT place.dong_code, contract_date FROM sighting JOIN place USING (place_group)
-           WHERE EXISTS (SELECT FROM deal_source)) day
-     JOIN deal_source USING (dong_code, contract_date) JOIN place USING (place_key)`,
+           WHERE EXISTS (SELECT FROM deal_source)) day (code, date)
+     CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) known
+     JOIN place USING (place_key)`,
     [asOf],
   );
   await tempTable(

@@ -44,7 +44,7 @@ export async function moveDeals(context: LoadContext): Promise<void> {
      FROM folded WHERE kept.id = kept_id;
 
      UPDATE deal_source SET place_key = new_key, dong_code = new_code FROM moved_deal WHERE deal_source.id = moved_deal.id;
-     INSERT INTO changed_deal SELECT id FROM moved_deal`,
+     INSERT INTO changed_deal SELECT id FROM moved_deal UNION SELECT id FROM identified`,
   );
   await context.markChangedBy(
     "deals",

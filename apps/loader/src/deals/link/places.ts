@@ -87,6 +87,6 @@ export async function warnOfUnknownPlaces({
   );
   for (const { places, example } of rows)
     warn(
-      `Deals in ${places} place(s), such as ${quoted(example)}, wait for a dong code list that has them. Until then they have no parcel, and one deal from both CSV and API counts twice.`,
+      `Deals in ${places} place(s), such as ${quoted(example)}, wait for a dong code list that has them. Until then they have no parcel.`,
     );
 }

@@ -1,7 +1,7 @@
 import type { Queryable } from "@piljido/database";
 import { popularityPeriod, pricePeriod, type IsoDate } from "@piljido/domain";
 import { sum } from "simple-statistics";
-import { byIndex } from "../../sql/temp-table.js";
+import { byIndex, tempTable } from "../../sql/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
 import { syncTable } from "../../sql/sync-table.js";
 import { haveZonesChanged, newestContractDate } from "./changes.js";
@@ -24,29 +24,50 @@ interface ZoneSales extends PricedZone {
 const inEveryDong = (since: string) => `is_mapped AND (
   SELECT bool_and(EXISTS (SELECT FROM deal WHERE dong_code = dong.code AND contract_date >= ${since} OFFSET 0)) FROM unnest(dong_codes) AS dong (code))`;
 
+const HAS_MARKET = `(${inEveryDong("$1")} OR EXISTS (SELECT FROM zone_deal WHERE zone_id = zone_analysis.zone_id OFFSET 0))`;
+
+/** $1 is the first day of the priced year, and $2 that of the popularity period, which lies within it. */
 const SALES = `
-  SELECT z.id, method, rebuilds, stage, ${inEveryDong("$2")} AS "isCounted",
-    (SELECT coalesce(json_object_agg(property_type, sales), '{}') FROM (
-       SELECT property_type, count(*) AS sales FROM (
-         SELECT min(property_type) AS property_type FROM deal
-         WHERE pnu = ANY(pnus) AND contract_date >= $2 AND deal_type = 'sale' AND NOT is_canceled
-         GROUP BY pnu, contract_date, CASE WHEN NOT is_bulk THEN id END) sale
-       GROUP BY 1) counted) AS "salesByType",
-    ARRAY(
-      SELECT json_build_object('propertyType', property_type, 'basis', basis, 'count', count(*),
-        'medianWon', percentile_cont(0.5) WITHIN GROUP (ORDER BY price_won), 'medianWonPerPyeong', ${MEDIAN_PER_PYEONG})
-      FROM deal d, priced_areas(d) priced WHERE pnu = ANY(pnus) AND contract_date >= $1 AND ${IS_PRICED_SALE}
-      GROUP BY property_type, basis) AS groups
+  SELECT z.id, method, rebuilds, stage, ${inEveryDong("$2")} AS "isCounted", figures.*
   FROM zone z JOIN zone_analysis ON zone_id = z.id,
-  LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = z.id) AS pnus OFFSET 0) members
-  WHERE ${inEveryDong("$1")} OR EXISTS (SELECT FROM deal WHERE pnu = ANY(pnus))`;
+  LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = z.id) AS pnus OFFSET 0) members,
+  LATERAL (
+    WITH sold AS MATERIALIZED (
+      SELECT * FROM deal WHERE pnu = ANY(pnus) AND contract_date >= $1 AND deal_type = 'sale' AND NOT is_canceled)
+    SELECT
+      (SELECT coalesce(json_object_agg(property_type, sales), '{}') FROM (
+         SELECT property_type, count(*) AS sales FROM (
+           SELECT min(property_type) AS property_type FROM sold WHERE contract_date >= $2
+           GROUP BY pnu, contract_date, CASE WHEN NOT is_bulk THEN id END) sale
+         GROUP BY 1) counted) AS "salesByType",
+      ARRAY(
+        SELECT json_build_object('propertyType', property_type, 'basis', basis, 'count', count(*),
+          'medianWon', percentile_cont(0.5) WITHIN GROUP (ORDER BY price_won), 'medianWonPerPyeong', ${MEDIAN_PER_PYEONG})
+        FROM sold d, priced_areas(d) priced WHERE ${IS_PRICED_SALE} GROUP BY property_type, basis) AS groups) figures
+  WHERE z.id IN (TABLE repriced_zone) AND ${HAS_MARKET}`;
+
+const hasSaleBetween = (day: string, other: string) => `${day} <> ${other}::date AND EXISTS (
+  SELECT FROM zone_deal WHERE zone_id = zone_analysis.zone_id AND deal_type = 'sale'
+    AND contract_date >= least(${day}, ${other}) AND contract_date < greatest(${day}, ${other}) OFFSET 0)`;
+
+/**
+ * One newer contract moves every zone's periods, from $3 and $4. That changes a zone only if a first day
+ * passes one of its sales, or the newest deal of one of its dongs.
+ */
+const STALE_ZONES = `
+  TABLE changed_zone
+  UNION SELECT zone_id FROM deal_change JOIN parcel_zone USING (pnu) WHERE deal_type = 'sale'
+  UNION SELECT zone_id FROM zone_analysis LEFT JOIN zone_market USING (zone_id)
+  WHERE (window_end IS NOT NULL) <> (${HAS_MARKET} IS TRUE) OR (popularity IS NOT NULL) <> ((${inEveryDong("$2")}) IS TRUE)
+    OR ${hasSaleBetween("$1", "$3")} OR ${hasSaleBetween("$2", "$4")}`;
+
+const firstDaysOf = (end: IsoDate) => [pricePeriod(end).from, popularityPeriod(end).from];
 
 async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
   const period = pricePeriod(end);
-  const { rows } = await db.query<ZoneSales>(SALES, [
-    period.from,
-    popularityPeriod(end).from,
-  ]);
+  const known = await db.query<{ window_end: IsoDate }>("SELECT window_end FROM zone_market LIMIT 1");
+  await tempTable(db, "repriced_zone", STALE_ZONES, [end, known.rows[0]?.window_end ?? end].flatMap(firstDaysOf));
+  const { rows } = await db.query<ZoneSales>(SALES, firstDaysOf(end));
   const markets = rows.map((zone) => ({
     zone_id: zone.id,
     window_end: end,
@@ -55,10 +76,10 @@ async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
     price: priceFigureOf(zone, zone.groups, period),
     investment: investmentScaleOf(zone.groups, period),
   }));
-  await syncTable(db, "zone_market", ["zone_id"], markets);
+  await syncTable(db, "zone_market", ["zone_id"], markets, "known.zone_id IN (TABLE repriced_zone)");
+  await db.query("UPDATE zone_market SET window_end = $1 WHERE window_end <> $1", [end]);
 }
 
-/** One newer contract moves every zone's window, so each load of deals redoes the past year of all. */
 export const deriveMarket: Step = {
   title: "Working out zone prices",
   async run(context) {
