@@ -57,7 +57,11 @@ export const deriveCases: Step = {
     await tempTable(context.db, "case_change", CHANGES, [
       context.changedDongs("regions", "parcels", "buildings"),
     ]);
-    for await (const masks of inFetches<{ pnus: string[] }>(context.db, STALE_LOTS, MASKS_PER_QUERY)) {
+    for await (const masks of inFetches<{ pnus: string[] }>(
+      context.db,
+      STALE_LOTS,
+      MASKS_PER_QUERY,
+    )) {
       const batch = masks.flatMap(({ pnus }) => pnus);
       const { rows } = await context.db.query<{
         lots: ResoldLot[];

@@ -31,7 +31,9 @@ function parseMonth(cell: string): string | null {
     : null;
 }
 
-const dayInKoreaAt = rememberingLast((time: number) => koreanDate(new Date(time)));
+const dayInKoreaAt = rememberingLast((time: number) =>
+  koreanDate(new Date(time)),
+);
 
 export function readContractDate(monthCell: string, dayCell: string): IsoDate {
   const month = parseMonth(

@@ -12,7 +12,8 @@ export const ENCODING_SAMPLE_BYTES = 16 * 1024;
 export function encodingOf(sample: Buffer): string {
   const matches = analyse(sample.subarray(0, ENCODING_SAMPLE_BYTES));
   return (
-    matches.find(({ name }) => KOREAN_ENCODINGS.includes(name))?.name ?? "EUC-KR"
+    matches.find(({ name }) => KOREAN_ENCODINGS.includes(name))?.name ??
+    "EUC-KR"
   );
 }
 

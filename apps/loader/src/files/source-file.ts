@@ -99,5 +99,7 @@ const HELD_BYTES = 256 * 1024;
 
 /** Knowing a file takes several looks at it, and each opening costs as much as reading a small one. */
 export async function heldIfSmall(file: SourceFile): Promise<SourceFile> {
-  return file.size > HELD_BYTES ? file : { ...file, bytes: await readHead(file, Infinity) };
+  return file.size > HELD_BYTES
+    ? file
+    : { ...file, bytes: await readHead(file, Infinity) };
 }

@@ -9,7 +9,11 @@ export async function accountForRejections(
   files: FileReport[],
   onRejection: (rejection: Rejection) => void,
 ): Promise<void> {
-  for await (const rows of inFetches<{ file_id: number; line: number; cause: string }>(
+  for await (const rows of inFetches<{
+    file_id: number;
+    line: number;
+    cause: string;
+  }>(
     db,
     `SELECT file_id, line, cause FROM ${REJECTIONS.table} ORDER BY file_id, line`,
     10_000,

@@ -11,9 +11,7 @@ export async function dropStaging(db: Queryable): Promise<void> {
 export async function createStaging(db: Queryable): Promise<void> {
   await dropStaging(db);
   const tables = [REJECTIONS, ...STAGES].map(({ table, columnList }) => {
-    const definitions = columnList.map(
-      ({ name, type }) => `"${name}" ${type}`,
-    );
+    const definitions = columnList.map(({ name, type }) => `"${name}" ${type}`);
     return `CREATE UNLOGGED TABLE ${table} (file_id integer, line integer, ${definitions.join(", ")}) WITH (autovacuum_enabled = false)`;
   });
   await db.query(["CREATE SCHEMA staging", ...tables].join(";"));

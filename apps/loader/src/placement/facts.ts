@@ -56,7 +56,10 @@ export function areAreasRough(lots: CandidateLot[]): boolean {
       fitsCadastre(siteM2, lot.parcelM2, lot),
     ),
   );
-  return compared.length >= LEAST_COMPARED_LOTS && agreeing.length < LEAST_AGREEING_SHARE * compared.length;
+  return (
+    compared.length >= LEAST_COMPARED_LOTS &&
+    agreeing.length < LEAST_AGREEING_SHARE * compared.length
+  );
 }
 
 /** The lot with its attached lots, where it has any. */

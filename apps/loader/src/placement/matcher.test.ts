@@ -41,9 +41,13 @@ const lot = (pnu, building, facts = {}) => ({
   ...facts,
 });
 const outcomes = (deals, lots, isPartlyLoaded = false) =>
-  placeGroup({ prefix: "", isPartlyLoaded, deals, lots, survey: surveyOf("", lots) }).map(
-    ({ outcome }) => outcome,
-  );
+  placeGroup({
+    prefix: "",
+    isPartlyLoaded,
+    deals,
+    lots,
+    survey: surveyOf("", lots),
+  }).map(({ outcome }) => outcome);
 const place = (facts, lots, isPartlyLoaded) =>
   outcomes([deal(facts)], lots, isPartlyLoaded)[0];
 

@@ -11,12 +11,16 @@ import { staleMasks } from "./stale-masks.js";
 const REPLACING =
   "ON CONFLICT (deal_id) DO UPDATE SET pnu = excluded.pnu, evidence = excluded.evidence, unplaced_reason = excluded.unplaced_reason";
 
-async function placeGroups(context: LoadContext, groups: MaskGroup[]): Promise<void> {
+async function placeGroups(
+  context: LoadContext,
+  groups: MaskGroup[],
+): Promise<void> {
   const outcomes = groups.flatMap((group) => {
     const changed = placeGroup(group).filter(
       ({ deal, outcome }) => !isDeepStrictEqual(outcome, deal.previous),
     );
-    if (changed.length > 0) context.markChanged("deals", [dongCodeOf(group.prefix)]);
+    if (changed.length > 0)
+      context.markChanged("deals", [dongCodeOf(group.prefix)]);
     return changed.map(({ deal, outcome }) => ({ id: deal.id, ...outcome }));
   });
   if (outcomes.length === 0) return;
@@ -30,15 +34,24 @@ async function placeGroups(context: LoadContext, groups: MaskGroup[]): Promise<v
   );
 }
 
-async function keepSurveys({ db }: LoadContext, groups: MaskGroup[]): Promise<void> {
+async function keepSurveys(
+  { db }: LoadContext,
+  groups: MaskGroup[],
+): Promise<void> {
   await db.query(
     "INSERT INTO mask_survey SELECT * FROM unnest($1::text[], $2::json[])",
-    [groups.map(({ prefix }) => prefix), groups.map(({ survey }) => JSON.stringify(survey))],
+    [
+      groups.map(({ prefix }) => prefix),
+      groups.map(({ survey }) => JSON.stringify(survey)),
+    ],
   );
 }
 
 /** Deals are often loaded long before the cadastre. Where a dong has no parcel, there is nothing to read them for. */
-async function leaveUnplaced(context: LoadContext, mapped: Set<string>): Promise<void> {
+async function leaveUnplaced(
+  context: LoadContext,
+  mapped: Set<string>,
+): Promise<void> {
   await context.db.query(
     `INSERT INTO deal_placement AS known SELECT id, NULL, NULL, $2 FROM deal_source
      WHERE lot_form = 'masked' AND withdrawn_on IS NULL AND dong_code = ANY($1::text[]) AND id IN (TABLE changed_deal)
@@ -60,13 +73,20 @@ export const placeMaskedDeals: Step = {
         `DELETE FROM deal_placement WHERE deal_id IN (
            SELECT id FROM changed_deal WHERE NOT EXISTS (SELECT FROM deal_source WHERE id = changed_deal.id))`,
       );
-    const mapped = await dongsWithRows(db, context.changedDongs("deals", "parcels", "buildings", "units"), ["parcel"]);
+    const mapped = await dongsWithRows(
+      db,
+      context.changedDongs("deals", "parcels", "buildings", "units"),
+      ["parcel"],
+    );
     await leaveUnplaced(context, new Set(mapped));
     const masks = await staleMasks(context, mapped);
     await byIndex(db, async () => {
       for await (const groups of readGroups(db, masks)) {
         await placeGroups(context, groups);
-        await keepSurveys(context, groups.filter(({ isWhole }) => isWhole));
+        await keepSurveys(
+          context,
+          groups.filter(({ isWhole }) => isWhole),
+        );
       }
     });
   },

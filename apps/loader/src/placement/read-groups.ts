@@ -56,11 +56,15 @@ export async function* readGroups(
     });
     const masks = rows.flatMap(({ newIds, ...mask }) => {
       const { prefix, survey } = mask;
-      const deals = survey && newIds ? withRelatedSales(mask.deals, newIds) : mask.deals;
+      const deals =
+        survey && newIds ? withRelatedSales(mask.deals, newIds) : mask.deals;
       const prefixes = survey ? lotsAround(prefix, survey, deals) : [prefix];
       return deals.length > 0 ? { ...mask, deals, prefixes } : [];
     });
-    const found = await readLots(db, masks.flatMap(({ prefixes }) => prefixes));
+    const found = await readLots(
+      db,
+      masks.flatMap(({ prefixes }) => prefixes),
+    );
     yield masks.map(({ survey, prefixes, ...mask }) => {
       const lots = prefixes.flatMap((prefix) => found.get(prefix) ?? []);
       return {

@@ -41,6 +41,10 @@ export async function readLots(
 ): Promise<Map<string, CandidateLot[]>> {
   const { rows } = await db.query<{
     lots: (CandidateLot & { prefix: string })[];
-  }>({ name: "lots under masks", text: LOTS, values: [[...new Set(prefixes)]] });
+  }>({
+    name: "lots under masks",
+    text: LOTS,
+    values: [[...new Set(prefixes)]],
+  });
   return groupBy(rows[0]?.lots ?? [], (lot) => lot.prefix);
 }

@@ -9,7 +9,12 @@ import {
   siteMatch,
   summedFloorArea,
 } from "./facts.js";
-import type { CandidateLot, MaskedDeal, Structure, Survey } from "./mask-group.js";
+import type {
+  CandidateLot,
+  MaskedDeal,
+  Structure,
+  Survey,
+} from "./mask-group.js";
 
 /** What is known of a whole mask. */
 export interface Surroundings extends Pick<Survey, "registerYear"> {
@@ -94,7 +99,10 @@ function areRelated(a: MaskedDeal, b: MaskedDeal): boolean {
 }
 
 /** The deals with these ids, the sales related to them, and so on. */
-export function withRelatedSales(deals: MaskedDeal[], ids: string[]): MaskedDeal[] {
+export function withRelatedSales(
+  deals: MaskedDeal[],
+  ids: string[],
+): MaskedDeal[] {
   const found = new Set(deals.filter(({ id }) => ids.includes(id)));
   for (const deal of found)
     for (const other of deals)
@@ -210,7 +218,9 @@ export const RULES: Rule[] = [
     types: BUILDINGS,
     isExact: false,
     matches(deal, lot, around) {
-      const onRoad = around.salesOn(lot).filter((sale) => areRelated(deal, sale));
+      const onRoad = around
+        .salesOn(lot)
+        .filter((sale) => areRelated(deal, sale));
       if (onRoad.some((sale) => isSameArea(deal.areaM2, sale.areaM2)))
         return ["otherSale", "floorArea"];
       return !deal.isShare &&

@@ -54,9 +54,14 @@ const STALE_MASKS = `
   GROUP BY 1 ORDER BY 1`;
 
 /** Among the dongs that have parcels. It also drops the surveys that no longer hold. */
-export async function staleMasks(context: LoadContext, mapped: string[]): Promise<WantedMask[]> {
+export async function staleMasks(
+  context: LoadContext,
+  mapped: string[],
+): Promise<WantedMask[]> {
   const dongs = new Set([
-    ...context.changedDongs("regions", "parcels", "buildings", "units").filter(Boolean),
+    ...context
+      .changedDongs("regions", "parcels", "buildings", "units")
+      .filter(Boolean),
     ...(await judgeCoverage(context)),
   ]);
   const { rows } = await context.db.query<WantedMask>(STALE_MASKS, [
@@ -66,8 +71,12 @@ export async function staleMasks(context: LoadContext, mapped: string[]): Promis
   await context.db.query(
     `DELETE FROM mask_survey WHERE code = ANY(ARRAY(
        SELECT code FROM unnest($1::text[]) AS prefix, LATERAL (SELECT code FROM mask_survey WHERE in_dong(code, prefix) OFFSET 0) stale))`,
-    [[...dongs, ...rows.flatMap(({ prefix, newIds }) => (newIds ? [] : prefix))]],
+    [
+      [
+        ...dongs,
+        ...rows.flatMap(({ prefix, newIds }) => (newIds ? [] : prefix)),
+      ],
+    ],
   );
   return rows;
 }
-

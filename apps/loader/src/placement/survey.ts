@@ -9,7 +9,11 @@ export function slotsOf(areas: (number | null)[]): number[] {
 }
 
 export function slotsAround({ areaM2, siteM2 }: MaskedDeal): number[] {
-  return slotsOf([areaM2, siteM2]).flatMap((slot) => [slot - 1, slot, slot + 1]);
+  return slotsOf([areaM2, siteM2]).flatMap((slot) => [
+    slot - 1,
+    slot,
+    slot + 1,
+  ]);
 }
 
 export function slotsOfLot(lot: CandidateLot): number[] {
@@ -39,9 +43,16 @@ export function lotsAround(
   survey: Survey,
   deals: MaskedDeal[],
 ): string[] {
-  const wanted = new Set(deals.filter(({ isSale }) => isSale).flatMap(slotsAround));
-  const placedOn = new Set(deals.map(({ previous }) => previous?.pnu?.slice(prefix.length)));
+  const wanted = new Set(
+    deals.filter(({ isSale }) => isSale).flatMap(slotsAround),
+  );
+  const placedOn = new Set(
+    deals.map(({ previous }) => previous?.pnu?.slice(prefix.length)),
+  );
   return survey.lots
-    .filter(([ending, slots]) => placedOn.has(ending) || slots.some((slot) => wanted.has(slot)))
+    .filter(
+      ([ending, slots]) =>
+        placedOn.has(ending) || slots.some((slot) => wanted.has(slot)),
+    )
     .map(([ending]) => prefix + ending);
 }

@@ -84,7 +84,8 @@ export function findHeader<
           );
         }
         const picked: Record<string, string> = { ...blanks };
-        for (const [name, index] of present) picked[name] = plainCell(cells[index]);
+        for (const [name, index] of present)
+          picked[name] = plainCell(cells[index]);
         return picked;
       },
     };

@@ -182,7 +182,9 @@ describe("text tables", () => {
 });
 
 it("reads CP949 that is full of syllables which EUC-KR lacks", async () => {
-  const rows = await read({ "a.csv": cp949(`${HEADER}\n${"똠방 더샾,1,\n".repeat(30)}`) });
+  const rows = await read({
+    "a.csv": cp949(`${HEADER}\n${"똠방 더샾,1,\n".repeat(30)}`),
+  });
   expect(rows[29].name).toBe("똠방 더샾");
 });
 

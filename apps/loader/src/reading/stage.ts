@@ -33,7 +33,10 @@ export function defineStage<const C extends Columns>(
   name: string,
   columns: C,
 ): Stage<C> {
-  const columnList = Object.entries(columns).map(([name, type]) => ({ name, type }));
+  const columnList = Object.entries(columns).map(([name, type]) => ({
+    name,
+    type,
+  }));
   return { table: `staging.${name}`, columns, columnList };
 }
 
@@ -43,7 +46,11 @@ export const REJECTIONS = defineStage("rejection", {
   pnu: "code",
 });
 
-const INTEGER_BOUNDS = new Map([["smallint", 2 ** 15], ["integer", 2 ** 31], ["bigint", 2 ** 53]]);
+const INTEGER_BOUNDS = new Map([
+  ["smallint", 2 ** 15],
+  ["integer", 2 ** 31],
+  ["bigint", 2 ** 53],
+]);
 const COPY_ESCAPES: Record<string, string> = {
   "\\": "\\\\",
   "\t": "\\t",
@@ -61,8 +68,13 @@ function escaped(text: string): string {
 
 type Value = ColumnValues[keyof ColumnValues];
 
-function copyField(value: Value, name: string, type: keyof ColumnValues): string {
-  if (typeof value === "string") return type === "geometry" ? value : escaped(value);
+function copyField(
+  value: Value,
+  name: string,
+  type: keyof ColumnValues,
+): string {
+  if (typeof value === "string")
+    return type === "geometry" ? value : escaped(value);
   if (typeof value === "boolean") return value ? "t" : "f";
   if (typeof value === "number") {
     const bound = INTEGER_BOUNDS.get(type);

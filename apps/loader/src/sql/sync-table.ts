@@ -17,5 +17,7 @@ export async function syncTable(
     (column) => !keys.includes(column),
   );
   const wanted = `SELECT ${[...keys, ...values].join()} FROM json_populate_recordset(NULL::${table}, $1)`;
-  await syncRows(db, { table, keys, values, wanted, scope }, [JSON.stringify(rows)]);
+  await syncRows(db, { table, keys, values, wanted, scope }, [
+    JSON.stringify(rows),
+  ]);
 }

@@ -54,7 +54,8 @@ test("a deal in both CSV and API counts once while it waits, and twice if its pl
   expect(
     await database.query("SELECT floor, is_canceled FROM deal ORDER BY 1"),
   ).toEqual([3, 3, 4, 5].map((floor) => ({ floor, is_canceled: floor === 4 })));
-  const counted = () => database.query("SELECT deals FROM dong_summary ORDER BY dong_code");
+  const counted = () =>
+    database.query("SELECT deals FROM dong_summary ORDER BY dong_code");
   expect(await counted()).toEqual([{ deals: 4 }]);
   await load(CODES);
   expect(await counted()).toEqual([{ deals: 3 }, { deals: 3 }]);

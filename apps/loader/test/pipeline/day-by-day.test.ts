@@ -3,7 +3,15 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { lot, useTable } from "../buildings/files.js";
 import { useDatabase } from "../harness.js";
-import { block, CODES, outlines, parcels, PLACE, progress, upTo } from "../zones/files.js";
+import {
+  block,
+  CODES,
+  outlines,
+  parcels,
+  PLACE,
+  progress,
+  upTo,
+} from "../zones/files.js";
 
 const keptUp = useDatabase();
 const fresh = useDatabase();
@@ -16,8 +24,14 @@ const building = (main) => ({
 const TOWN = {
   ...CODES,
   ...parcels(12, (main) => ({ 12: building(main).siteM2 })),
-  ...outlines({ rings: block(1, 4), DGM_AR: 392 }, { DGM_NM: "나루2", rings: block(4, 5), DGM_AR: 196 }),
-  "progress_202503.csv": progress({}, { ZONE_NM: "나루2", JIBUN_ADDR: "가람동5" }),
+  ...outlines(
+    { rings: block(1, 4), DGM_AR: 392 },
+    { DGM_NM: "나루2", rings: block(4, 5), DGM_AR: 196 },
+  ),
+  "progress_202503.csv": progress(
+    {},
+    { ZONE_NM: "나루2", JIBUN_ADDR: "가람동5" },
+  ),
   "buildings.csv": useTable(
     "2025-01-01",
     ...upTo(12).map((main) => ({
@@ -38,15 +52,28 @@ const whole = (main, cells) => ({
   "대지면적(㎡)": building(main).siteM2,
   ...cells,
 });
-const home = (main) => ({ 번지: main, 건물명: `가람빌라${main}차`, "전용면적(㎡)": 50, 층: 2 });
+const home = (main) => ({
+  번지: main,
+  건물명: `가람빌라${main}차`,
+  "전용면적(㎡)": 50,
+  층: 2,
+});
 const unit = (지번) => ({ 유형: "집합", 지번, "전용/연면적(㎡)": 31.5 });
 const SHOPS = "상업업무용(매매)";
 const KINDS = {
   building: [SHOPS, whole],
   roadless: [SHOPS, (main) => whole(main, { 도로명: "" })],
   // Only another sale can place it.
-  extended: [SHOPS, (main) => whole(main, { "대지면적(㎡)": 20, 지분구분: "지분", 건축년도: 2001 })],
-  stray: [SHOPS, (main) => whole(main, { "전용/연면적(㎡)": 77, 도로명: "", 건축년도: 1970 })],
+  extended: [
+    SHOPS,
+    (main) =>
+      whole(main, { "대지면적(㎡)": 20, 지분구분: "지분", 건축년도: 2001 }),
+  ],
+  stray: [
+    SHOPS,
+    (main) =>
+      whole(main, { "전용/연면적(㎡)": 77, 도로명: "", 건축년도: 1970 }),
+  ],
   reportedUnit: [SHOPS, unit],
   maskedUnit: [SHOPS, () => unit("*")],
   villa: ["연립다세대(매매)", home],
@@ -78,10 +105,14 @@ function downloads(deals) {
 }
 
 const TABLES =
-  "deal theme_case theme_case_year zone_market zone_history dong_summary marker_summary marker search_entry".split(" ");
+  "deal theme_case theme_case_year zone_market zone_history dong_summary marker_summary marker search_entry".split(
+    " ",
+  );
 const contents = (database) =>
   database.query(
-    TABLES.map((table) => `SELECT '${table} ' || t::text AS row FROM ${table} t`).join(" UNION ALL ") + " ORDER BY 1",
+    TABLES.map(
+      (table) => `SELECT '${table} ' || t::text AS row FROM ${table} t`,
+    ).join(" UNION ALL ") + " ORDER BY 1",
   );
 
 const DAYS = [1, 2, 3, 4, 5, 6];
@@ -108,12 +139,17 @@ test("loads day by day leave what one load of the same deals does", async () => 
     filedOn: at + 1,
     withdrawnOn: at === 4 ? 6 : 9,
   }));
-  const deals = [...drawn, ...newest].map((deal, at) => ({ ...deal, manwon: 50_000 + at }));
+  const deals = [...drawn, ...newest].map((deal, at) => ({
+    ...deal,
+    manwon: 50_000 + at,
+  }));
 
   for (const today of DAYS) {
     const pull = downloads(
       deals
-        .filter(({ filedOn, withdrawnOn }) => filedOn <= today && today < withdrawnOn)
+        .filter(
+          ({ filedOn, withdrawnOn }) => filedOn <= today && today < withdrawnOn,
+        )
         .map((deal) => ({ ...deal, isCanceled: deal.canceledOn <= today })),
     );
     const options = { asOf: `2026-07-0${today}`, complete: true };

@@ -20,7 +20,9 @@ const DISTRICT_ENDING = /[시군구]$/;
 const readPlace = rememberingLast((cell: string) => {
   const [place, district, dongName] = PLACE.exec(tidyName(cell)) ?? [];
   if (!place || !district || !dongName || DISTRICT_ENDING.test(dongName))
-    throw new RowError(`place ${quoted(cell)} does not name a district and a dong`);
+    throw new RowError(
+      `place ${quoted(cell)} does not name a district and a dong`,
+    );
   return { place, district, dongName };
 });
 

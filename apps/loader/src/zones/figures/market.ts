@@ -46,7 +46,10 @@ const SALES = `
         FROM sold d, priced_areas(d) priced WHERE ${IS_PRICED_SALE} GROUP BY property_type, basis) AS groups) figures
   WHERE z.id IN (TABLE repriced_zone) AND ${HAS_MARKET}`;
 
-const hasSaleBetween = (day: string, other: string) => `${day} <> ${other}::date AND EXISTS (
+const hasSaleBetween = (
+  day: string,
+  other: string,
+) => `${day} <> ${other}::date AND EXISTS (
   SELECT FROM zone_deal WHERE zone_id = zone_analysis.zone_id AND deal_type = 'sale'
     AND contract_date >= least(${day}, ${other}) AND contract_date < greatest(${day}, ${other}) OFFSET 0)`;
 
@@ -61,12 +64,22 @@ const STALE_ZONES = `
   WHERE (window_end IS NOT NULL) <> (${HAS_MARKET} IS TRUE) OR (popularity IS NOT NULL) <> ((${inEveryDong("$2")}) IS TRUE)
     OR ${hasSaleBetween("$1", "$3")} OR ${hasSaleBetween("$2", "$4")}`;
 
-const firstDaysOf = (end: IsoDate) => [pricePeriod(end).from, popularityPeriod(end).from];
+const firstDaysOf = (end: IsoDate) => [
+  pricePeriod(end).from,
+  popularityPeriod(end).from,
+];
 
 async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
   const period = pricePeriod(end);
-  const known = await db.query<{ window_end: IsoDate }>("SELECT window_end FROM zone_market LIMIT 1");
-  await tempTable(db, "repriced_zone", STALE_ZONES, [end, known.rows[0]?.window_end ?? end].flatMap(firstDaysOf));
+  const known = await db.query<{ window_end: IsoDate }>(
+    "SELECT window_end FROM zone_market LIMIT 1",
+  );
+  await tempTable(
+    db,
+    "repriced_zone",
+    STALE_ZONES,
+    [end, known.rows[0]?.window_end ?? end].flatMap(firstDaysOf),
+  );
   const { rows } = await db.query<ZoneSales>(SALES, firstDaysOf(end));
   const markets = rows.map((zone) => ({
     zone_id: zone.id,
@@ -76,8 +89,17 @@ async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
     price: priceFigureOf(zone, zone.groups, period),
     investment: investmentScaleOf(zone.groups, period),
   }));
-  await syncTable(db, "zone_market", ["zone_id"], markets, "known.zone_id IN (TABLE repriced_zone)");
-  await db.query("UPDATE zone_market SET window_end = $1 WHERE window_end <> $1", [end]);
+  await syncTable(
+    db,
+    "zone_market",
+    ["zone_id"],
+    markets,
+    "known.zone_id IN (TABLE repriced_zone)",
+  );
+  await db.query(
+    "UPDATE zone_market SET window_end = $1 WHERE window_end <> $1",
+    [end],
+  );
 }
 
 export const deriveMarket: Step = {
