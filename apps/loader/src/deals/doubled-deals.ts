@@ -23,4 +23,5 @@ export async function listDoubledDeals(db: Queryable): Promise<void> {
            WHERE id > stem AND id < stem || '.' AND withdrawn_on IS NULL OFFSET 0) twin) listed) ranked
      WHERE dong_code = '' AND copy > 1`,
   );
+  await db.query("CREATE INDEX ON doubled_deal (id)");
 }

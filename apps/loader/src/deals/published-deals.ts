@@ -50,13 +50,13 @@ export function publishedDeals(days: string): string {
     .join()}
     FROM (
       SELECT source.*, placed.evidence, placed.unplaced_reason,
-        coalesce(moved_lot.new_code, nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
+        coalesce((SELECT new_code FROM lot_successor WHERE old_code = dong_code || lot_key),
+          nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
       FROM (${days}) day (code, date)
       CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) source
-      LEFT JOIN lot_successor moved_lot ON moved_lot.old_code = dong_code || lot_key
       LEFT JOIN LATERAL (
         SELECT * FROM deal_placement WHERE lot_form <> 'full' AND deal_id = source.id OFFSET 0) placed ON true
-      WHERE withdrawn_on IS NULL AND NOT EXISTS (SELECT FROM doubled_deal WHERE id = source.id)
+      WHERE withdrawn_on IS NULL AND (dong_code <> '' OR (SELECT id FROM doubled_deal WHERE id = source.id) IS NULL)
         AND (contract_date >= '${FIRST_METROPOLITAN_DAY}'
         OR place_key !~ '^(${METROPOLITAN_SIDO_CODES.join("|")}|서울|인천|경기)')) located
     LEFT JOIN LATERAL (

@@ -26,24 +26,26 @@ export async function analyseRoughly(
   );
 }
 
-async function planningWithout(
+async function planningWithout<Result>(
   db: Queryable,
   method: string,
-  work: () => Promise<void>,
-): Promise<void> {
+  work: () => Promise<Result>,
+): Promise<Result> {
   await db.query(`SET LOCAL enable_${method} = off`);
-  await work();
+  const result = await work();
   await db.query(`RESET enable_${method}`);
+  return result;
 }
 
 /**
  * For statements that look rows up in the table that they fill. While it is empty a scan looks
  * cheapest to the planner, and each look-up would then read all that the statement has written.
+ * Join a temporary table here only through LATERAL: its scan is priced so high that all plans look alike.
  */
-export function byIndex(
+export function byIndex<Result>(
   db: Queryable,
-  work: () => Promise<void>,
-): Promise<void> {
+  work: () => Promise<Result>,
+): Promise<Result> {
   return planningWithout(db, "seqscan", work);
 }
 

@@ -1,6 +1,7 @@
 import type { Queryable } from "@piljido/database";
 import { M2_PER_PYEONG } from "@piljido/domain";
 import { syncRows } from "../../sql/sync-rows.js";
+import { byIndex, tempTable } from "../../sql/temp-table.js";
 
 /** A condition on `deal d`. */
 export const IS_PRICED_SALE =
@@ -27,7 +28,8 @@ const STALE_ZONES = `
     FROM deal_change JOIN parcel_zone USING (pnu) WHERE zone_id NOT IN (TABLE changed_zone) GROUP BY zone_id) dealt
   FULL JOIN (
     SELECT zone_id, true AS is_afresh FROM zone_market m
-    WHERE zone_id IN (TABLE changed_zone) OR NOT EXISTS (SELECT FROM zone_history WHERE zone_id = m.zone_id)) new USING (zone_id)`;
+    WHERE zone_id IN (TABLE changed_zone) OR NOT EXISTS (SELECT FROM zone_history WHERE zone_id = m.zone_id)) new USING (zone_id)
+  JOIN zone_market USING (zone_id)`;
 
 const POINTS = `
   SELECT (series ->> 'propertyType')::property_type AS property_type, series ->> 'basis' AS basis, kept.*
@@ -50,15 +52,18 @@ const HISTORY = `
        SELECT property_type, basis, sum(count) AS sales,
          jsonb_agg(jsonb_build_object('date', date, 'wonPerPyeong', "wonPerPyeong", 'count', count) ORDER BY date) AS points
        FROM (${POINTS}) point GROUP BY 1, 2) series) END
-  FROM zone_market m JOIN (${STALE_ZONES}) stale USING (zone_id) LEFT JOIN zone_history USING (zone_id),
+  FROM stale_history m LEFT JOIN LATERAL (SELECT deal_counts, trends FROM zone_history WHERE zone_id = m.zone_id OFFSET 0) known ON true,
     LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = m.zone_id AND since IS NOT NULL) AS pnus OFFSET 0) members`;
 
 export async function writeHistory(db: Queryable): Promise<void> {
-  await syncRows(db, {
-    table: "zone_history",
-    keys: ["zone_id"],
-    values: ["deal_counts", "trends"],
-    wanted: HISTORY,
-    scope: "false",
-  });
+  await tempTable(db, "stale_history", STALE_ZONES);
+  await byIndex(db, () =>
+    syncRows(db, {
+      table: "zone_history",
+      keys: ["zone_id"],
+      values: ["deal_counts", "trends"],
+      wanted: HISTORY,
+      scope: "false",
+    }),
+  );
 }

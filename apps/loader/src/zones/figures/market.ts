@@ -22,9 +22,9 @@ interface ZoneSales extends PricedZone {
 }
 
 const inEveryDong = (since: string) => `is_mapped AND (
-  SELECT bool_and(EXISTS (SELECT FROM deal WHERE dong_code = dong.code AND contract_date >= ${since} OFFSET 0)) FROM unnest(dong_codes) AS dong (code))`;
+  SELECT bool_and(((SELECT max(contract_date) FROM deal WHERE dong_code = dong.code) >= ${since}) IS TRUE) FROM unnest(dong_codes) AS dong (code))`;
 
-const HAS_MARKET = `(${inEveryDong("$1")} OR EXISTS (SELECT FROM zone_deal WHERE zone_id = zone_analysis.zone_id OFFSET 0))`;
+const HAS_MARKET = `(${inEveryDong("$1")} OR (SELECT min(contract_date) FROM zone_deal WHERE zone_id = zone_analysis.zone_id) IS NOT NULL)`;
 
 /** $1 is the first day of the priced year, and $2 that of the popularity period, which lies within it. */
 const SALES = `
@@ -44,7 +44,7 @@ const SALES = `
         SELECT json_build_object('propertyType', property_type, 'basis', basis, 'count', count(*),
           'medianWon', percentile_cont(0.5) WITHIN GROUP (ORDER BY price_won), 'medianWonPerPyeong', ${MEDIAN_PER_PYEONG})
         FROM sold d, priced_areas(d) priced WHERE ${IS_PRICED_SALE} GROUP BY property_type, basis) AS groups) figures
-  WHERE z.id IN (TABLE repriced_zone) AND ${HAS_MARKET}`;
+  WHERE z.id = ANY(ARRAY(TABLE repriced_zone)) AND ${HAS_MARKET}`;
 
 const hasSaleBetween = (
   day: string,
@@ -80,7 +80,9 @@ async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
     STALE_ZONES,
     [end, known.rows[0]?.window_end ?? end].flatMap(firstDaysOf),
   );
-  const { rows } = await db.query<ZoneSales>(SALES, firstDaysOf(end));
+  const { rows } = await byIndex(db, () =>
+    db.query<ZoneSales>(SALES, firstDaysOf(end)),
+  );
   const markets = rows.map((zone) => ({
     zone_id: zone.id,
     window_end: end,
@@ -111,9 +113,7 @@ export const deriveMarket: Step = {
     )
       return;
     const end = (await newestContractDate(context)) ?? context.asOf;
-    await byIndex(context.db, async () => {
-      await writeMarket(context.db, end);
-      await writeHistory(context.db);
-    });
+    await writeMarket(context.db, end);
+    await writeHistory(context.db);
   },
 };
