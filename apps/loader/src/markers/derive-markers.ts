@@ -1,4 +1,5 @@
 import type { Queryable } from "@piljido/database";
+import { inFetches } from "../sql/cursor.js";
 import { byIndex } from "../sql/temp-table.js";
 import type { Step } from "../pipeline/step.js";
 import { syncRows } from "../sql/sync-rows.js";
@@ -88,9 +89,9 @@ export const deriveMarkers: Step = {
   async run(context) {
     const { db } = context;
     // PostGIS sorts points along a Hilbert curve, so neighbours are written to the same pages.
-    await db.query(
-      `DECLARE stale_parcels CURSOR FOR
-       SELECT pnu, min(first_year) AS first_year FROM (
+    const stale = inFetches<StaleLot>(
+      db,
+      `SELECT pnu, min(first_year) AS first_year FROM (
          SELECT pnu, date_part('year', since)::integer AS first_year FROM changed_deal_parcel
          UNION ALL
          SELECT pnu, 1 FROM unnest($1::text[]) AS dong (code), LATERAL (
@@ -99,17 +100,10 @@ export const deriveMarkers: Step = {
          WHERE (marked.lng, marked.lat, marked.zone_id) IS DISTINCT FROM (site.lng, site.lat, site.zone_id)
            OR strpos(marked.feature, marked.pnu) = 0) stale
        GROUP BY pnu ORDER BY (SELECT point FROM parcel WHERE pnu = stale.pnu)`,
+      PARCELS_PER_BATCH,
       [context.changedDongs("parcels", "zones")],
     );
-    await byIndex(db, async () => {
-      for (;;) {
-        const { rows } = await db.query<StaleLot>(
-          `FETCH ${PARCELS_PER_BATCH} FROM stale_parcels`,
-        );
-        if (rows.length === 0) return;
-        await redoParcels(db, rows);
-      }
-    });
-    await db.query("CLOSE stale_parcels");
+    for await (const lots of stale)
+      await byIndex(db, () => redoParcels(db, lots));
   },
 };
