@@ -7,8 +7,8 @@ import {
 } from "@rnmapbox/maps";
 import type { Feature, Point, Position } from "geojson";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useLanguage } from "../i18n";
 import { ZOOM_RANGE } from "../map/camera";
 import type { MapViewProps } from "../map/mapView";
 import { mapboxToken } from "./config";
@@ -63,7 +63,7 @@ function PreparedMap({
   onTilesChange,
 }: MapViewProps) {
   const map = useRef<MapView>(null);
-  const { i18n } = useTranslation();
+  const locale = useLanguage();
   const { hasTiles, font, styleProps } = useBaseMap(
     scene,
     mapboxToken() !== null,
@@ -110,7 +110,7 @@ function PreparedMap({
       accessibilityLabel={accessibilityLabel}
       {...styleProps}
       projection="mercator"
-      localizeLabels={{ locale: i18n.language }}
+      localizeLabels={{ locale }}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
