@@ -28,7 +28,7 @@ export function ExportButton({ name, table }: Props) {
   async function save() {
     setBusy(true);
     try {
-      await saveFile(`${name} ${today}.csv`, toCsv(await table()));
+      await saveFile(`${name} ${today}.csv`, await toCsv(await table()));
     } catch (error) {
       if (error instanceof TooManyRows)
         showToast(t("parcel.export.tooMany", { max: MAX_EXPORTED_ROWS }));

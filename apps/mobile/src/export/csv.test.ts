@@ -1,25 +1,33 @@
 import fc from "fast-check";
 import { parse } from "papaparse";
-import { toCsv } from "./csv";
+import { csvLines, toCsv } from "./csv";
 
 fc.configureGlobal({ seed: 2027 });
 
 /** The cells as a spreadsheet finds them. */
 const cellsOf = (table) =>
-  parse(toCsv(table).slice(1, -2), { delimiter: ",", newline: "\r\n" }).data;
+  parse(csvLines(table).slice(0, -2), { delimiter: ",", newline: "\r\n" }).data;
 const cellOf = (cell) => cellsOf([[cell, "end"]])[0][0];
 
 const awkwardText = fc.string({
   unit: fc.constantFrom(...'=+-@＝",;\t\r\n 가똠a17'),
 });
 
-test("a file has a byte order mark, CRLF line ends, bare numbers and empty unknowns", () => {
+test("a file has a byte order mark, CRLF line ends, bare numbers and empty unknowns", async () => {
   expect(
-    toCsv([
+    await toCsv([
       ["동", "금액", "층"],
       ['가람 "1"동', -1250000000, null],
     ]),
   ).toBe('\uFEFF"동","금액","층"\r\n"가람 ""1""동",-1250000000,\r\n');
+});
+
+test("a long table keeps each row once, in order", async () => {
+  jest.useRealTimers();
+  const numbers = [...Array(1001).keys()];
+  expect(await toCsv(numbers.map((number) => [number]))).toBe(
+    `\uFEFF${numbers.join("\r\n")}\r\n`,
+  );
 });
 
 test("any text stays whole and in its own cell", () => {

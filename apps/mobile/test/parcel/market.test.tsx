@@ -78,6 +78,17 @@ describe("Units", () => {
     expect(lastQuery().areaMin).toBeUndefined();
   });
 
+  test("the chosen size goes along to Comparables and back", async () => {
+    const { backend } = await openUnits({ pct: 50 });
+    await pick("Area", "40 m²");
+    await press("Comparables", "tab");
+    expect(backend.callsTo("comparables")).toMatchObject([
+      { type: "villa", areaM2: 40.5 },
+    ]);
+    await press("Units", "tab");
+    expectTexts(/^40 m² – 40.5 m² · 2 deals/);
+  });
+
   test("warns of a high jeonse ratio and lists the deals behind it", async () => {
     await openUnits({
       pct: 87.5,

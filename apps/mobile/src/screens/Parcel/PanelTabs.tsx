@@ -1,4 +1,4 @@
-import type { ParcelDto } from "@piljido/domain";
+import type { ParcelDto, UnitSize } from "@piljido/domain";
 import { useState, type ComponentType } from "react";
 import { TabStrip } from "../../components";
 import { useT } from "../../i18n";
@@ -10,10 +10,10 @@ import { LandUseTab } from "./LandUseTab";
 import { PANEL_INSET, useSheet } from "./panelContext";
 import { StreetViewTab } from "./StreetViewTab";
 import { SubwayTab } from "./SubwayTab";
-import { TABS, type Tab, type TabProps } from "./tabs";
+import { TABS, type Tab, type SizedTabProps } from "./tabs";
 import { UnitsTab } from "./units/UnitsTab";
 
-const PAGES: Record<Tab, ComponentType<TabProps>> = {
+const PAGES: Record<Tab, ComponentType<SizedTabProps>> = {
   history: HistoryTab,
   units: UnitsTab,
   comparables: ComparablesTab,
@@ -32,6 +32,7 @@ export function PanelTabs({ parcel }: { parcel: ParcelDto }) {
   const t = useT();
   const sheet = useSheet();
   const [tab, setTab] = useState<Tab>("history");
+  const [size, setSize] = useState<UnitSize>();
   const tabs = TABS.filter((each) => each !== "units" || parcel.hasUnits);
   const Page = PAGES[tab];
 
@@ -52,7 +53,12 @@ export function PanelTabs({ parcel }: { parcel: ParcelDto }) {
         onChange={openTab}
         inset={PANEL_INSET}
       />
-      <Page parcel={parcel} openTab={openTab} />
+      <Page
+        parcel={parcel}
+        openTab={openTab}
+        size={size}
+        onSizeChange={setSize}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Card, Screen, Section, Text } from "../../components";
+import { Card, Deferred, Screen, Section, Text } from "../../components";
 import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
 import { CacheSection } from "./CacheSection";
@@ -29,7 +29,9 @@ export function SettingsScreen() {
           </Section>
         </View>
         <View style={isRoomy && styles.column}>
-          <DataSections />
+          <Deferred>
+            <DataSections />
+          </Deferred>
         </View>
       </View>
     </Screen>

@@ -9,6 +9,7 @@ import { updateSettings, useSettings } from "../../../stores/settings";
 import {
   MOTION_MS,
   RADIUS,
+  SHEET_MOTION,
   SPACE,
   themedStyles,
   TOUCH_TARGET,
@@ -73,6 +74,7 @@ export function LayersSheet({ onClose }: Props) {
   return (
     <BottomSheet
       ref={sheet}
+      {...SHEET_MOTION}
       enablePanDownToClose
       topInset={top + 2 * TOUCH_TARGET}
       accessible={false}

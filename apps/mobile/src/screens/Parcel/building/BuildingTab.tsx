@@ -2,7 +2,7 @@ import type { BuildingDto } from "@piljido/domain";
 import Building from "lucide-react-native/icons/building";
 import { Fragment, useState } from "react";
 import { StyleSheet } from "react-native";
-import { EmptyState, PickerField } from "../../../components";
+import { Deferred, EmptyState, PickerField } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { useRegisterWord } from "../../../i18n/registerWords";
@@ -49,11 +49,13 @@ export function BuildingTab({ parcel: { buildings, otherTenants } }: TabProps) {
       {building ? (
         <Fragment key={building.id}>
           <BuildingTitle building={building} />
-          <Floors floors={building.floors} />
-          <Tenants
-            title={t("parcel.building.tenants")}
-            tenants={building.tenants}
-          />
+          <Deferred>
+            <Floors floors={building.floors} />
+            <Tenants
+              title={t("parcel.building.tenants")}
+              tenants={building.tenants}
+            />
+          </Deferred>
         </Fragment>
       ) : (
         <EmptyState

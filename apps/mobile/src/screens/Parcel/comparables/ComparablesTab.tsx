@@ -1,19 +1,16 @@
-import type { PropertyType, UnitSize } from "@piljido/domain";
+import type { PropertyType } from "@piljido/domain";
 import { useState } from "react";
 import { useRead } from "../../../api";
-import { ReadState } from "../../../components";
+import { Deferred, ReadState } from "../../../components";
 import { TabPage } from "../TabPage";
-import type { TabProps } from "../tabs";
+import type { SizedTabProps } from "../tabs";
 import { ComparableSales } from "./ComparableSales";
 import { PriceRange } from "./PriceRange";
 import { SubjectPicker } from "./SubjectPicker";
 import { SubjectTypes } from "./SubjectTypes";
 
-export function ComparablesTab({ parcel }: TabProps) {
-  const [{ type, size }, choose] = useState<{
-    type?: PropertyType;
-    size?: UnitSize;
-  }>({});
+export function ComparablesTab({ parcel, size, onSizeChange }: SizedTabProps) {
+  const [type, setType] = useState<PropertyType>();
   const read = useRead("comparables", {
     pnu: parcel.pnu,
     type: size?.propertyType ?? type,
@@ -27,21 +24,23 @@ export function ComparablesTab({ parcel }: TabProps) {
         <SubjectPicker
           pnu={parcel.pnu}
           size={size}
-          onChange={(next) => choose({ size: next })}
+          onChange={(next) => {
+            setType(undefined);
+            onSizeChange(next);
+          }}
         />
       )}
       {(asksType || type || (shownType && !parcel.hasUnits)) && (
-        <SubjectTypes
-          type={shownType}
-          onChange={(next) => choose({ type: next })}
-        />
+        <SubjectTypes type={shownType} onChange={setType} />
       )}
       <ReadState read={read} banner={false}>
         {({ subject, ...found }) =>
           subject && (
             <>
               <PriceRange parcel={parcel} subject={subject} {...found} />
-              <ComparableSales parcel={parcel} subject={subject} {...found} />
+              <Deferred>
+                <ComparableSales parcel={parcel} subject={subject} {...found} />
+              </Deferred>
             </>
           )
         }

@@ -61,6 +61,12 @@ export function PriceRange({
                 from && to && format.period({ from, to }),
               )}
             </Text>
+            {/* Zoning sets what may be built, and so much of what land is worth. */}
+            {subject.basis === "landArea" && !subject.zoning && (
+              <Text variant="captionStrong" color="warning">
+                {t("parcel.comparables.anyZoning")}
+              </Text>
+            )}
           </Headline>
         </View>
         <IconButton

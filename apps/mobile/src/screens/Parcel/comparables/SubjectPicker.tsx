@@ -5,7 +5,7 @@ import { PickerField } from "../../../components";
 import { useFormat, useT } from "../../../i18n";
 import { dotted } from "../../../i18n/dotted";
 import { SPACE } from "../../../theme";
-import { areaOf, keyOf } from "../units/sizes";
+import { areaOf, keyOf, sizeByKey } from "../units/sizes";
 
 interface Props {
   pnu: string;
@@ -32,7 +32,7 @@ export function SubjectPicker({ pnu, size, onChange }: Props) {
         })),
       ]}
       value={size ? keyOf(size) : "latest"}
-      onChange={(key) => onChange(sizes.find((each) => keyOf(each) === key))}
+      onChange={(key) => onChange(sizeByKey(sizes, key))}
       style={styles.picker}
     />
   );

@@ -7,7 +7,7 @@ import { DealList, ExportDealsButton } from "../../../components/deals";
 import { useT } from "../../../i18n";
 import { PANEL_INSET, useSheet } from "../panelContext";
 import { SizeFacts } from "./SizeFacts";
-import { keyOf } from "./sizes";
+import { keyOf, sizeByKey } from "./sizes";
 import { UnitFilters, type UnitChoice } from "./UnitFilters";
 
 interface Props {
@@ -15,12 +15,14 @@ interface Props {
   sizes: UnitSize[];
   /** The size to start on. */
   first: UnitSize;
+  onSizeChange: (size: UnitSize | undefined) => void;
 }
 
 export function UnitDeals({
   parcel: { pnu, name, lotLabel },
   sizes,
   first,
+  onSizeChange,
 }: Props) {
   const t = useT();
   const sheet = useSheet();
@@ -31,7 +33,12 @@ export function UnitDeals({
     dealType: "all",
   });
 
-  const size = sizes.find((each) => keyOf(each) === choice.sizeKey);
+  function change(next: UnitChoice) {
+    choose(next);
+    onSizeChange(sizeByKey(sizes, next.sizeKey));
+  }
+
+  const size = sizeByKey(sizes, choice.sizeKey);
   const query: DealsQuery = {
     pnu,
     types: [choice.type],
@@ -47,7 +54,7 @@ export function UnitDeals({
       renderScrollComponent={sheet ? SheetScroller : undefined}
       header={
         <>
-          <UnitFilters sizes={sizes} choice={choice} onChange={choose} />
+          <UnitFilters sizes={sizes} choice={choice} onChange={change} />
           {size ? (
             <SizeFacts pnu={pnu} size={size} />
           ) : (

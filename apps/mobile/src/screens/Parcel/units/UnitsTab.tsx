@@ -1,19 +1,24 @@
 import { useRead } from "../../../api";
 import { EmptyState, ReadState } from "../../../components";
 import { useT } from "../../../i18n";
-import type { TabProps } from "../tabs";
+import type { SizedTabProps } from "../tabs";
 import { mostTraded } from "./sizes";
 import { UnitDeals } from "./UnitDeals";
 
-export function UnitsTab({ parcel }: TabProps) {
+export function UnitsTab({ parcel, size, onSizeChange }: SizedTabProps) {
   const t = useT();
   const read = useRead("parcelUnits", { pnu: parcel.pnu });
   return (
     <ReadState read={read} banner={false}>
       {({ sizes }) => {
-        const first = mostTraded(sizes);
+        const first = size ?? mostTraded(sizes);
         return first ? (
-          <UnitDeals parcel={parcel} sizes={sizes} first={first} />
+          <UnitDeals
+            parcel={parcel}
+            sizes={sizes}
+            first={first}
+            onSizeChange={onSizeChange}
+          />
         ) : (
           <EmptyState title={t("parcel.units.none")} />
         );

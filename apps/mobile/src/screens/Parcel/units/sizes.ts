@@ -6,6 +6,9 @@ import { rangeOf } from "../rangeOf";
 export const keyOf = ({ propertyType, areaMin }: UnitSize) =>
   `${propertyType} ${areaMin}`;
 
+export const sizeByKey = (sizes: UnitSize[], key: string) =>
+  sizes.find((size) => keyOf(size) === key);
+
 export function mostTraded(sizes: UnitSize[]): UnitSize | undefined {
   return [...sizes].sort((a, b) => b.counts.total - a.counts.total)[0];
 }
