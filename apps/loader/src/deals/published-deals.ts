@@ -50,10 +50,10 @@ export function publishedDeals(days: string): string {
     .join()}
     FROM (
       SELECT source.*, placed.evidence, placed.unplaced_reason,
-        coalesce((SELECT new_code FROM lot_successor WHERE old_code = dong_code || lot_key),
-          nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
+        coalesce(moved_lot.new_code, nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
       FROM (${days}) day (code, date)
       CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) source
+      LEFT JOIN LATERAL (SELECT new_code FROM lot_successor WHERE old_code = dong_code || lot_key OFFSET 0) moved_lot ON true
       LEFT JOIN LATERAL (
         SELECT * FROM deal_placement WHERE lot_form <> 'full' AND deal_id = source.id OFFSET 0) placed ON true
       WHERE withdrawn_on IS NULL AND (dong_code <> '' OR (SELECT id FROM doubled_deal WHERE id = source.id) IS NULL)

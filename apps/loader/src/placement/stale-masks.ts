@@ -32,7 +32,8 @@ const MOST_NEW_DEALS = 10;
 
 /** A sold unit tells nothing new if an unchanged sale says the same of its lot. */
 const IS_KNOWN_UNIT = `EXISTS (
-  SELECT FROM ${SOLD_UNITS} WHERE pnu = changed.dong_code || changed.lot_key AND id NOT IN (SELECT id FROM changed)
+  SELECT FROM ${SOLD_UNITS} WHERE pnu = changed.dong_code || changed.lot_key
+    AND id NOT IN (SELECT id FROM changed WHERE lot_form = 'full')
     AND (area_m2, build_year, road_name) IS NOT DISTINCT FROM (changed.area_m2, changed.build_year, changed.road_name) OFFSET 0)`;
 
 /**

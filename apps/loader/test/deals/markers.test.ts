@@ -150,6 +150,34 @@ test("a deal names a unit only when one fits, and a land share only when all tha
   ]);
 });
 
+test("an unknown floor fits any, whether the deal's or the unit's", async () => {
+  await load([]);
+  await database.query(
+    `INSERT INTO unit (id, pnu, ho, floor, area_m2, land_share_m2)
+     SELECT ho, '${pnuOf(12)}', ho, floor, area, share FROM (VALUES
+       ('a', 1, 30, 10), ('b', NULL, 40, 15), ('c', 1, 50, 20), ('d', NULL, 50, 20), ('e', 2, 50, NULL)
+     ) AS units (ho, floor, area, share);
+     INSERT INTO unit_pool SELECT * FROM unit_pools('')`,
+  );
+  const deals = [
+    ["", 30],
+    [1, 40],
+    [1, 50],
+    ["", 50],
+  ];
+  await load([reply(deals.map(([floor, area]) => ({ floor, area })))]);
+  expect(
+    await database.query(
+      "SELECT unit_id, land_share_m2 FROM deal ORDER BY area_m2, floor",
+    ),
+  ).toEqual([
+    { unit_id: "a", land_share_m2: 10 },
+    { unit_id: "b", land_share_m2: 15 },
+    { unit_id: null, land_share_m2: 20 },
+    { unit_id: null, land_share_m2: null },
+  ]);
+});
+
 test("a leased house has no lot in the API, and is one deal with its row in a download", async () => {
   const [lease, kind] = [
     { house: "다가구", floor: "", rent: 50 },
