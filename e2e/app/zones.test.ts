@@ -77,7 +77,7 @@ test("acceptance 6: a preset named “Early stage” brings back the same filter
   await button(page, /^Early stage/).click();
   await openTab(page, "Zones");
   await button(page, "Filters").click();
-  await heading(page, "Filters").waitFor();
+  await heading(page, "Contract year").waitFor();
   expect(
     await page.getByRole("checkbox", { checked: true }).allInnerTexts(),
   ).toEqual(["Candidate", "Designated", "Sale"]);

@@ -18,6 +18,18 @@ import { useZones } from "./zones-of.js";
 
 const zonesOf = useZones();
 
+const planOf = (면적) =>
+  zonePlanTable([
+    {
+      사업명: "가람1",
+      위치: "가람동 1",
+      사업세부분류: "재개발",
+      자치구: "새빛구",
+      추진단계: "구역지정",
+      면적,
+    },
+  ]);
+
 describe("a project's outline", () => {
   const ruleOf = async (files) =>
     (await zonesOf({ "progress.csv": progress({}), ...files })).map(
@@ -26,16 +38,7 @@ describe("a project's outline", () => {
   const UNNAMED = { DGM_NM: "주택재개발사업구역" };
   const EARLY = { NTFC_SN: "11000NTC201104010001" };
   const SIZED = {
-    "plans.csv": zonePlanTable([
-      {
-        사업명: "가람1",
-        위치: "가람동 1",
-        사업세부분류: "재개발",
-        자치구: "새빛구",
-        추진단계: "구역지정",
-        면적: "990 ㎡",
-      },
-    ]),
+    "plans.csv": planOf("990 ㎡"),
   };
 
   it.each([
@@ -106,16 +109,7 @@ describe("a project's outline", () => {
       ...outlines({}),
       "records.csv": records({}),
       "sites.csv": sites({ 대표지번: "가람동 77", 진행단계: "이전고시" }),
-      "plans.csv": zonePlanTable([
-        {
-          사업명: "가람1",
-          위치: "가람동 1",
-          사업세부분류: "재개발",
-          자치구: "새빛구",
-          추진단계: "구역지정",
-          면적: "700 ㎡",
-        },
-      ]),
+      "plans.csv": planOf("700 ㎡"),
     });
     expect(zones).toMatchObject([
       { stage: "completed", drawn: false },

@@ -92,7 +92,9 @@ async function writeSaleAppraisals(
       scope: redoesAll
         ? "true"
         : `known.zone_id IN (SELECT zone_id FROM parcel_zone WHERE ${isStale})
-          AND NOT EXISTS (SELECT FROM deal WHERE id = known.deal_id AND pnu IS NOT NULL AND NOT ${isStale})`,
+          AND NOT EXISTS (
+            SELECT FROM deal LEFT JOIN changed_deal_parcel changed USING (pnu)
+            WHERE id = known.deal_id AND deal.pnu IS NOT NULL AND changed.pnu IS NULL)`,
     },
     [JSON.stringify(appraisals)],
   );

@@ -6,7 +6,7 @@ import {
   ZONE_STATUSES,
 } from "@piljido/domain";
 import { StyleSheet, View } from "react-native";
-import { ChipRow, Section, TextField } from "../../components";
+import { ChipRow, Deferred, Section, TextField } from "../../components";
 import { DistrictChip } from "../../components/zones/DistrictChip";
 import { useT } from "../../i18n";
 import { ZONE_COLORS } from "../../theme/zoneColors";
@@ -66,33 +66,35 @@ export function FilterForm(props: Props) {
         nameOf={(status) => t(`terms.status.${status}`)}
         onChange={(statuses) => onChange({ statuses })}
       />
-      <Contractors
-        chosen={draft.contractors}
-        onChange={(contractors) => onChange({ contractors })}
-      />
-      <Section title={t("filters.size")} note={t("filters.sizeNote")}>
-        {COUNT_RANGES.map((range) => (
-          <RangeFields key={range.join()} range={range} {...props} />
-        ))}
-      </Section>
-      <ChoiceSection
-        title={t("filters.types")}
-        note={t("filters.typesNote")}
-        all={PROPERTY_TYPES}
-        chosen={draft.types}
-        nameOf={(type) => t(`terms.propertyType.${type}`)}
-        onChange={(types) => onChange({ types })}
-      />
-      <ChoiceSection
-        title={t("filters.dealTypes")}
-        all={DEAL_TYPES}
-        chosen={dealTypesOf(draft)}
-        nameOf={(type) => t(`terms.dealType.${type}`)}
-        onChange={(dealTypes) => onChange({ dealTypes })}
-      />
-      <Section title={t("filters.years")}>
-        <RangeFields range={YEAR_RANGE} {...props} />
-      </Section>
+      <Deferred>
+        <Contractors
+          chosen={draft.contractors}
+          onChange={(contractors) => onChange({ contractors })}
+        />
+        <Section title={t("filters.size")} note={t("filters.sizeNote")}>
+          {COUNT_RANGES.map((range) => (
+            <RangeFields key={range.join()} range={range} {...props} />
+          ))}
+        </Section>
+        <ChoiceSection
+          title={t("filters.types")}
+          note={t("filters.typesNote")}
+          all={PROPERTY_TYPES}
+          chosen={draft.types}
+          nameOf={(type) => t(`terms.propertyType.${type}`)}
+          onChange={(types) => onChange({ types })}
+        />
+        <ChoiceSection
+          title={t("filters.dealTypes")}
+          all={DEAL_TYPES}
+          chosen={dealTypesOf(draft)}
+          nameOf={(type) => t(`terms.dealType.${type}`)}
+          onChange={(dealTypes) => onChange({ dealTypes })}
+        />
+        <Section title={t("filters.years")}>
+          <RangeFields range={YEAR_RANGE} {...props} />
+        </Section>
+      </Deferred>
     </>
   );
 }

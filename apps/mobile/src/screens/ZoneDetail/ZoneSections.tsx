@@ -1,7 +1,7 @@
 import type { ZoneDto } from "@piljido/domain";
 import { memo } from "react";
 import { ScrollView, View } from "react-native";
-import { TabStrip } from "../../components";
+import { Deferred, TabStrip } from "../../components";
 import { useT } from "../../i18n";
 import { SPACE, useLayout } from "../../theme";
 import { Analysis } from "./sections/Analysis";
@@ -15,6 +15,8 @@ import { Sources } from "./sections/Sources";
 import { Summary } from "./sections/Summary";
 import { Supply } from "./sections/Supply";
 import { useSectionJump } from "./useSectionJump";
+
+const SECTIONS_IN_SIGHT = 2;
 
 /** Memoised, since scrolling past a section redraws the tabs. */
 const SECTIONS = [
@@ -69,9 +71,15 @@ export function ZoneSections({ zone }: { zone: ZoneDto }) {
           paddingBottom: SPACE.xxl,
         }}
       >
-        {sections.map(({ name, Body }) => (
+        {sections.map(({ name, Body }, index) => (
           <View key={name} onLayout={measure(name)}>
-            <Body zone={zone} />
+            {index < SECTIONS_IN_SIGHT ? (
+              <Body zone={zone} />
+            ) : (
+              <Deferred>
+                <Body zone={zone} />
+              </Deferred>
+            )}
           </View>
         ))}
       </ScrollView>

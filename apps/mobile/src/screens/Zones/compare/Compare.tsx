@@ -10,6 +10,7 @@ import {
 } from "react-native";
 import {
   Button,
+  Deferred,
   EmptyState,
   Footnote,
   OfflineBanner,
@@ -29,6 +30,7 @@ import { useColumns } from "./useColumns";
 
 const max = MAX_COMPARED_ZONES;
 const NAMES_ROW = 2;
+const SECTIONS_IN_SIGHT = 2;
 
 export function Compare({ onAdd }: { onAdd: () => void }) {
   const wording = useWording();
@@ -103,35 +105,41 @@ export function Compare({ onAdd }: { onAdd: () => void }) {
           <RemoveButtons columns={columns} />
         </View>
         {zones.length > 0 &&
-          COMPARED.map(({ section, facts }) => (
-            <Fragment key={section}>
-              {section !== "progress" && (
-                <View style={padded}>
-                  <Section title={t(`zones.section.${section}`)}>
-                    {section === "deals" && bases.size > 1 && (
-                      <Notice warning message={t("zones.compare.mixedBases")} />
-                    )}
-                  </Section>
+          COMPARED.map(({ section, facts }, index) => {
+            const Part = index < SECTIONS_IN_SIGHT ? Fragment : Deferred;
+            return (
+              <Part key={section}>
+                {section !== "progress" && (
+                  <View style={padded}>
+                    <Section title={t(`zones.section.${section}`)}>
+                      {section === "deals" && bases.size > 1 && (
+                        <Notice
+                          warning
+                          message={t("zones.compare.mixedBases")}
+                        />
+                      )}
+                    </Section>
+                  </View>
+                )}
+                <View style={table}>
+                  {facts.map((name) => (
+                    <ComparedFact
+                      key={name}
+                      name={name}
+                      columns={columns}
+                      tableWidth={isWide ? width - 2 * gutter : width}
+                    />
+                  ))}
                 </View>
-              )}
-              <View style={table}>
-                {facts.map((name) => (
-                  <ComparedFact
-                    key={name}
-                    name={name}
-                    columns={columns}
-                    tableWidth={isWide ? width - 2 * gutter : width}
-                  />
-                ))}
-              </View>
-              {section === "deals" && (
-                <View style={padded}>
-                  <Footnote>{t("zones.summary.investmentMeaning")}</Footnote>
-                  <ZoneTrends lines={lines} />
-                </View>
-              )}
-            </Fragment>
-          ))}
+                {section === "deals" && (
+                  <View style={padded}>
+                    <Footnote>{t("zones.summary.investmentMeaning")}</Footnote>
+                    <ZoneTrends lines={lines} />
+                  </View>
+                )}
+              </Part>
+            );
+          })}
       </ScrollView>
     </>
   );
