@@ -22,3 +22,6 @@ export async function expectMapNear(page, [lng, lat]) {
   };
   await expect.poll(offset).toBeLessThan(0.003);
 }
+
+/** Once it has faded in, since axe measures contrast. */
+export const dialogShown = (page) => page.getByRole("dialog").waitFor();

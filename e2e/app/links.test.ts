@@ -1,5 +1,11 @@
 import { expect, test } from "vitest";
-import { getJson, openApp, town, zoneIdOf } from "../harness/index.js";
+import {
+  accessibilityFaults,
+  getJson,
+  openApp,
+  town,
+  zoneIdOf,
+} from "../harness/index.js";
 import { button, expectMapNear, shownText } from "./controls.js";
 
 const pathOf = (page) => new URL(page.url()).pathname;
@@ -29,3 +35,20 @@ test.each(["/zone/gone", "/parcel/12"])("%s no longer exists", async (path) => {
   await shownText(page, "This item no longer exists").waitFor();
   await expect.poll(() => pathOf(page)).toBe("/");
 });
+
+test.each(["light", "dark"])(
+  "shared pages are accessible in %s",
+  async (colorScheme) => {
+    const page = await openApp({
+      path: `/api/s/parcel/${town.complex.pnu}`,
+      colorScheme,
+    });
+    await page.getByText("최근 매매").waitFor();
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await page.goto(
+      `/api/s/zone/${await zoneIdOf(town.zoneWithEstimates)}?lang=en`,
+    );
+    await page.getByText("Median sale per pyeong").waitFor();
+    expect(await accessibilityFaults(page)).toEqual([]);
+  },
+);

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { englishAmount } from "@piljido/domain";
 import { expect, test } from "vitest";
 import {
+  accessibilityFaults,
   getAll,
   moveMap,
   openApp,
@@ -101,6 +102,7 @@ test("a complex's whole list pages as it scrolls, and exports every deal", async
     .poll(() => page.mouse.wheel(0, 3000).then(() => pages))
     .toBeGreaterThan(1);
   expect(await dealRows(page).count()).toBeLessThan(40);
+  expect(await accessibilityFaults(page)).toEqual([]);
 
   const download = page.waitForEvent("download");
   await button(page, "Export as CSV").click();

@@ -78,11 +78,13 @@ test("Comparables lists the sales with their reasons, and pins them on the map",
   const page = await openPanel(town.shopBuilding);
   await openTab(page, "Comparables");
   await page.getByText("Median of comparable sales").waitFor();
-  expect(
-    await dealRows(page)
-      .filter({ hasText: /m away · .* same type and zoning/ })
-      .count(),
-  ).toBe(sales.length);
+  await expect
+    .poll(() =>
+      dealRows(page)
+        .filter({ hasText: /m away · .* same type and zoning/ })
+        .count(),
+    )
+    .toBe(sales.length);
   expect(await accessibilityFaults(page)).toEqual([]);
 
   await button(page, "Expand the panel").click();

@@ -11,6 +11,12 @@ test("a lot typed without a space opens its panel on the map", async () => {
   await result(page, lot).click();
   await page.getByRole("heading", { name: lot }).waitFor();
   await expectMapNear(page, at);
+  const { y } = await page.evaluate(
+    (place) => ({ ...window.previewMap.project(place) }),
+    at,
+  );
+  expect(y, "under the search bar").toBeGreaterThan(100);
+  expect(y, "over the sheet").toBeLessThan(350);
 });
 
 test("offline, search offers a retry, and answers by itself when the connection returns", async () => {

@@ -6,13 +6,24 @@ import {
   openApp,
   screenshot,
 } from "../harness/index.js";
-import { button, openTab } from "./controls.js";
+import { button, dialogShown, openTab } from "./controls.js";
 import { panelOf, textOf } from "./panel.js";
 
 test("Themes lists cases by year, and leads to the parcel and to the overlays", async () => {
   const [loss] = (await getJson("/themes/cases?kind=loss")).items;
   const page = await openApp({ path: "/themes" });
-  await page.getByRole("radio", { name: /^Loss/ }).click();
+  const [dong] = loss.lotLabel.split(" ");
+  await button(page, "All areas").click();
+  await dialogShown(page);
+  await page.getByRole("textbox").fill(dong);
+  const region = page.getByRole("dialog").getByRole("button", { name: dong });
+  await region.waitFor();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await region.click();
+  const { total } = await getJson(
+    `/themes/cases?kind=loss&dong=${loss.pnu.slice(0, 10)}`,
+  );
+  await page.getByRole("radio", { name: `Loss ${total}`, exact: true }).click();
   await page
     .getByRole("heading", { name: `Sold in ${loss.saleYear}` })
     .waitFor();
