@@ -211,6 +211,12 @@ it("appraises a zone's homes from the sales outside it, and keeps the model over
   await load({ "sales.csv": villaSales([{ main: 1, date: "2025-10-30" }]) });
   expect(await only("appraisal_model")).toEqual(model);
   expect(await db.query("SELECT FROM zone_sale_appraisal")).toHaveLength(2);
+  await load({
+    "sales.csv": villaSales([
+      { main: 1, date: "2025-10-30", 해제사유발생일: "20251210" },
+    ]),
+  });
+  expect(await db.query("SELECT FROM zone_sale_appraisal")).toHaveLength(1);
   const audit = await withConnection(db.url(), auditZones);
   expect(audit.at(-1).rows).toMatchObject([
     { homes: "villas", estimates: "shown" },
@@ -226,13 +232,11 @@ it("appraises a zone's homes from the sales outside it, and keeps the model over
   expect(await only("zone_sale_appraisal")).toBeUndefined();
   await load({
     "earlier.csv": villaSales(
-      outside
-        .slice(0, 60)
-        .map((sale) => ({
-          ...sale,
-          date: "2021-07-01",
-          manwon: Math.round(sale.manwon / 2),
-        })),
+      outside.slice(0, 60).map((sale) => ({
+        ...sale,
+        date: "2021-07-01",
+        manwon: Math.round(sale.manwon / 2),
+      })),
     ),
   });
   const fixed = await only("zone_estimate");

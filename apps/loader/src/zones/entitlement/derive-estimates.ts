@@ -62,6 +62,11 @@ async function writeEstimates(
   await syncTable(db, "zone_estimate", ["zone_id", "pnu"], estimates.flat());
 }
 
+const CHANGED_LOTS = "changed_deal_parcel JOIN parcel_zone USING (pnu)";
+/** An appraised sale that is on a changed lot, or no longer on any. */
+const MAY_HAVE_CHANGED = `known.zone_id = ANY (ARRAY(SELECT DISTINCT zone_id FROM ${CHANGED_LOTS}))
+  AND ((SELECT pnu FROM deal WHERE id = known.deal_id) IN (SELECT pnu FROM ${CHANGED_LOTS})) IS NOT FALSE`;
+
 async function writeSaleAppraisals(
   db: Queryable,
   models: StoredModel[],
@@ -89,12 +94,7 @@ async function writeSaleAppraisals(
       values: ["appraisal_won"],
       wanted:
         "SELECT * FROM json_populate_recordset(NULL::zone_sale_appraisal, $1)",
-      scope: redoesAll
-        ? "true"
-        : `known.zone_id IN (SELECT zone_id FROM parcel_zone WHERE ${isStale})
-          AND NOT EXISTS (
-            SELECT FROM deal LEFT JOIN changed_deal_parcel changed USING (pnu)
-            WHERE id = known.deal_id AND deal.pnu IS NOT NULL AND changed.pnu IS NULL)`,
+      scope: redoesAll ? "true" : MAY_HAVE_CHANGED,
     },
     [JSON.stringify(appraisals)],
   );
