@@ -3,13 +3,23 @@ import { bubbleLayout, get, is, type LayerOptions } from "./style";
 
 const DISC_RADIUS = 9;
 
-/** Each place has a disc, so a label that finds no room hides nothing. Letters win over labels. */
-export function highlightLayers({ palette }: LayerOptions): SceneLayer[] {
-  const symbol = {
+export function highlightLabelLayer({ palette }: LayerOptions): SceneLayer {
+  return {
+    id: "highlights",
     type: "symbol",
     source: "highlights",
+    layout: {
+      ...bubbleLayout("highlight", palette, { lift: DISC_RADIUS + 2 }),
+      "icon-padding": 0,
+      "text-field": get("label"),
+      "symbol-sort-key": get("order"),
+    },
     paint: { "text-color": palette.onBubble },
-  } as const;
+  };
+}
+
+/** Each place has a disc, so a label that finds no room hides nothing. */
+export function highlightDiscLayers({ palette }: LayerOptions): SceneLayer[] {
   return [
     {
       id: "highlight-discs",
@@ -24,24 +34,16 @@ export function highlightLayers({ palette }: LayerOptions): SceneLayer[] {
       },
     },
     {
-      ...symbol,
-      id: "highlights",
-      layout: {
-        ...bubbleLayout("highlight", palette, { lift: DISC_RADIUS + 2 }),
-        "icon-padding": 0,
-        "text-field": get("label"),
-        "symbol-sort-key": get("order"),
-      },
-    },
-    {
-      ...symbol,
       id: "highlight-letters",
+      type: "symbol",
+      source: "highlights",
       layout: {
         "text-field": get("letter"),
         "text-size": 11,
         "text-padding": 0,
         "symbol-sort-key": get("order"),
       },
+      paint: { "text-color": palette.onBubble },
     },
   ];
 }

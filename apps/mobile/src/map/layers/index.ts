@@ -7,7 +7,7 @@ import {
   stationDotLayer,
   stationNameLayer,
 } from "./base";
-import { highlightLayers } from "./highlights";
+import { highlightDiscLayers, highlightLabelLayer } from "./highlights";
 import {
   lotNumberLayer,
   PARCEL_SOURCES,
@@ -43,8 +43,9 @@ export function sceneLayers(options: LayerOptions): SceneLayer[] {
     districtNameLayer(options),
     zoneBadgeLayer(options),
     ...ownPlaceLayers(options),
-    ...highlightLayers(options),
+    highlightLabelLayer(options),
     selectedPriceLayer(options),
+    ...highlightDiscLayers(options),
     ...drawingLayers(options),
   ];
 }
