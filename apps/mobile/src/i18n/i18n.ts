@@ -1,11 +1,10 @@
 import { groupDigits } from "@piljido/domain";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import { RESOURCES } from "./resources";
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: RESOURCES,
   lng: "en",
   fallbackLng: "en",
