@@ -7,7 +7,8 @@ import { byIndex, tempTable } from "../../sql/temp-table.js";
 export const IS_PRICED_SALE =
   "d.deal_type = 'sale' AND NOT d.is_canceled AND NOT d.is_bulk AND NOT d.is_share";
 
-export const MEDIAN_PER_PYEONG = `percentile_cont(0.5) WITHIN GROUP (ORDER BY d.price_won / (priced.area_m2 / ${M2_PER_PYEONG}))`;
+export const medianPerPyeong = (areaM2: string) =>
+  `percentile_cont(0.5) WITHIN GROUP (ORDER BY d.price_won / (${areaM2} / ${M2_PER_PYEONG}))`;
 
 const COUNTED = Object.entries({
   total: "true",
@@ -37,7 +38,7 @@ const POINTS = `
     jsonb_to_recordset(series -> 'points') AS kept (date date, count bigint, "wonPerPyeong" float8)
   WHERE date < since
   UNION ALL
-  SELECT property_type, basis, date_trunc('quarter', contract_date::timestamp)::date, count(*), ${MEDIAN_PER_PYEONG}
+  SELECT property_type, basis, date_trunc('quarter', contract_date::timestamp)::date, count(*), ${medianPerPyeong("priced.area_m2")}
   FROM deal d, priced_areas(d) priced WHERE pnu = ANY(pnus) AND contract_date >= since AND ${IS_PRICED_SALE} GROUP BY 1, 2, 3`;
 
 const HISTORY = `

@@ -5,7 +5,7 @@ import { byIndex, tempTable } from "../../sql/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
 import { syncTable } from "../../sql/sync-table.js";
 import { haveZonesChanged, newestContractDate } from "./changes.js";
-import { IS_PRICED_SALE, MEDIAN_PER_PYEONG, writeHistory } from "./history.js";
+import { IS_PRICED_SALE, medianPerPyeong, writeHistory } from "./history.js";
 import {
   investmentScaleOf,
   priceFigureOf,
@@ -33,7 +33,9 @@ const SALES = `
   LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = z.id) AS pnus OFFSET 0) members,
   LATERAL (
     WITH sold AS MATERIALIZED (
-      SELECT * FROM deal WHERE pnu = ANY(pnus) AND contract_date >= $1 AND deal_type = 'sale' AND NOT is_canceled)
+      SELECT id, pnu, contract_date, property_type, price_won, is_bulk, priced.*
+      FROM deal d LEFT JOIN priced_areas(d) priced ON ${IS_PRICED_SALE}
+      WHERE pnu = ANY(pnus) AND contract_date >= $1 AND deal_type = 'sale' AND NOT is_canceled)
     SELECT
       (SELECT coalesce(json_object_agg(property_type, sales), '{}') FROM (
          SELECT property_type, count(*) AS sales FROM (
@@ -42,8 +44,8 @@ const SALES = `
          GROUP BY 1) counted) AS "salesByType",
       ARRAY(
         SELECT json_build_object('propertyType', property_type, 'basis', basis, 'count', count(*),
-          'medianWon', percentile_cont(0.5) WITHIN GROUP (ORDER BY price_won), 'medianWonPerPyeong', ${MEDIAN_PER_PYEONG})
-        FROM sold d, priced_areas(d) priced WHERE ${IS_PRICED_SALE} GROUP BY property_type, basis) AS groups) figures
+          'medianWon', percentile_cont(0.5) WITHIN GROUP (ORDER BY price_won), 'medianWonPerPyeong', ${medianPerPyeong("area_m2")})
+        FROM sold d WHERE basis IS NOT NULL GROUP BY property_type, basis) AS groups) figures
   WHERE z.id = ANY(ARRAY(TABLE repriced_zone)) AND ${HAS_MARKET}`;
 
 const hasSaleBetween = (
