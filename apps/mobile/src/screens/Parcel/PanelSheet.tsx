@@ -25,7 +25,7 @@ interface Props {
   /** The sheet comes back to rest when this changes, and is gone while it is null. */
   pnu: string | null;
   onClose: () => void;
-  children: (close: () => void) => ReactNode;
+  children: (pnu: string, close: () => void) => ReactNode;
 }
 
 /** Stays mounted while closed, so that a tap need not wait for it to be built and measured. */
@@ -100,14 +100,22 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
     >
       {/* With no height of its own, it gets one only once the sheet is measured. */}
       <View
-        role={isOpen ? "region" : undefined}
-        aria-label={isOpen ? t("parcel.title") : undefined}
         onLayout={({ nativeEvent }) =>
           setMeasured(nativeEvent.layout.height > 0)
         }
         style={StyleSheet.absoluteFill}
       >
-        <SheetContext value={moves}>{children(moves.close)}</SheetContext>
+        {isOpen && (
+          <View
+            role="region"
+            aria-label={t("parcel.title")}
+            style={styles.region}
+          >
+            <SheetContext value={moves}>
+              {children(pnu, moves.close)}
+            </SheetContext>
+          </View>
+        )}
       </View>
     </BottomSheet>
   );
@@ -122,6 +130,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  region: { flex: 1 },
   closed: { pointerEvents: "none" },
   handle: {
     height: 14,

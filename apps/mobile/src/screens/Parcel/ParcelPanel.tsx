@@ -21,7 +21,9 @@ export function ParcelPanel({ pnu, onClose }: Props) {
   if (!isWide) {
     return (
       <PanelSheet pnu={pnu} onClose={onClose}>
-        {(close) => pnu && <PanelContent key={pnu} pnu={pnu} onClose={close} />}
+        {(open, close) => (
+          <PanelContent key={open} pnu={open} onClose={close} />
+        )}
       </PanelSheet>
     );
   }
