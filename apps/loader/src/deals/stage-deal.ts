@@ -19,7 +19,7 @@ import {
 import { readLot } from "./reported-lot.js";
 import { DEALS } from "./stages.js";
 
-export type ReportField =
+type ReportField =
   | "lot"
   | "month"
   | "day"

@@ -4,7 +4,7 @@ import { FileError } from "../errors.js";
 import { parseDate } from "../values/dates.js";
 import { ByteCursor } from "./byte-cursor.js";
 import { encodingOfWords, WORDS_SAMPLE_BYTES } from "./encoding.js";
-import type { ShapeFields } from "./shapes.js";
+import { SHAPES_PER_BATCH, type ShapeFields } from "./shapes.js";
 import { readHead, type SourceFile } from "./source-file.js";
 
 interface Column {
@@ -31,17 +31,25 @@ function cellText(decoded: string, type: string): string {
   return /^-?\d*\.\d+$/.test(text) ? text.replace(/\.?0*$/, "") || "0" : text;
 }
 
+/** Lot labels differ in their numbers and repeat their last word, so only that is decoded. */
+function cellDecoder(encoding: string): (raw: string) => string {
+  const decode = rememberingLast((raw: string) =>
+    iconv.decode(Buffer.from(raw, "latin1"), encoding),
+  );
+  return (raw) => {
+    const words = /[\x80-\xff](?:.*[^ ])?/s.exec(raw);
+    return words ? raw.slice(0, words.index) + decode(words[0]) : raw;
+  };
+}
+
 function columnsOf(head: Buffer, encoding: string): Column[] {
-  const decode = (raw: string) =>
-    /[\x80-\xff]/.test(raw)
-      ? iconv.decode(Buffer.from(raw, "latin1"), encoding)
-      : raw;
   const columns: Column[] = [];
   for (
     let at = DESCRIPTOR_BYTES;
     head.readUInt8(at) !== END_OF_HEADER;
     at += DESCRIPTOR_BYTES
   ) {
+    const decode = cellDecoder(encoding);
     const [name = ""] = decode(head.toString("latin1", at, at + 11)).split(
       "\0",
     );
@@ -75,12 +83,13 @@ export async function openDbf(dbf: SourceFile) {
     return fields;
   }
 
-  /** Null stands for a deleted row. */
+  /** In batches. Null stands for a deleted row. */
   async function* rows(
     from: number,
     to: number,
-  ): AsyncGenerator<ShapeFields | null> {
+  ): AsyncGenerator<(ShapeFields | null)[]> {
     const cursor = new ByteCursor(dbf, rowsAt + from * rowBytes);
+    const batch: (ShapeFields | null)[] = [];
     try {
       for (let index = from; index < to; index++) {
         if (!cursor.has(rowBytes) && !(await cursor.fetch(rowBytes)))
@@ -90,7 +99,9 @@ export async function openDbf(dbf: SourceFile) {
           cursor.at,
           (cursor.at += rowBytes),
         );
-        yield row.startsWith(DELETED) ? null : fieldsOf(row);
+        batch.push(row.startsWith(DELETED) ? null : fieldsOf(row));
+        if (batch.length === SHAPES_PER_BATCH || index === to - 1)
+          yield batch.splice(0);
       }
       if (to === rowCount) await cursor.readToEnd();
     } finally {

@@ -26,7 +26,7 @@ function shapeOf(
 }
 
 /** Reads a feature collection, bare or inside a VWorld reply. */
-export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {
+export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape[]> {
   const head = await readHead(file, WORDS_SAMPLE_BYTES);
   const declared = /"crs"[^]{0,200}?EPSG:+(\d+)/.exec(
     head.toString("latin1"),
@@ -45,5 +45,5 @@ export async function* readGeoJson(file: SourceFile): AsyncGenerator<Shape> {
   );
   let number = 0;
   for await (const { value } of features as AsyncIterable<{ value: Feature }>)
-    yield shapeOf(value, srid, ++number);
+    yield [shapeOf(value, srid, ++number)];
 }

@@ -10,3 +10,6 @@ export interface Shape {
   geometry: Geometry | null;
   srid: number;
 }
+
+/** Enough to spread the cost of a promise, and few enough to be collected while they are young. */
+export const SHAPES_PER_BATCH = 50;

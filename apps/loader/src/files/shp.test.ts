@@ -30,8 +30,8 @@ async function read(bytes) {
   try {
     await writeFile(path, bytes);
     const outlines = [];
-    for await (const outline of readShp({ path, size: bytes.length }, 0))
-      outlines.push(outline?.coordinates ?? null);
+    for await (const batch of readShp({ path, size: bytes.length }, 0))
+      outlines.push(...batch.map((outline) => outline?.coordinates ?? null));
     // The writer passes degrees through radians.
     return JSON.parse(JSON.stringify(outlines), (_, value) =>
       typeof value === "number" ? Number(value.toFixed(9)) : value,

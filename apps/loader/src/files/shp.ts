@@ -2,6 +2,7 @@ import type { MultiPolygon, Position } from "geojson";
 import { FileError } from "../errors.js";
 import { ByteCursor } from "./byte-cursor.js";
 import { polygonsOf } from "./rings.js";
+import { SHAPES_PER_BATCH } from "./shapes.js";
 import { readHead, type SourceFile } from "./source-file.js";
 
 const HEADER_BYTES = 100;
@@ -36,17 +37,18 @@ function ringsOf(bytes: DataView, at: number, end: number): Position[][] {
   return rings;
 }
 
-/** A `.shp` file's outlines after the first `skip`, with null for a record without a shape. A point or a line has no rings. */
+/** A `.shp` file's outlines after the first `skip`, in batches, with null for a record without a shape. A point or a line has no rings. */
 export async function* readShp(
   shp: SourceFile,
   skip: number,
-): AsyncGenerator<MultiPolygon | null, void> {
+): AsyncGenerator<(MultiPolygon | null)[], void> {
   const head = await readHead(shp, HEADER_BYTES);
   if (shp.size < Math.max(HEADER_BYTES, head.readUInt32BE(24) * 2))
     throw new FileError("the file is cut off");
   const fileType = head.readInt32LE(32);
 
   const cursor = new ByteCursor(shp, HEADER_BYTES);
+  const batch: (MultiPolygon | null)[] = [];
   let number = 1;
   let isInGap = false;
   try {
@@ -71,10 +73,14 @@ export async function* readShp(
       const rings = POLYGON_TYPES.includes(type)
         ? ringsOf(cursor.view, start, cursor.at)
         : [];
-      yield type === NULL_SHAPE
-        ? null
-        : { type: "MultiPolygon", coordinates: polygonsOf(rings) };
+      batch.push(
+        type === NULL_SHAPE
+          ? null
+          : { type: "MultiPolygon", coordinates: polygonsOf(rings) },
+      );
+      if (batch.length === SHAPES_PER_BATCH) yield batch.splice(0);
     }
+    if (batch.length > 0) yield batch;
   } finally {
     await cursor.close();
   }

@@ -8,7 +8,7 @@ import { categoryInLabel } from "./land-category.js";
 import type { PlanEntry } from "./plan-entries.js";
 import { FACTS, PLANS, PRICES } from "./stages.js";
 
-export type LotField =
+type LotField =
   | "pnu"
   | "dongName"
   | "label"

@@ -298,6 +298,14 @@ describe("shapefiles", () => {
       read({ ...parts(), "lots.shp": withoutPrj["lots.shp"].subarray(0, 150) }),
     ).rejects.toThrow("cut off");
 
+    const single = shapefile("lots", [{ fields: { 이름: "하나" }, rings }]);
+    await expect(
+      read({ ...parts(), "lots.shp": single["lots.shp"] }),
+    ).rejects.toThrow("fewer shapes");
+    await expect(
+      read({ ...parts(), "lots.dbf": single["lots.dbf"] }),
+    ).rejects.toThrow("more shapes");
+
     const zip = Buffer.from(
       zipSync({ ...withoutPrj, "lots.prj": prj }, { level: 0 }),
     );

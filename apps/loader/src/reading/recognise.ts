@@ -60,20 +60,21 @@ function recogniseSheets(
 }
 
 async function recogniseShapes(
-  shapesOf: (file: SourceFile) => AsyncIterable<Shape>,
+  shapesOf: (file: SourceFile) => AsyncIterable<Shape[]>,
   file: SourceFile,
   datasets: Dataset[],
 ): Promise<Recognised | null> {
   const head: ShapeFields[] = [];
-  for await (const { fields } of shapesOf({ ...file, share: undefined }))
-    if (head.push(fields) === HEAD_ROWS) break;
+  for await (const shapes of shapesOf({ ...file, share: undefined }))
+    if (head.push(...shapes.map(({ fields }) => fields)) >= HEAD_ROWS) break;
   if (head.length === 0) return null;
   return firstMatch(datasets, (dataset) => {
     const read = dataset.format === "shapes" ? dataset.open(head, file) : null;
     if (!read) return null;
     return async (out) => {
-      for await (const shape of shapesOf(file)) {
-        out.row(shape.number, () => read(shape, out), shape.fields);
+      for await (const shapes of shapesOf(file)) {
+        for (const shape of shapes)
+          out.row(shape.number, () => read(shape, out), shape.fields);
         if (out.isFull) await out.flush();
       }
     };

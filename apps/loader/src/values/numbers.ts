@@ -44,7 +44,8 @@ export function readInteger(
   cell: string | undefined,
   field: string,
 ): number | null {
-  const text = textOrNull(cell) ?? "";
+  const text = textOrNull(cell);
+  if (text === null) return null;
   if (DOT_GROUPED.test(text)) {
     throw new RowError(
       `${field} ${quoted(text)} may use a point for thousands; write it without one`,

@@ -14,7 +14,7 @@ import {
 } from "./fields.js";
 
 /** How much of the register a file holds: all of a region, all of each lot in it, or one page of a reply. */
-export type Extent = "region" | "lots" | "page";
+type Extent = "region" | "lots" | "page";
 
 interface FileFacts {
   extent: Extent;
