@@ -7,6 +7,7 @@ import {
   zoneIdOf,
 } from "../harness/index.js";
 import { button, expectMapNear, shownText } from "./controls.js";
+import { expectPanelInSight } from "./panel.js";
 
 const pathOf = (page) => new URL(page.url()).pathname;
 
@@ -27,6 +28,7 @@ test("a parcel's link opens its panel over the map", async () => {
   const { pnu, lot, at } = town.complex;
   const page = await openApp({ farAway: true, path: `/parcel/${pnu}` });
   await page.getByRole("heading", { name: lot }).waitFor();
+  await expectPanelInSight(page);
   await expectMapNear(page, at);
 });
 

@@ -1,3 +1,4 @@
+import { expect } from "vitest";
 import { openApp } from "../harness/index.js";
 
 export const panelOf = (page) =>
@@ -15,3 +16,9 @@ export async function openPanel({ pnu, lot }, options = {}) {
   await page.getByRole("heading", { name: lot }).waitFor();
   return page;
 }
+
+/** A sheet that stays under the screen's edge still counts as visible. */
+export const expectPanelInSight = (page) =>
+  expect
+    .poll(async () => (await panelOf(page).boundingBox()).y)
+    .toBeLessThan(page.viewportSize().height * 0.6);

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { mapReady, openApp, setOffline, town } from "../harness/index.js";
 import { button, expectMapNear } from "./controls.js";
+import { expectPanelInSight } from "./panel.js";
 
 const result = (page, name) => page.getByRole("button", { name }).first();
 
@@ -10,6 +11,7 @@ test("a lot typed without a space opens its panel on the map", async () => {
   await page.getByRole("searchbox").pressSequentially(lot.replace(" ", ""));
   await result(page, lot).click();
   await page.getByRole("heading", { name: lot }).waitFor();
+  await expectPanelInSight(page);
   await expectMapNear(page, at);
   const { y } = await page.evaluate(
     (place) => ({ ...window.previewMap.project(place) }),

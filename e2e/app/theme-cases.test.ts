@@ -7,7 +7,7 @@ import {
   screenshot,
 } from "../harness/index.js";
 import { button, dialogShown, openTab } from "./controls.js";
-import { panelOf, textOf } from "./panel.js";
+import { expectPanelInSight, panelOf, textOf } from "./panel.js";
 
 test("Themes lists cases by year, and leads to the parcel and to the overlays", async () => {
   const [loss] = (await getJson("/themes/cases?kind=loss")).items;
@@ -38,6 +38,7 @@ test("Themes lists cases by year, and leads to the parcel and to the overlays", 
   await screenshot(page, "themes");
 
   await row.click();
+  await expectPanelInSight(page);
   await expect
     .poll(textOf(panelOf(page)))
     .toContain(englishAmount(loss.saleWon));
