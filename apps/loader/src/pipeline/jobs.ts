@@ -14,12 +14,15 @@ export function intoJobs(
   threads: number,
 ): StagingJob["files"][] {
   const allBytes = files.reduce((sum, file) => sum + bytesOf(file), 0);
-  const bytesPerThread = Math.max(LEAST_SHARE_BYTES, allBytes / threads);
+  // Several shares for each thread even out their work.
+  const shareBytes = Math.max(LEAST_SHARE_BYTES, allBytes / threads / 4);
   const shared: StagingJob["files"][] = [];
   const others: StagingJob["files"][] = [];
   let bytes = Infinity;
   for (const [fileId, file] of files.entries()) {
-    const of = file.dbf ? Math.round(bytesOf(file) / bytesPerThread) : 1;
+    const of = file.dbf
+      ? Math.min(threads, Math.round(bytesOf(file) / shareBytes))
+      : 1;
     if (of > 1) {
       for (let index = 0; index < of; index++)
         shared.push([{ fileId, file: { ...file, share: { index, of } } }]);
