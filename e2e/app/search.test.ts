@@ -7,7 +7,9 @@ const result = (page, name) => page.getByRole("button", { name }).first();
 
 test("a lot typed without a space opens its panel on the map", async () => {
   const { lot, at } = town.shopBuilding;
-  const page = await openApp({ path: "/search", farAway: true });
+  const page = await openApp({ farAway: true });
+  await mapReady(page);
+  await button(page, /^Search/).click();
   await page.getByRole("searchbox").pressSequentially(lot.replace(" ", ""));
   await result(page, lot).click();
   await page.getByRole("heading", { name: lot }).waitFor();
