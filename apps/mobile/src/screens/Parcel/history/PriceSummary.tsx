@@ -45,14 +45,14 @@ export function PriceSummary({ history }: { history: ParcelHistory }) {
       )}
       <Averages averages={averages} />
       {trends.some(({ points }) => points.length > 1) && (
-        <Deferred>
-          <Section title={t("parcel.history.trend")}>
+        <Section title={t("parcel.history.trend")}>
+          <Deferred>
             <PriceTrendChart
               label={t("parcel.history.trend")}
               trends={trends}
             />
-          </Section>
-        </Deferred>
+          </Deferred>
+        </Section>
       )}
     </>
   );
