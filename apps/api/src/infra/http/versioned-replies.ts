@@ -4,27 +4,22 @@ import type { ApiConfig } from "../../config.js";
 import type { DataVersion } from "../database/data-version.js";
 import { isDocsRequest } from "./openapi.js";
 import { RELEASE } from "./release.js";
-import {
-  acceptedEncoding,
-  encodeBody,
-  type Encoding,
-  type ReplyBody,
-} from "./reply-body.js";
+import { acceptsGzip, encodeBody, type ReplyBody } from "./reply-body.js";
 import { ReplyCache } from "./reply-cache.js";
 
 const KEPT_HEADERS = ["content-type", "content-security-policy"];
 
 interface Miss {
   key: string;
-  encoding: Encoding;
+  mayGzip: boolean;
   version: string;
 }
 
 function withEncoding(
   reply: FastifyReply,
-  { bytes, encoding }: ReplyBody,
+  { bytes, isGzip }: ReplyBody,
 ): Buffer {
-  if (encoding) reply.header("content-encoding", encoding);
+  if (isGzip) reply.header("content-encoding", "gzip");
   return bytes;
 }
 
@@ -54,8 +49,8 @@ export function addVersionedReplies(
   server.addHook("preHandler", async (request, reply) => {
     if (request.is404 || isDocsRequest(request)) return;
     reply.header("vary", "accept-encoding");
-    const encoding = acceptedEncoding(request);
-    const key = `${encoding} ${request.url}`;
+    const mayGzip = acceptsGzip(request);
+    const key = `${mayGzip} ${request.url}`;
     const cached = cache.get(key);
     const heldTags = request.headers["if-none-match"];
     const version = await (cached || heldTags
@@ -69,7 +64,7 @@ export function addVersionedReplies(
         .header("x-cache", "hit")
         .send(withEncoding(reply, cached));
     }
-    misses.set(request, { key, encoding, version });
+    misses.set(request, { key, mayGzip, version });
   });
 
   server.addHook("onSend", async (request, reply, payload) => {
@@ -81,8 +76,8 @@ export function addVersionedReplies(
       reply.hasHeader("cache-control")
     )
       return payload;
-    const { key, encoding, version } = miss;
-    const body = await encodeBody(payload, encoding);
+    const { key, mayGzip, version } = miss;
+    const body = await encodeBody(payload, mayGzip);
     const headers = Object.fromEntries(
       KEPT_HEADERS.map((name) => [name, String(reply.getHeader(name))]),
     );
