@@ -42,11 +42,18 @@ const PROPERTIES = `
 const BOX = "(SELECT ST_MakeEnvelope($1, $2, $3, $4, 4326))";
 
 // Only outlines on the box's edge need the exact test. ST_Intersects would convert each one for GEOS.
-const LAYER = `
-  SELECT ${featureSql("geom", PROPERTIES)}
-  FROM parcel
+const IN_VIEW = `
+  SELECT *, row_number() OVER () AS place FROM parcel
   WHERE geom && ${BOX} AND retired_on IS NULL
     AND CASE WHEN geom @ ${BOX} THEN true ELSE ST_DWithin(${BOX}, geom, 0) END`;
+
+/** One long row makes PostgreSQL copy the body several times, and a row for each outline keeps Node's collector busy. */
+const OUTLINES_IN_A_ROW = 20;
+
+const LAYER = `
+  SELECT string_agg(feature, ',') AS feature
+  FROM (SELECT place, ${featureSql("geom", PROPERTIES)} FROM (${IN_VIEW}) parcel) features
+  GROUP BY place / ${OUTLINES_IN_A_ROW}`;
 
 @Injectable()
 export class ParcelLayerRepository {
