@@ -8,7 +8,7 @@ import {
   town,
   VIEWPORTS,
 } from "../harness/index.js";
-import { button, shownText } from "./controls.js";
+import { button, dialogShown, shownText } from "./controls.js";
 
 test.each([
   { language: "ko", colorScheme: "light", size: "phone" },
@@ -33,6 +33,7 @@ test.each([
 
     await inspect("rankings", /At least|건 이상/);
     await button(page, /All districts|모든 지역/).click();
+    await dialogShown(page);
     await inspect("districts", /^가온구$/);
     await button(page, /^(Done|완료)$/).click();
     for (const { name } of (await getJson("/rankings/popularity?limit=4"))
