@@ -21,9 +21,8 @@ export const SHEET_MOTION = {
     overshootClamping: true,
     energyThreshold: 1e-5,
   },
-  // Room for over-dragging would lay the content out anew on every frame of a move.
-  enableOverDrag: false,
-  overDragResistanceFactor: 0,
+  // Without it, a sheet dragged all the way down stops on its closed position and never reports closing.
+  enableOverDrag: true,
 };
 
 /** Only for what floats over the map or a screen. */
