@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../../i18n";
 import {
@@ -20,6 +21,7 @@ import {
   useLayout,
 } from "../../theme";
 import { SheetContext } from "./panelContext";
+import { useIsExpanded } from "./useIsExpanded";
 
 interface Props {
   /** The sheet comes back to rest when this changes, and is gone while it is null. */
@@ -35,7 +37,8 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
   const { top } = useSafeAreaInsets();
   const { sheetRestingHeight } = useLayout();
   const sheet = useRef<BottomSheet>(null);
-  const [isExpanded, setExpanded] = useState(false);
+  const index = useSharedValue(-1);
+  const isExpanded = useIsExpanded(index);
   const [isMeasured, setMeasured] = useState(false);
   const movedFor = useRef<string>(null);
   const isOpen = pnu !== null;
@@ -95,7 +98,7 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
       handleComponent={Handle}
       backgroundComponent={null}
       style={isOpen ? styles.surface : styles.closed}
-      onChange={(index) => setExpanded(index > 0)}
+      animatedIndex={index}
       onClose={onClose}
     >
       {/* With no height of its own, it gets one only once the sheet is measured. */}
