@@ -1,9 +1,10 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 import { ZOOM_RANGE } from "@piljido/mobile/src/map/camera";
 import type { MapViewProps, Scene } from "@piljido/mobile/src/map/mapView";
-import { Map as MapLibre } from "maplibre-gl";
+import type { Map as MapLibre } from "maplibre-gl";
 import { useEffect, useRef, useState } from "react";
 import { addSprites, drawScene, emptyStyle } from "./drawScene";
+import { PatientMap } from "./PatientMap";
 
 declare global {
   interface Window {
@@ -26,7 +27,7 @@ export function MapLibreMap(props: MapViewProps) {
 
   useEffect(() => {
     if (!container.current) return;
-    const created = new MapLibre({
+    const created = new PatientMap({
       container: container.current,
       style: emptyStyle(latest.current.scene),
       ...latest.current.initialCamera,

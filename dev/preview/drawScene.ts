@@ -16,6 +16,7 @@ import { sendFeatures } from "./sendFeatures";
 
 /** With no `glyphs` in the style, MapLibre draws text from the font that the app has loaded. */
 const FONT = ["Pretendard-Bold"];
+const SOURCES_OF_A_TAP = ["selection", "selectedPrice"];
 
 export function emptyStyle({ background }: Scene): StyleSpecification {
   return {
@@ -62,8 +63,12 @@ function restyle(
     map.setPaintProperty(id, name, value);
 }
 
-function isEmpty(scene: Scene, { source }: SceneLayer): boolean {
-  return scene.sources[source]?.features.length === 0;
+/** Even an empty layer costs a pass over the screen. Waking one costs a frame, which a tap cannot spare. */
+function isAsleep(scene: Scene, { source }: SceneLayer): boolean {
+  return (
+    scene.sources[source]?.features.length === 0 &&
+    !SOURCES_OF_A_TAP.includes(source)
+  );
 }
 
 /** Sends the map what differs from the scene that it has. */
@@ -83,14 +88,13 @@ export function drawScene(
   if (scene.background !== drawn?.background)
     map.setPaintProperty("background", "background-color", scene.background);
   for (const layer of scene.layers) {
-    const isIdle = isEmpty(scene, layer);
-    // Even an empty layer costs a pass over the screen, which tells where there is no GPU.
+    const isIdle = isAsleep(scene, layer);
     const visibility = isIdle
       ? "none"
       : (layer.layout?.visibility ?? "visible");
     const shown = { ...layer, layout: { ...layer.layout, visibility } };
     if (!drawn) map.addLayer(withFont(shown, FONT) as LayerSpecification);
-    else if (scene.layers !== drawn.layers || isIdle !== isEmpty(drawn, layer))
+    else if (scene.layers !== drawn.layers || isIdle !== isAsleep(drawn, layer))
       restyle(map, shown);
   }
 }

@@ -1,18 +1,11 @@
-import { LinearGradient } from "expo-linear-gradient";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
-import { useT } from "../i18n";
-import { SPACE, themedStyles, useTheme } from "../theme";
+import type { ScrollView } from "react-native-gesture-handler";
+import { SPACE, themedStyles } from "../theme";
+import { ArrowScroller, LEAD_IN } from "./ArrowScroller";
 import type { ChoiceProps } from "./choice";
-import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-/** How much of the earlier tabs stays in sight beside the chosen one. */
-const LEAD_IN = 96;
 
 interface Props {
   /** The screen's side padding. */
@@ -31,108 +24,50 @@ export function TabStrip<Value extends string | number>({
   inset = fit ? SPACE.xs : SPACE.lg,
 }: ChoiceProps<Value> & Props) {
   const styles = useStyles();
-  const [width, setWidth] = useState(Infinity);
-  const [contentWidth, setContentWidth] = useState(0);
-  const [scrolled, setScrolled] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
   useEffect(() => {
-    scroller.current?.scrollTo({
-      x: Math.max(0, (offsets.current.get(value) ?? 0) - LEAD_IN),
-    });
+    const offset = offsets.current.get(value);
+    if (offset !== undefined)
+      scroller.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN) });
   }, [value]);
 
-  const turn = (pages: number) =>
-    scroller.current?.scrollTo({ x: scrolled + pages * (width - LEAD_IN) });
-
   return (
-    <View style={styles.strip}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={fit && styles.spread}
-        scrollEventThrottle={100}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={(total) => setContentWidth(total)}
-        onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.x)}
-      >
-        <View
-          role="tablist"
-          aria-label={label}
-          style={[
-            styles.tabs,
-            fit && styles.spread,
-            { paddingHorizontal: inset },
-          ]}
-        >
-          {options.map((option) => {
-            const isChosen = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role="tab"
-                aria-selected={isChosen}
-                onPress={() => onChange(option.value)}
-                onLayout={(event) =>
-                  offsets.current.set(option.value, event.nativeEvent.layout.x)
-                }
-                style={[
-                  styles.tab,
-                  fit && styles.spread,
-                  isChosen && styles.chosen,
-                ]}
-              >
-                <Text
-                  variant="bodyStrong"
-                  color={isChosen ? "primary" : "muted"}
-                >
-                  {option.label}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
-      </ScrollView>
-      {scrolled > inset && <Arrow side="left" onPress={() => turn(-1)} />}
-      {contentWidth - width - scrolled > inset && (
-        <Arrow side="right" onPress={() => turn(1)} />
-      )}
-    </View>
-  );
-}
-
-/** The strip can end exactly between two tabs, with nothing else to show that more follow. */
-function Arrow({
-  side,
-  onPress,
-}: {
-  side: "left" | "right";
-  onPress: () => void;
-}) {
-  const t = useT();
-  const styles = useStyles();
-  const { surface } = useTheme().colors;
-  const isLeft = side === "left";
-  return (
-    <Touchable
-      aria-label={t(isLeft ? "common.earlierTabs" : "common.moreTabs")}
-      onPress={onPress}
-      style={[styles.arrow, { [side]: 0 }]}
-    >
-      <LinearGradient
-        colors={[surface, `${surface}00`]}
-        locations={[0.5, 1]}
-        start={{ x: isLeft ? 0 : 1, y: 0 }}
-        end={{ x: isLeft ? 1 : 0, y: 0 }}
+    <ArrowScroller scroller={scroller} inset={inset} style={styles.strip}>
+      <View
+        role="tablist"
+        aria-label={label}
         style={[
-          styles.fade,
-          { alignItems: isLeft ? "flex-start" : "flex-end" },
+          styles.tabs,
+          fit && styles.spread,
+          { paddingHorizontal: inset },
         ]}
       >
-        <Icon icon={isLeft ? ChevronLeft : ChevronRight} size={18} />
-      </LinearGradient>
-    </Touchable>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isChosen}
+              onPress={() => onChange(option.value)}
+              onLayout={(event) =>
+                offsets.current.set(option.value, event.nativeEvent.layout.x)
+              }
+              style={[
+                styles.tab,
+                fit && styles.spread,
+                isChosen && styles.chosen,
+              ]}
+            >
+              <Text variant="bodyStrong" color={isChosen ? "primary" : "muted"}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ArrowScroller>
   );
 }
 
@@ -142,8 +77,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  arrow: { position: "absolute", top: 0, bottom: 0 },
-  fade: { flex: 1, justifyContent: "center", paddingHorizontal: SPACE.xs },
   tabs: { flexDirection: "row", gap: SPACE.lg },
   spread: { flexGrow: 1, gap: SPACE.xs },
   tab: {

@@ -23,6 +23,7 @@ export { Screen } from "./Screen";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";
 export { ShareButton } from "./ShareButton";
+export { Sheet } from "./Sheet";
 export { SwitchRow } from "./SwitchRow";
 export { TabStrip } from "./TabStrip";
 export { Tag, TagRow, type TagTone } from "./Tag";

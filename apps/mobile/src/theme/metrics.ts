@@ -10,20 +10,11 @@ export const RADIUS = {
 
 export const TOUCH_TARGET = 44;
 export const CONTENT_MAX_WIDTH = 960;
-export const MOTION_MS = { sheetLeave: 200, camera: 800 } as const;
-
-export const SHEET_MOTION = {
-  // Comes to rest in about 300 ms. The library's own spring creeps on for a second.
-  animationConfigs: {
-    mass: 1,
-    stiffness: 700,
-    damping: 53,
-    overshootClamping: true,
-    energyThreshold: 1e-5,
-  },
-  // Without it, a sheet dragged all the way down stops on its closed position and never reports closing.
-  enableOverDrag: true,
-};
+export const MOTION_MS = {
+  sheetRise: 250,
+  sheetLeave: 200,
+  camera: 800,
+} as const;
 
 /** Only for what floats over the map or a screen. */
 export const FLOATING = {

@@ -1,4 +1,4 @@
-import BottomSheet from "@gorhom/bottom-sheet";
+import type BottomSheet from "@gorhom/bottom-sheet";
 import {
   useCallback,
   useEffect,
@@ -10,12 +10,11 @@ import {
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Sheet } from "../../components";
 import { useT } from "../../i18n";
 import {
   FLOATING,
   MOTION_MS,
-  RADIUS,
-  SHEET_MOTION,
   SPACE,
   themedStyles,
   useLayout,
@@ -82,22 +81,16 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
   );
 
   return (
-    <BottomSheet
+    <Sheet
       ref={sheet}
       index={-1}
       snapPoints={snapPoints}
-      {...SHEET_MOTION}
       enableDynamicSizing={false}
-      enablePanDownToClose
       // Sideways drags belong to the tabs and chips.
       activeOffsetY={DRAG_THRESHOLD}
       topInset={top + SPACE.xs}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
       handleComponent={Handle}
-      backgroundComponent={null}
-      style={isOpen ? styles.surface : styles.closed}
+      style={isOpen ? FLOATING : styles.closed}
       animatedIndex={index}
       onClose={onClose}
     >
@@ -120,19 +113,13 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
           </View>
         )}
       </View>
-    </BottomSheet>
+    </Sheet>
   );
 }
 
 const DRAG_THRESHOLD: [number, number] = [-SPACE.sm, SPACE.sm];
 
 const useStyles = themedStyles((colors) => ({
-  surface: {
-    ...FLOATING,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
   region: { flex: 1 },
   closed: { pointerEvents: "none" },
   handle: {

@@ -1,15 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type BottomSheet from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton, SwitchRow, Text } from "../../../components";
+import { IconButton, Sheet, SwitchRow, Text } from "../../../components";
 import { useT } from "../../../i18n";
 import { updateSettings, useSettings } from "../../../stores/settings";
 import {
   MOTION_MS,
   RADIUS,
-  SHEET_MOTION,
   SPACE,
   themedStyles,
   TOUCH_TARGET,
@@ -63,7 +63,7 @@ export function LayersSheet({ onClose }: Props) {
   if (useLayout().isWide) {
     return (
       <View style={[styles.corner, { top }]}>
-        <View style={[styles.surface, styles.card]}>
+        <View style={styles.card}>
           <ScrollView style={styles.scroller}>
             <LayerChoices onClose={onClose} />
           </ScrollView>
@@ -72,17 +72,11 @@ export function LayersSheet({ onClose }: Props) {
     );
   }
   return (
-    <BottomSheet
+    <Sheet
       ref={sheet}
-      {...SHEET_MOTION}
-      enablePanDownToClose
       topInset={top + 2 * TOUCH_TARGET}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
       handleComponent={Handle}
-      backgroundComponent={null}
-      style={styles.surface}
+      style={RAISED}
       onClose={onClose}
     >
       <BottomSheetScrollView>
@@ -92,17 +86,11 @@ export function LayersSheet({ onClose }: Props) {
           }
         />
       </BottomSheetScrollView>
-    </BottomSheet>
+    </Sheet>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  surface: {
-    ...RAISED,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
   corner: {
     position: "absolute",
     right: 0,
@@ -111,7 +99,13 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.md,
     pointerEvents: "box-none",
   },
-  card: { flexShrink: 1, paddingTop: SPACE.sm, borderRadius: RADIUS.sheet },
+  card: {
+    ...RAISED,
+    flexShrink: 1,
+    paddingTop: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
   // On a phone it would stretch the card over the map.
   scroller: { flexGrow: 0 },
   handle: {

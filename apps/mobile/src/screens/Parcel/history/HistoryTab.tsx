@@ -1,6 +1,6 @@
-import { Deferred } from "../../../components";
 import { TabPage } from "../TabPage";
 import type { TabProps } from "../tabs";
+import { BelowTheFold } from "./BelowTheFold";
 import { LatestDeal } from "./LatestDeal";
 import { NoDeals } from "./NoDeals";
 import { PriceSummary } from "./PriceSummary";
@@ -8,21 +8,20 @@ import { RecentDeals } from "./RecentDeals";
 import { UnplacedDealsLink } from "./UnplacedDealsLink";
 
 export function HistoryTab({ parcel, openTab }: TabProps) {
-  const hasDeals = parcel.history.counts.total > 0;
-  return (
+  const unplacedDeals = <UnplacedDealsLink parcel={parcel} />;
+  return parcel.history.counts.total > 0 ? (
     <TabPage>
-      {hasDeals ? (
-        <>
-          <LatestDeal parcel={parcel} />
-          <PriceSummary history={parcel.history} />
-        </>
-      ) : (
-        <NoDeals parcel={parcel} openTab={openTab} />
-      )}
-      <Deferred>
-        {hasDeals && <RecentDeals parcel={parcel} />}
-        <UnplacedDealsLink parcel={parcel} />
-      </Deferred>
+      <LatestDeal parcel={parcel} />
+      <PriceSummary history={parcel.history} />
+      <BelowTheFold>
+        <RecentDeals parcel={parcel} />
+        {unplacedDeals}
+      </BelowTheFold>
+    </TabPage>
+  ) : (
+    <TabPage>
+      <NoDeals parcel={parcel} openTab={openTab} />
+      {unplacedDeals}
     </TabPage>
   );
 }

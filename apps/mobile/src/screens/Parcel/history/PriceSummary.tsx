@@ -1,14 +1,9 @@
 import type { ParcelHistory, PropertyType } from "@piljido/domain";
 import { useState } from "react";
-import {
-  Chip,
-  ChipRow,
-  Deferred,
-  PriceTrendChart,
-  Section,
-} from "../../../components";
+import { Chip, ChipRow, PriceTrendChart, Section } from "../../../components";
 import { useT } from "../../../i18n";
 import { Averages } from "./Averages";
+import { BelowTheFold } from "./BelowTheFold";
 
 /** The averages and the trend of one property type at a time. */
 export function PriceSummary({ history }: { history: ParcelHistory }) {
@@ -46,12 +41,12 @@ export function PriceSummary({ history }: { history: ParcelHistory }) {
       <Averages averages={averages} />
       {trends.some(({ points }) => points.length > 1) && (
         <Section title={t("parcel.history.trend")}>
-          <Deferred>
+          <BelowTheFold>
             <PriceTrendChart
               label={t("parcel.history.trend")}
               trends={trends}
             />
-          </Deferred>
+          </BelowTheFold>
         </Section>
       )}
     </>
