@@ -85,9 +85,13 @@ export function MapLibreMap(props: MapViewProps) {
 
   useEffect(() => {
     if (!map) return;
-    drawScene(map, scene, drawn.current);
-    drawn.current = scene;
-    window.previewMap = map;
+    // Copying features for MapLibre's worker takes as long as the render that made them.
+    const task = setTimeout(() => {
+      drawScene(map, scene, drawn.current);
+      drawn.current = scene;
+      window.previewMap = map;
+    });
+    return () => clearTimeout(task);
   }, [map, scene]);
 
   useEffect(() => {

@@ -90,6 +90,19 @@ test("the sheet rests with the price in sight, and a finger drags it up, back an
   await panelOf(page).waitFor({ state: "detached" });
 });
 
+test("the sheet moves without being laid out again", async () => {
+  const page = await openPanel(town.shopBuilding);
+  await dealRows(page).first().waitFor();
+  const heightOfSheet = () =>
+    panelOf(page).evaluate(
+      (panel) => panel.closest("[style*=translateY]").offsetHeight,
+    );
+  const resting = await heightOfSheet();
+  await button(page, "Expand the panel").click();
+  await button(page, "Lower the panel").click({ trial: true });
+  expect(await heightOfSheet()).toBe(resting);
+});
+
 test("a complex's whole list pages as it scrolls, and exports every deal", async () => {
   const deals = await getAll(`/deals?pnu=${town.complex.pnu}`);
   expect(deals.length).toBeGreaterThan(200);

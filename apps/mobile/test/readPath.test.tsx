@@ -172,3 +172,19 @@ test("a page that fails keeps the earlier ones, and can be tried again", async (
     more: "none",
   });
 });
+
+test("a list that asks for more twice gets the next page once", async () => {
+  backend.reply("deals", ({ cursor = "1" }) => ({
+    items: [cursor],
+    total: 9,
+    nextCursor: String(Number(cursor) + 1),
+  }));
+  const list = await mount(() => usePagedRead("deals", byPnu));
+  const { loadMore } = list.current;
+  backend.delay(50);
+  loadMore();
+  loadMore();
+  await pass(200);
+  expect(list.current.items).toEqual(["1", "2"]);
+  expect(backend.callsTo("deals")).toHaveLength(2);
+});

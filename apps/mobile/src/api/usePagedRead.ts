@@ -81,7 +81,9 @@ export function usePagedRead<Name extends PagedRoute>(
     items,
     more: more(),
     loadMore() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      if (!query.hasNextPage || query.isFetching) return;
+      // Not in the task of the scroll that asked, which has rows to draw.
+      setTimeout(() => void query.fetchNextPage({ cancelRefetch: false }));
     },
   };
 }

@@ -1,18 +1,20 @@
 import { startTransition, useEffect, useState, type ReactNode } from "react";
 
 interface Props {
-  /** How long the rest is left to itself. */
-  delayMs?: number;
+  /** How much longer the rest needs, once it has been drawn. */
+  delayMs?: () => number;
   children: ReactNode;
 }
 
 /** For what starts out of sight. It is mounted after the rest has been drawn, in slices that let touches through. */
-export function Deferred({ delayMs = 0, children }: Props) {
+export function Deferred({ delayMs, children }: Props) {
   const [isDue, setDue] = useState(false);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const mount = () => startTransition(() => setDue(true));
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setDue(true)), delayMs);
+      if (delayMs) timer = setTimeout(mount, delayMs());
+      else mount();
     });
     return () => {
       cancelAnimationFrame(frame);

@@ -96,3 +96,12 @@ test("dense cells that arrive together are drawn over several tasks", async () =
   await view(1, 2, 3);
   expect([...sizes]).toEqual([0, 1, 2, 3]);
 });
+
+test("a batch takes no cell that would overfill it, unless that cell is its first", async () => {
+  const sizes = [500, 500, 200, 2000];
+  const { loader, view, drawn } = setUp(async (x) => range(sizes[x]));
+  const batches = new Set();
+  loader.store.subscribe(() => batches.add(drawn().join()));
+  await view(0, 1, 2, 3);
+  expect([...batches]).toEqual(["", "0,2", "0,2,1", "0,2,1,3"]);
+});

@@ -62,11 +62,12 @@ export function createCellLoader<Item>() {
     const keys = [...wanted.keys()];
     const ready = keys.flatMap((key) => results.get(key) ?? []);
     const loaded = before.filter((cell) => ready.includes(cell));
-    let room = BATCH_FEATURES;
-    for (const cell of ready) {
-      if (room <= 0 || before.includes(cell)) continue;
+    let batched = 0;
+    for (const cell of ready.filter((each) => !before.includes(each))) {
+      const { length } = cell.data.features;
+      if (batched > 0 && batched + length > BATCH_FEATURES) continue;
       loaded.push(cell);
-      room -= cell.data.features.length;
+      batched += length;
     }
     const hasMore = loaded.length < ready.length;
     batchTimer = hasMore ? setTimeout(publish) : undefined;

@@ -40,6 +40,7 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
   const isExpanded = useIsExpanded(index);
   const [isMeasured, setMeasured] = useState(false);
   const movedFor = useRef<string>(null);
+  const risenAt = useRef(0);
   const isOpen = pnu !== null;
 
   const snapPoints = useMemo(
@@ -51,6 +52,7 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
       expand: () => sheet.current?.expand(),
       rest: () => sheet.current?.collapse(),
       close: () => sheet.current?.close({ duration: MOTION_MS.sheetLeave }),
+      msUntilRisen: () => Math.max(0, risenAt.current - performance.now()),
     }),
     [],
   );
@@ -58,6 +60,7 @@ export function PanelSheet({ pnu, onClose, children }: Props) {
     // The sheet ignores what it is told before it has been measured.
     if (!isMeasured || pnu === movedFor.current) return;
     movedFor.current = pnu;
+    risenAt.current = performance.now() + MOTION_MS.sheetRise;
     if (pnu) moves.rest();
     else sheet.current?.close({ duration: 0 });
   }, [isMeasured, moves, pnu]);

@@ -7,6 +7,7 @@ interface Sheet {
   expand: () => void;
   /** Lowers the sheet, so that the map shows. */
   rest: () => void;
+  msUntilRisen: () => number;
 }
 
 export const SheetContext = createContext<Sheet | null>(null);
