@@ -2,7 +2,7 @@ import { Injectable } from "@nestjs/common";
 import type { Period, PropertyType } from "@piljido/domain";
 import { boxAroundSql, metersBetweenSql } from "../../common/index.js";
 import type { Reader } from "../../infra/database/reader.js";
-import { DEAL_JSON, type DealRow } from "../deals/deal-row.js";
+import { DEAL_JSON, listedDealSql, type DealRow } from "../deals/deal-row.js";
 import { MAX_SALES, MAX_SALES_PER_NEIGHBOUR, RULE } from "./rule.js";
 import type { LotFacts, Subject } from "./subject.js";
 
@@ -53,7 +53,7 @@ const salesWithin = (radiusM: number) => `
         AND sold.year >= (SELECT date_part('year', $2::date))
       ORDER BY meters OFFSET 0) near,
     LATERAL (
-      SELECT d.id, d.contract_date, priced.area_m2
+      SELECT d.pnu, d.id, d.contract_date, priced.area_m2
       FROM deal d, priced_areas(d) priced
       WHERE d.pnu = near.pnu AND d.contract_date BETWEEN $2 AND $3
         AND d.property_type = $4 AND d.deal_type = 'sale' AND NOT d.is_canceled AND NOT d.is_bulk
@@ -66,7 +66,7 @@ const salesWithin = (radiusM: number) => `
       LIMIT CASE WHEN near.pnu = $1 THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
     WHERE near.meters <= ${radiusM}
     ORDER BY near.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
-  JOIN deal d USING (id) JOIN parcel lot ON lot.pnu = d.pnu
+  CROSS JOIN ${listedDealSql("chosen")} d JOIN parcel lot ON lot.pnu = d.pnu
   ORDER BY chosen.meters, d.contract_date DESC, d.id`;
 
 @Injectable()

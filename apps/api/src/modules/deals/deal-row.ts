@@ -36,15 +36,32 @@ export function toDealDto({ pricedAreas, ...deal }: DealRow): DealDto {
   };
 }
 
+/** The column that leads an index of deals in their order. */
+type ListedBy = "pnu" | "dong_code";
+
+/**
+ * A FROM item for the deal that a row of a list names. Ids are hashes, so the primary key has each on a page of its own.
+ * Asked for as a range, it is found in the list's index, beside the others.
+ */
+export function listedDealSql(row: string, by: ListedBy = "pnu"): string {
+  return `LATERAL (
+    SELECT * FROM deal WHERE ${by} = ${row}.${by} AND (contract_date, id) <= (${row}.contract_date, ${row}.id)
+    ORDER BY contract_date DESC, id DESC LIMIT 1)`;
+}
+
 /**
  * An SQL expression for the newest `DealRow`s of `source`, a FROM and WHERE over `deal d`.
- * Only ids are sorted, so that no JSON is written for rows beyond the limit.
+ * Only keys are sorted, so that the table is not read for rows beyond the limit.
  */
-export function newestDealsSql(source: string, limit: string | number): string {
+export function newestDealsSql(
+  source: string,
+  limit: string | number,
+  by: ListedBy = "pnu",
+): string {
   return `(
     SELECT coalesce(json_agg(${DEAL_JSON} ORDER BY d.contract_date DESC, d.id DESC), '[]')
-    FROM deal d
-    WHERE d.id = ANY (ARRAY(SELECT d.id ${source} ORDER BY d.contract_date DESC, d.id DESC LIMIT ${limit})))`;
+    FROM (SELECT d.${by}, d.contract_date, d.id ${source} ORDER BY d.contract_date DESC, d.id DESC LIMIT ${limit}) newest,
+      ${listedDealSql("newest", by)} d)`;
 }
 
 export function toDealPage(

@@ -56,7 +56,7 @@ export class DealsRepository {
     const source = sourceOf(query, sql);
     return this.database.one(
       `SELECT (SELECT count(*) ${source}) AS total,
-         ${newestDealsSql(`${source} AND ${follows}`, sql.add(limit))} AS rows`,
+         ${newestDealsSql(`${source} AND ${follows}`, sql.add(limit), query.dong ? "dong_code" : "pnu")} AS rows`,
       sql.values,
     );
   }

@@ -23,11 +23,15 @@ function labelled<Row extends { pnu: string; placeName: string | null }>({
 const entitled = (won: string) =>
   `round(${won} * (SELECT coalesce((facts ->> 'proportionalRatePct')::float8, ${ASSUMED_RATE_PCT}) FROM zone WHERE id = $1) / 100)::bigint`;
 
+/** Found by their lots, a zone's sales lie on a few neighbouring pages of one index. */
 const PREMIUMS = `
   SELECT d.id AS "dealId", d.pnu, d.property_type AS "propertyType", d.contract_date AS "contractDate", d.price_won AS "priceWon",
     ${entitled("appraisal_won")} AS "estimatedWon", d.price_won - ${entitled("appraisal_won")} AS "premiumWon"
-  FROM zone_sale_appraisal JOIN deal d ON d.id = deal_id
-  WHERE zone_id = $1 AND d.contract_date > (SELECT window_end - interval '1 year' FROM zone_market WHERE zone_id = $1)`;
+  FROM (
+    SELECT id, pnu, property_type, contract_date, price_won FROM deal
+    WHERE pnu = ANY (ARRAY(SELECT pnu FROM zone_estimate WHERE zone_id = $1)) AND deal_type = 'sale'
+      AND contract_date > (SELECT (window_end - interval '1 year')::date FROM zone_market WHERE zone_id = $1) OFFSET 0) d
+  JOIN zone_sale_appraisal ON zone_id = $1 AND deal_id = d.id`;
 
 @Injectable()
 export class EntitlementRepository {
