@@ -135,6 +135,26 @@ test.each([
   expect(await search(q)).toEqual([]);
 });
 
+test("a retired lot among the best gives way to one past them", async () => {
+  const pnus = Array.from({ length: 12 }, (_, at) => pnuOf(500 + at));
+  await api.insert("parcel", ...pnus.map((pnu) => parcelRow(pnu)));
+  await api.insert(
+    "search_entry",
+    ...pnus.map((pnu, rank) => entry("building", "은하맨션", pnu, rank)),
+  );
+  await api.query(
+    "INSERT INTO search_gram SELECT kind, rank, unnest(grams), key, target FROM search_entry WHERE title = '은하맨션'",
+  );
+  const found = async () =>
+    (await search("은하맨션"))[0].items.map(({ pnu }) => pnu);
+  expect(await found()).toEqual(pnus.slice(0, 10));
+  await api.query(
+    "UPDATE parcel SET retired_on = '2026-01-01' WHERE pnu = $1",
+    [pnus[0]],
+  );
+  expect(await found()).toEqual(pnus.slice(1, 11));
+});
+
 test("a query past the limit is refused", async () => {
   expect((await api.get(`/search?q=${"a".repeat(101)}`)).body).toMatchObject({
     statusCode: 400,

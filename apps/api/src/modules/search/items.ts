@@ -6,11 +6,15 @@ import {
 } from "@piljido/domain";
 import type { Region } from "./regions.js";
 
-export interface FoundRow {
+/** What the indexes alone tell of a result. */
+export interface Match {
   kind: "lot" | "building" | "road" | "roadAddress" | "station" | "zone";
   key: string;
   rank: number;
   target: string;
+}
+
+export interface FoundRow extends Match {
   title: string;
   lng: number | null;
   lat: number | null;

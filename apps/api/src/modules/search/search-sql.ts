@@ -22,10 +22,10 @@ export const REGIONS = `
   FROM search_region JOIN region USING (code) LEFT JOIN former USING (code) LEFT JOIN dong_summary ON dong_code = code
   ORDER BY code`;
 
-const BY_PNU = `SELECT 'lot', '', 0, current_code(lookup.key) COLLATE "C", '' WHERE lookup.by = 'pnu'`;
+const BY_PNU = `SELECT 'lot', '', 0, current_code(lookup.key) COLLATE "C" WHERE lookup.by = 'pnu'`;
 
 const BY_LOT = `
-  SELECT 'lot', '', -coalesce((SELECT deals FROM dong_summary WHERE dong_code = left(pnu, 10)), 0) AS rank, pnu, ''
+  SELECT 'lot', '', -coalesce((SELECT deals FROM dong_summary WHERE dong_code = left(pnu, 10)), 0) AS rank, pnu
   FROM (
     SELECT pnu FROM parcel WHERE lookup.by = 'lot' AND substr(pnu, 11) = lookup.key AND in_dong(pnu, lookup.prefix)
     ORDER BY pnu LIMIT lookup.among) lot
@@ -36,7 +36,7 @@ const BEST = `ORDER BY rank, key, target LIMIT ${CANDIDATES}`;
 const MATCHES = `kind = lookup.kind AND strpos(key, lookup.needle) > 0`;
 
 const BY_KEY = `
-  SELECT kind::text, key, rank, target, title FROM search_entry
+  SELECT kind::text, key, rank, target FROM search_entry
   WHERE kind = lookup.kind AND key = lookup.key AND ${IN_REGION} ${BEST}`;
 
 const RAREST_GRAM = `
@@ -45,8 +45,7 @@ const RAREST_GRAM = `
   LIMIT 1`;
 
 const BY_PART = `
-  SELECT lookup.kind::text, part.*,
-    (SELECT title FROM search_entry WHERE (kind, key, rank, target) = (lookup.kind, part.key, part.rank, part.target))
+  SELECT lookup.kind::text, part.*
   FROM (
     (SELECT key, rank, target FROM search_gram
      WHERE length(lookup.prefix) < ${SMALL_REGION_DIGITS} AND gram = (${RAREST_GRAM}) AND ${MATCHES} AND ${IN_REGION} ${BEST})
@@ -57,11 +56,19 @@ const BY_PART = `
   WHERE lookup.by = 'name'`;
 
 export const FIND = `
-  SELECT lookup.position AS lookup, found.*, ST_X(place.point) AS lng, ST_Y(place.point) AS lat,
-    place.within, place.place_name AS "placeName", place.is_retired AS "isRetired", place.span
+  SELECT lookup.position AS lookup, found.*
   FROM json_to_recordset($1) AS lookup (
     position integer, by text, kind search_kind, key text COLLATE "C", prefix text COLLATE "C", needle text, grams text[], among integer),
-  LATERAL ((${[BY_PNU, BY_LOT, BY_KEY, BY_PART].join(") UNION ALL (")})) AS found (kind, key, rank, target, title),
+  LATERAL ((${[BY_PNU, BY_LOT, BY_KEY, BY_PART].join(") UNION ALL (")})) AS found (kind, key, rank, target)
+  ORDER BY lookup.position, found.rank, found.target`;
+
+export const DESCRIBE = `
+  SELECT found.*, coalesce((
+      SELECT title FROM search_entry
+      WHERE (kind, key, rank, target) = (nullif(found.kind, 'lot')::search_kind, found.key, found.rank, found.target)), '') AS title,
+    ST_X(place.point) AS lng, ST_Y(place.point) AS lat,
+    place.within, place.place_name AS "placeName", place.is_retired AS "isRetired", place.span
+  FROM json_to_recordset($1) AS found (position integer, kind text, key text COLLATE "C", rank integer, target text COLLATE "C"),
   LATERAL (
     SELECT point, region.name, region.place_name, retired_on IS NOT NULL, NULL::float8
     FROM parcel LEFT JOIN region ON code = left(pnu, 10) WHERE found.kind NOT IN ('station', 'zone') AND pnu = found.target
@@ -70,5 +77,4 @@ export const FIND = `
     UNION ALL
     SELECT point, sido || ' ' || district, NULL, false, greatest(ST_XMax(geom) - ST_XMin(geom), ST_YMax(geom) - ST_YMin(geom))
     FROM zone WHERE found.kind = 'zone' AND id = found.target
-    LIMIT 1) AS place (point, within, place_name, is_retired, span)
-  ORDER BY lookup.position, found.rank, found.target`;
+    LIMIT 1) AS place (point, within, place_name, is_retired, span)`;

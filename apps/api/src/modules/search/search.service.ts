@@ -2,47 +2,20 @@ import { Injectable } from "@nestjs/common";
 import {
   normalizeSearchText,
   parseSearchQuery,
-  searchFit,
   type SearchDto,
 } from "@piljido/domain";
 import { DataVersion } from "../../infra/database/data-version.js";
+import { Database } from "../../infra/database/database.js";
 import { attemptsFor, type Attempt } from "./attempts.js";
-import { DISTANCE, GROUP_SIZE, groupHits, type Hit } from "./hits.js";
-import { foundItem, regionItem, type FoundRow } from "./items.js";
+import { candidatesOf, hitsAmong } from "./candidates.js";
+import { GROUP_SIZE, groupHits, type Hit } from "./hits.js";
+import { regionItem } from "./items.js";
 import { RegionFinder } from "./region-finder.js";
-import type { Region } from "./regions.js";
 import { SearchRepository } from "./search.repository.js";
 
 /** What people add after a building's name: its kind, block, floor and unit. */
 const AFTER_NAME =
   /(?<=.\S)\s*(아파트|오피스텔|빌딩|빌라)?([\s,]*\d+[동층호])*$/;
-
-function liesIn(
-  { name, bbox: [west, south, east, north] }: Region,
-  { lng, lat, within }: FoundRow,
-): boolean {
-  const isInBox =
-    lng !== null &&
-    lat !== null &&
-    lng >= west &&
-    lng <= east &&
-    lat >= south &&
-    lat <= north;
-  return isInBox || (within?.startsWith(name) ?? false);
-}
-
-function hitsOf(row: FoundRow, { lookup, distance, regions }: Attempt): Hit[] {
-  const fit = lookup.by === "name" ? searchFit(lookup, row.key) : "whole";
-  if (!fit || regions?.every((region) => !liesIn(region, row))) return [];
-  return [
-    {
-      item: foundItem(row),
-      distance:
-        distance + DISTANCE[fit] + (row.isRetired ? DISTANCE.reworded : 0),
-      rank: row.rank,
-    },
-  ];
-}
 
 @Injectable()
 export class SearchService {
@@ -50,6 +23,7 @@ export class SearchService {
     { version: string; finder: Promise<RegionFinder> } | undefined;
 
   constructor(
+    private readonly database: Database,
     private readonly repository: SearchRepository,
     private readonly versions: DataVersion,
   ) {}
@@ -67,10 +41,7 @@ export class SearchService {
     const readings = parseSearchQuery(query);
     if (readings.letters === "") return { groups: [] };
     const finder = await this.regionFinder();
-    const attempts = attemptsFor(readings, finder);
-    const rows = await this.repository.find(
-      attempts.map(({ lookup }) => lookup),
-    );
+    const hits = await this.hitsFor(attemptsFor(readings, finder));
     return groupHits([
       // They are in order already, and come before roads.
       ...finder
@@ -81,11 +52,24 @@ export class SearchService {
           distance,
           rank: Number.MIN_SAFE_INTEGER,
         })),
-      ...rows.flatMap((row) => {
-        const attempt = attempts[row.lookup];
-        return attempt ? hitsOf(row, attempt) : [];
-      }),
+      ...hits,
     ]);
+  }
+
+  private hitsFor(attempts: Attempt[]): Promise<Hit[]> {
+    return this.database.snapshot(async (reader) => {
+      const matches = await this.repository.find(
+        reader,
+        attempts.map(({ lookup }) => lookup),
+      );
+      const candidates = matches.flatMap((match) => {
+        const attempt = attempts[match.lookup];
+        return attempt ? candidatesOf(match, attempt) : [];
+      });
+      return hitsAmong(candidates, (chosen) =>
+        this.repository.describe(reader, chosen),
+      );
+    });
   }
 
   private async regionFinder(): Promise<RegionFinder> {
