@@ -5,34 +5,43 @@ import { analyseRoughly, byIndex, tempTable } from "../sql/temp-table.js";
 
 const DONGS_PER_BATCH = 100;
 
-/** A bulk sale is counted by the day, so a dong's day is the least that can be redone. A waiting deal may double any of its day. */
+/**
+ * Makes `changed_day(dong_code, contract_date, ids)`, since a bulk sale is counted by the day. `ids` are the day's
+ * changed deals, or null where any may differ. A waiting deal may double any of its day.
+ */
 async function listChangedDays(context: LoadContext): Promise<string[]> {
   const { db } = context;
   await analyseRoughly(db, "changed_deal");
   await tempTable(
     db,
     "changed_day",
-    `WITH changed AS (SELECT DISTINCT dong_code, contract_date FROM changed_deal JOIN deal_source USING (id))
-     SELECT dong_code, array_agg(contract_date ORDER BY contract_date) AS days FROM (
+    `WITH changed AS (SELECT dong_code, contract_date, CASE WHEN NOT $3 THEN id END AS id FROM changed_deal JOIN deal_source USING (id))
+     SELECT dong_code, contract_date, CASE WHEN every(id IS NOT NULL) THEN array_agg(id) END AS ids FROM (
        TABLE changed
        UNION
-       SELECT dong_code, contract_date FROM deal_source WHERE dong_code = '' AND contract_date IN (SELECT contract_date FROM changed)
+       SELECT dong_code, contract_date, NULL FROM deal_source WHERE dong_code = '' AND contract_date IN (SELECT contract_date FROM changed)
        UNION
-       SELECT dong_code, contract_date FROM deal
+       SELECT dong_code, contract_date, NULL FROM deal
        WHERE dong_code = ANY($1) AND pnu IS NOT NULL AND NOT on_map AND EXISTS (SELECT FROM parcel WHERE pnu = deal.pnu)
        UNION
-       SELECT dong_code, contract_date FROM deal WHERE dong_code = ANY($2) AND pnu IS NOT NULL AND property_type >= 'apartment'
-     ) day GROUP BY dong_code`,
-    [context.changedDongs("parcels"), context.changedDongs("units")],
+       SELECT dong_code, contract_date, NULL FROM deal WHERE dong_code = ANY($2) AND pnu IS NOT NULL AND property_type >= 'apartment'
+     ) day GROUP BY 1, 2 ORDER BY 1, 2`,
+    [
+      context.changedDongs("parcels"),
+      context.changedDongs("units"),
+      context.changedDongs("regions").length > 0,
+    ],
   );
+  await db.query("CREATE INDEX ON changed_day (dong_code)");
   const { rows } = await db.query<{ dong_code: string }>(
-    "SELECT dong_code FROM changed_day ORDER BY 1",
+    "SELECT DISTINCT dong_code FROM changed_day ORDER BY 1",
   );
   return rows.map((row) => row.dong_code);
 }
 
 /** What later steps need to know of a deal that came or went. A revised one does both. */
 const NOTED = [
+  "id",
   "pnu",
   "lot",
   "dong_code",
@@ -42,6 +51,7 @@ const NOTED = [
   "is_canceled",
   "placement",
   "on_map",
+  "building_name",
 ];
 
 /** Ends a statement whose `touched` rows are a sign and the NOTED columns. */
@@ -63,8 +73,7 @@ function removeWithdrawn(context: LoadContext): Promise<void> {
 function publishDays(context: LoadContext, dongs: string[]): Promise<void> {
   const columnsOf = (table: string) =>
     PUBLISHED_COLUMNS.map((name) => `${table}.${name}`).join();
-  const days =
-    "SELECT dong_code, unnest(days) AS contract_date FROM changed_day WHERE dong_code = ANY($1)";
+  const days = "SELECT * FROM changed_day WHERE dong_code = ANY($1)";
   return context.markChangedBy(
     "deals",
     `WITH differing AS (
@@ -86,8 +95,8 @@ function publishDays(context: LoadContext, dongs: string[]): Promise<void> {
 }
 
 /**
- * Leaves `deal_change`: the deals that came (sign 1) or went (-1); and `changed_deal_parcel(pnu, since)`:
- * their lots, each with the earliest contract among them.
+ * Leaves `deal_change`: the deals that came (sign 1) or went (-1); and `changed_deal_parcel(pnu, since, deal_types)`:
+ * their lots, each with the earliest contract and the deal types among them.
  */
 export const deriveDeals: Step = {
   title: "Publishing deals",
@@ -107,7 +116,8 @@ export const deriveDeals: Step = {
     await tempTable(
       context.db,
       "changed_deal_parcel",
-      "SELECT pnu, min(contract_date) AS since FROM deal_change WHERE pnu IS NOT NULL GROUP BY pnu",
+      `SELECT pnu, min(contract_date) AS since, array_agg(DISTINCT deal_type) AS deal_types
+       FROM deal_change WHERE pnu IS NOT NULL GROUP BY pnu`,
     );
   },
 };

@@ -17,7 +17,7 @@ export async function listDoubledDeals(db: Queryable): Promise<void> {
          SELECT *, row_number() OVER (PARTITION BY stem, place_key ORDER BY ${PREFERRED}) AS position
          FROM (
            SELECT DISTINCT split_part(id, '-', 1) AS stem FROM deal_source
-           WHERE dong_code = '' AND contract_date IN (SELECT unnest(days) FROM changed_day WHERE dong_code = '')) waiting,
+           WHERE dong_code = '' AND contract_date IN (SELECT contract_date FROM changed_day WHERE dong_code = '')) waiting,
          LATERAL (
            SELECT id, place_key, dong_code, is_canceled FROM deal_source
            WHERE id > stem AND id < stem || '.' AND withdrawn_on IS NULL OFFSET 0) twin) listed) ranked

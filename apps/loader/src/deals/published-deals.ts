@@ -19,6 +19,12 @@ const UNITS_OF_FLOOR = `
 
 const IS_LIVE_SALE = "deal_type = 'sale' AND NOT is_canceled";
 
+const isAmongSales = (least: string) =>
+  `located.pnu IS NOT NULL AND ${IS_LIVE_SALE} AND sales_on_lot >= ${least}`;
+
+/** An unchanged deal can only have joined a bulk sale or left one, which each changed deal of its day may have been part of. */
+const MAY_DIFFER = `is_changed IS NOT FALSE OR ${isAmongSales(`${BULK_SALE_SIZE} - changed_in_day`)}`;
+
 const DERIVED = {
   pnu: "located.pnu",
   on_map: "(SELECT true FROM parcel WHERE pnu = located.pnu) IS NOT NULL",
@@ -31,8 +37,7 @@ const DERIVED = {
     WHEN lot_form = 'unreadable' THEN 'unreadableLot'
     ELSE coalesce(unplaced_reason, 'tooFewFacts') END`,
   is_direct: "is_direct IS TRUE",
-  is_bulk: `located.pnu IS NOT NULL AND ${IS_LIVE_SALE}
-    AND count(*) FILTER (WHERE ${IS_LIVE_SALE}) OVER (PARTITION BY located.pnu, contract_date) >= ${BULK_SALE_SIZE}`,
+  is_bulk: isAmongSales(`${BULK_SALE_SIZE}`),
   unit_id: "fitting.unit_id",
   land_share_m2: "coalesce(located.land_share_m2, fitting.land_share_m2)",
   lease: `CASE WHEN deal_type <> 'sale' THEN jsonb_build_object(
@@ -43,22 +48,26 @@ const DERIVED = {
 /** Every column of `deal` but its id. */
 export const PUBLISHED_COLUMNS = [...COPIED, ...Object.keys(DERIVED)];
 
-/** What `deal` should hold for some days, given as a query for dong_code and contract_date. */
+const locatedDeals = (days: string) => `
+  SELECT *, count(*) FILTER (WHERE ${IS_LIVE_SALE}) OVER (PARTITION BY pnu, contract_date) AS sales_on_lot FROM (
+    SELECT source.*, placed.evidence, placed.unplaced_reason,
+      coalesce(moved_lot.new_code, nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu,
+      source.id = ANY(day.ids) AS is_changed, cardinality(day.ids) AS changed_in_day
+    FROM (${days}) day (code, date, ids)
+    CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) source
+    LEFT JOIN LATERAL (SELECT new_code FROM lot_successor WHERE old_code = dong_code || lot_key OFFSET 0) moved_lot ON true
+    LEFT JOIN LATERAL (
+      SELECT * FROM deal_placement WHERE lot_form <> 'full' AND deal_id = source.id OFFSET 0) placed ON true
+    WHERE withdrawn_on IS NULL AND (dong_code <> '' OR (SELECT id FROM doubled_deal WHERE id = source.id) IS NULL)
+      AND (contract_date >= '${FIRST_METROPOLITAN_DAY}'
+      OR place_key !~ '^(${METROPOLITAN_SIDO_CODES.join("|")}|서울|인천|경기)')) shown`;
+
+/** What `deal` should hold, of the rows that may differ on some days. `days` is a query for rows of `changed_day`. */
 export function publishedDeals(days: string): string {
   return `SELECT id, ${COPIED.join()}, ${Object.entries(DERIVED)
     .map(([name, value]) => `${value} AS ${name}`)
     .join()}
-    FROM (
-      SELECT source.*, placed.evidence, placed.unplaced_reason,
-        coalesce(moved_lot.new_code, nullif(dong_code, '') || lot_key, placed.pnu)::code AS pnu
-      FROM (${days}) day (code, date)
-      CROSS JOIN LATERAL (SELECT * FROM deal_source WHERE dong_code = day.code AND contract_date = day.date OFFSET 0) source
-      LEFT JOIN LATERAL (SELECT new_code FROM lot_successor WHERE old_code = dong_code || lot_key OFFSET 0) moved_lot ON true
-      LEFT JOIN LATERAL (
-        SELECT * FROM deal_placement WHERE lot_form <> 'full' AND deal_id = source.id OFFSET 0) placed ON true
-      WHERE withdrawn_on IS NULL AND (dong_code <> '' OR (SELECT id FROM doubled_deal WHERE id = source.id) IS NULL)
-        AND (contract_date >= '${FIRST_METROPOLITAN_DAY}'
-        OR place_key !~ '^(${METROPOLITAN_SIDO_CODES.join("|")}|서울|인천|경기)')) located
+    FROM (SELECT * FROM (${locatedDeals(days)}) located WHERE ${MAY_DIFFER} ORDER BY pnu, contract_date) located
     LEFT JOIN LATERAL (
       SELECT * FROM (
         SELECT CASE WHEN sum(unit.units) = 1 THEN min(unit.id) END AS unit_id,

@@ -1,4 +1,5 @@
 import type { Queryable } from "@piljido/database";
+import type { DealType } from "@piljido/domain";
 import { inFetches } from "../sql/cursor.js";
 import { byIndex } from "../sql/temp-table.js";
 import type { Step } from "../pipeline/step.js";
@@ -22,11 +23,13 @@ const PRICE = `concat(CASE WHEN is_canceled OR is_share THEN 0 ELSE 1 END,
 
 interface StaleLot {
   pnu: string;
-  /** Its summaries of earlier years still hold. */
+  /** Its summaries of earlier years still hold, as do those of other deal types. */
   first_year: number;
+  deal_types: DealType[];
 }
 
-const STALE_LOTS = "unnest($1::text[], $2::integer[]) AS lot (pnu, first_year)";
+const STALE_LOTS =
+  "json_to_recordset($2) AS lot (pnu text, first_year integer, deal_types deal_type[])";
 
 const SUMMARIES = `
   SELECT lot.pnu, deal_type, property_type, year, lng, lat, ST_Point(lng, lat, 4326), zone_id,
@@ -38,7 +41,7 @@ const SUMMARIES = `
       max(2 * (contract_date - '1900-01-01') + (NOT is_canceled)::integer) OVER same_row AS newest_rank,
       max(confirmed_on) OVER same_row AS newest_confirmed_on
     FROM (SELECT *, date_part('year', contract_date)::smallint AS year FROM deal
-      WHERE pnu = lot.pnu AND contract_date >= make_date(first_year, 1, 1)) deal
+      WHERE pnu = lot.pnu AND contract_date >= make_date(first_year, 1, 1) AND deal_type = ANY(deal_types)) deal
     WINDOW same_row AS (PARTITION BY deal_type, property_type, year)
     ORDER BY deal_type, property_type, year, is_canceled OR is_share, contract_date DESC, is_canceled, id DESC) latest`;
 
@@ -67,9 +70,10 @@ async function redoParcels(db: Queryable, lots: StaleLot[]): Promise<void> {
         "price",
       ],
       wanted: SUMMARIES,
-      scope: `known.pnu = ANY($1) AND EXISTS (SELECT FROM ${STALE_LOTS} WHERE lot.pnu = known.pnu AND known.year >= first_year)`,
+      scope: `known.pnu = ANY($1) AND EXISTS (
+        SELECT FROM ${STALE_LOTS} WHERE lot.pnu = known.pnu AND known.year >= first_year AND known.deal_type = ANY(deal_types))`,
     },
-    [pnus, lots.map(({ first_year }) => first_year)],
+    [pnus, JSON.stringify(lots)],
   );
   await syncRows(
     db,
@@ -91,10 +95,10 @@ export const deriveMarkers: Step = {
     // PostGIS sorts points along a Hilbert curve, so neighbours are written to the same pages.
     const stale = inFetches<StaleLot>(
       db,
-      `SELECT pnu, min(first_year) AS first_year FROM (
-         SELECT pnu, date_part('year', since)::integer AS first_year FROM changed_deal_parcel
+      `SELECT pnu, min(first_year) AS first_year, json_agg(deal_type) AS deal_types FROM (
+         SELECT pnu, date_part('year', since)::integer AS first_year, unnest(deal_types) AS deal_type FROM changed_deal_parcel
          UNION ALL
-         SELECT pnu, 1 FROM unnest($1::text[]) AS dong (code), LATERAL (
+         SELECT pnu, 1, unnest(enum_range(NULL::deal_type)) FROM unnest($1::text[]) AS dong (code), LATERAL (
            SELECT * FROM marker WHERE dong.code <> '' AND in_dong(pnu, dong.code) AND NOT is_sales_only OFFSET 0) marked,
            ${siteOf("marked.pnu")} site
          WHERE (marked.lng, marked.lat, marked.zone_id) IS DISTINCT FROM (site.lng, site.lat, site.zone_id)

@@ -2,7 +2,7 @@ import { inBatches, type LoadContext, type Subject } from "../pipeline/step.js";
 import { STATIONS } from "../places/stages.js";
 import { byIndex } from "../sql/temp-table.js";
 import { haveZonesChanged } from "../zones/figures/changes.js";
-import { indexBuildings } from "./index-buildings.js";
+import { indexBuildings, lotsRenamedByDeals } from "./index-buildings.js";
 import { indexRegions, indexStations, indexZones } from "./index-places.js";
 import { indexRoads } from "./index-roads.js";
 
@@ -19,18 +19,6 @@ async function dongsToIndex(context: LoadContext): Promise<string[]> {
   return rows.map(({ dong }) => dong);
 }
 
-/** A day's deals touch most dongs but few of their lots. */
-async function lotsWithChangedDeals(
-  { db }: LoadContext,
-  exceptInDongs: string[],
-): Promise<string[]> {
-  const { rows } = await db.query<{ pnu: string }>(
-    "SELECT pnu FROM changed_deal_parcel WHERE left(pnu, 10) <> ALL($1) ORDER BY pnu",
-    [exceptInDongs],
-  );
-  return rows.map(({ pnu }) => pnu);
-}
-
 async function indexChanges(context: LoadContext): Promise<void> {
   const { db } = context;
   const dongs = await dongsToIndex(context);
@@ -39,7 +27,7 @@ async function indexChanges(context: LoadContext): Promise<void> {
     await indexRoads(db, batch);
   }
   for (const batch of inBatches(
-    await lotsWithChangedDeals(context, dongs),
+    await lotsRenamedByDeals(db, dongs),
     LOTS_AT_ONCE,
   ))
     await indexBuildings(db, batch);

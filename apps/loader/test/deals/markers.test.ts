@@ -117,6 +117,21 @@ test("the fifth live sale of a day makes a bulk sale, and a cancellation unmakes
   expect(await bulk()).toBe(0);
 });
 
+test("a bulk sale ends when most of it is withdrawn", async () => {
+  const sales = [1, 2, 3, 4, 5, 6].map((floor) => ({ floor }));
+  const pull = (deals, asOf) =>
+    database.loadFiles({ deals: download(deals) }, { asOf, complete: true });
+  await database.loadFiles({ codes: CODES });
+  await pull(sales, "2025-07-01");
+  expect(await database.query("SELECT FROM deal WHERE is_bulk")).toHaveLength(
+    6,
+  );
+  await pull(sales.slice(5), "2025-07-02");
+  expect(await database.query("SELECT is_bulk FROM deal")).toEqual([
+    { is_bulk: false },
+  ]);
+});
+
 test("deals before 2006 are hidden in the metropolitan area only", async () => {
   const early = [{ date: "2005-12-31" }];
   await load([
