@@ -43,6 +43,7 @@ test("/meta sums the dongs and credits the sources", async () => {
       center: point(127, 37.5),
     }),
   );
+  await api.query("REFRESH MATERIALIZED VIEW dong_tally");
   await api.query("UPDATE publication SET updated_at = '2026-09-02 06:00+09'");
   expect((await api.get("/meta")).body).toEqual({
     updatedAt: "2026-09-01T21:00:00.000Z",

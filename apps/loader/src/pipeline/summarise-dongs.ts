@@ -1,3 +1,4 @@
+import { refreshView } from "../sql/refresh-view.js";
 import { syncRows } from "../sql/sync-rows.js";
 import type { Step } from "./step.js";
 
@@ -77,5 +78,6 @@ export const summariseDongs: Step = {
       },
       [dongs, afresh],
     );
+    if (dongs.length > 0) await refreshView(context.db, "dong_tally");
   },
 };

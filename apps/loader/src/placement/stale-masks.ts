@@ -1,31 +1,7 @@
 import type { LoadContext } from "../pipeline/step.js";
+import { judgeCoverage } from "./coverage.js";
 import type { WantedMask } from "./read-groups.js";
 import { IS_REPORTED_UNIT, SOLD_UNITS } from "./read-lots.js";
-
-const SAMPLED_DEALS = 300;
-const LEAST_SAMPLED_LOTS = 5;
-
-/** Lots vanish through mergers, so even a whole cadastre lacks some that were once sold. */
-const WHOLLY_LOADED_SHARE = 0.8;
-
-/** Judges each changed dong by its latest fully reported lots, and gives those whose verdict changed. */
-async function judgeCoverage(context: LoadContext): Promise<string[]> {
-  const { rows } = await context.db.query<{ dong_code: string }>(
-    `WITH partly AS (
-       SELECT dong.code FROM unnest($1::text[]) AS dong (code), LATERAL (
-         SELECT DISTINCT lot_key FROM (
-           SELECT lot_key FROM deal_source WHERE dong_code = dong.code AND lot_form = 'full'
-           ORDER BY contract_date DESC FETCH FIRST ${SAMPLED_DEALS} ROWS WITH TIES) latest) sold
-       GROUP BY dong.code
-       HAVING count(*) >= ${LEAST_SAMPLED_LOTS}
-         AND avg((EXISTS (SELECT FROM parcel WHERE pnu = dong.code || lot_key))::integer) < ${WHOLLY_LOADED_SHARE}),
-     added AS (INSERT INTO partly_loaded_dong SELECT code FROM partly WHERE code <> '' EXCEPT SELECT dong_code FROM partly_loaded_dong RETURNING dong_code),
-     removed AS (DELETE FROM partly_loaded_dong WHERE dong_code = ANY($1) AND dong_code NOT IN (SELECT code FROM partly) RETURNING dong_code)
-     SELECT * FROM added UNION SELECT * FROM removed`,
-    [context.changedDongs("regions", "parcels", "deals")],
-  );
-  return rows.map((row) => row.dong_code);
-}
 
 /** With more, reading the whole mask is as quick. */
 const MOST_NEW_DEALS = 10;

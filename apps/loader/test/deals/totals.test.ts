@@ -55,6 +55,62 @@ test("totals that loads keep up equal those of one load of the same deals", asyn
   await fc.assert(property, { seed: 7, numRuns: 4, endOnFailure: true });
 });
 
+test("a dong is partly loaded from the deal that leaves under 80% of its sold lots with a parcel", async () => {
+  const lots = (count) => Array.from({ length: count }, (_, at) => at + 1);
+  const sold = (count) => lots(count).map((lot) => ({ lot }));
+  const verdict = () =>
+    database.query(
+      "SELECT (SELECT spare_deals FROM well_loaded_dong) AS spare, EXISTS (TABLE partly_loaded_dong) AS partly",
+    );
+  const parcels = (count) => ({
+    lots: cadastre(lots(count).map((lot) => pnuOf(lot))),
+  });
+  await pull(sold(20), 1, { codes: CODES, ...parcels(20) });
+  expect(await verdict()).toEqual([{ spare: 4, partly: false }]);
+  await pull(sold(24), 2);
+  expect(await verdict()).toEqual([{ spare: 0, partly: false }]);
+  await pull(sold(25), 3);
+  expect(await verdict()).toEqual([{ spare: null, partly: false }]);
+  await pull(sold(26), 4);
+  expect(await verdict()).toEqual([{ spare: null, partly: true }]);
+  await pull(sold(26), 5, parcels(26));
+  expect(await verdict()).toEqual([{ spare: 5, partly: false }]);
+});
+
+test("a lot's names and their weight follow its deals", async () => {
+  const named = (...names) =>
+    names.map((name, at) => ({ lot: 1, name, price: at + 1 }));
+  const entries = () =>
+    database.query(
+      "SELECT title, rank FROM search_entry WHERE kind = 'building' ORDER BY 1",
+    );
+  const [a, b] = ["가람", "나루"];
+  const seen = [];
+  for (const [day, names] of [
+    [a, a],
+    [a, a, a],
+    [a, a, a, a],
+    [a, a, a, a, b],
+    [a, a, a],
+    [a, a],
+  ].entries()) {
+    await pull(named(...names), day + 1, day === 0 ? PLACES : {});
+    seen.push(await entries());
+  }
+  const [light, heavy] = [
+    { title: a, rank: -638 },
+    { title: a, rank: -1278 },
+  ];
+  expect(seen).toEqual([
+    [light],
+    [heavy],
+    [heavy],
+    [heavy, { ...heavy, title: b }],
+    [heavy],
+    [light],
+  ]);
+});
+
 test("a busy lot's stored totals follow its deals, and go once it has few", async () => {
   const deals = Array.from({ length: 3001 }, (_, at) => ({
     lot: 1,
