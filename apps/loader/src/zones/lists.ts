@@ -1,7 +1,11 @@
 import type { Step } from "../pipeline/step.js";
+import { refreshView } from "../sql/refresh-view.js";
 import { syncRows } from "../sql/sync-rows.js";
 import { tempTable } from "../sql/temp-table.js";
-import { haveZonesChanged } from "./figures/changes.js";
+import {
+  haveDealsOrZonesChanged,
+  haveZonesChanged,
+} from "./figures/changes.js";
 
 const ZONE_DEALS = {
   table: "zone_deal",
@@ -19,7 +23,7 @@ const zoneDealsOf = (deals: string) => `
   SELECT zone_id, contract_date, deal.id, pnu, confirmed_on, property_type, deal_type, method IS NOT DISTINCT FROM 'reconstruction'
   FROM ${deals} JOIN zone ON zone.id = zone_id`;
 
-/** Redoes a changed zone whole, and elsewhere the days of a lot on which a deal changed. */
+/** Redoes a changed zone whole, and elsewhere the changed deals. Leaves `zone_deal_change`: the rows of `deal_change` in those other zones. */
 export const deriveZoneDeals: Step = {
   title: "Listing the deals of zones",
   async run(context) {
@@ -32,17 +36,17 @@ export const deriveZoneDeals: Step = {
       });
     await tempTable(
       db,
-      "changed_zone_day",
-      `SELECT DISTINCT zone_id, contract_date, pnu FROM deal_change JOIN parcel_zone USING (pnu)
+      "zone_deal_change",
+      `SELECT zone_id, deal_change.* FROM deal_change JOIN parcel_zone USING (pnu)
        WHERE zone_id NOT IN (TABLE changed_zone)`,
     );
     await syncRows(db, {
       ...ZONE_DEALS,
       wanted: zoneDealsOf(
-        "changed_zone_day JOIN deal USING (pnu, contract_date)",
+        "(SELECT zone_id, id FROM zone_deal_change WHERE sign > 0) come JOIN deal USING (id)",
       ),
       scope:
-        "(known.zone_id, known.contract_date, known.pnu) IN (TABLE changed_zone_day)",
+        "(known.zone_id, known.contract_date, known.id) IN (SELECT zone_id, contract_date, id FROM zone_deal_change WHERE sign < 0)",
     });
   },
 };
@@ -50,13 +54,10 @@ export const deriveZoneDeals: Step = {
 export const deriveTallies: Step = {
   title: "Counting zones and their new deals",
   async run(context) {
-    if (
-      context.changedDongs("deals").length === 0 &&
-      !(await haveZonesChanged(context))
-    )
-      return;
-    // Without CONCURRENTLY, readers would wait until the load commits.
-    for (const tally of ["zone_tally", "new_deal_tally", "zone_choice"])
-      await context.db.query(`REFRESH MATERIALIZED VIEW CONCURRENTLY ${tally}`);
+    if (!(await haveDealsOrZonesChanged(context))) return;
+    await refreshView(context.db, "zone_tally");
+    await refreshView(context.db, "new_deal_tally");
+    if (await haveZonesChanged(context))
+      await refreshView(context.db, "zone_choice");
   },
 };

@@ -27,10 +27,12 @@ const TOWN = {
   ...outlines(
     { rings: block(1, 4), DGM_AR: 392 },
     { DGM_NM: "나루2", rings: block(4, 5), DGM_AR: 196 },
+    { DGM_NM: "나루3", rings: block(8, 9), DGM_AR: 196 },
   ),
   "progress_202503.csv": progress(
     {},
     { ZONE_NM: "나루2", JIBUN_ADDR: "가람동5" },
+    { ZONE_NM: "나루3", JIBUN_ADDR: "가람동8" },
   ),
   "buildings.csv": useTable(
     "2025-01-01",
@@ -105,7 +107,7 @@ function downloads(deals) {
 }
 
 const TABLES =
-  "deal theme_case theme_case_year zone_market zone_history dong_summary marker_summary marker search_entry".split(
+  "deal theme_case theme_case_year zone_deal zone_market zone_history dong_summary dong_tally marker_summary marker search_entry".split(
     " ",
   );
 const contents = (database) =>
@@ -139,7 +141,15 @@ test("loads day by day leave what one load of the same deals does", async () => 
     filedOn: at + 1,
     withdrawnOn: at === 4 ? 6 : 9,
   }));
-  const deals = [...drawn, ...newest].map((deal, at) => ({
+  // These give the third zone its prices, in a year that moves on without it.
+  const steady = upTo(5).map(() => ({
+    kind: "villa",
+    main: 8,
+    month: 202501,
+    filedOn: 1,
+    withdrawnOn: 9,
+  }));
+  const deals = [...drawn, ...newest, ...steady].map((deal, at) => ({
     ...deal,
     manwon: 50_000 + at,
   }));
@@ -162,6 +172,12 @@ test("loads day by day leave what one load of the same deals does", async () => 
     expect(await contents(keptUp)).toEqual(await contents(fresh));
   }
   const rows = (await contents(fresh)).map(({ row }) => row).join();
-  for (const exercised of [...TABLES, "otherSale", "ambiguous", "noMatch"])
+  for (const exercised of [
+    ...TABLES,
+    "period",
+    "otherSale",
+    "ambiguous",
+    "noMatch",
+  ])
     expect(rows).toContain(exercised);
 });

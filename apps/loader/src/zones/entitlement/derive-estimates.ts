@@ -62,10 +62,7 @@ async function writeEstimates(
   await syncTable(db, "zone_estimate", ["zone_id", "pnu"], estimates.flat());
 }
 
-const CHANGED_LOTS = "changed_deal_parcel JOIN parcel_zone USING (pnu)";
-/** An appraised sale that is on a changed lot, or no longer on any. */
-const MAY_HAVE_CHANGED = `known.zone_id = ANY (ARRAY(SELECT DISTINCT zone_id FROM ${CHANGED_LOTS}))
-  AND ((SELECT pnu FROM deal WHERE id = known.deal_id) IN (SELECT pnu FROM ${CHANGED_LOTS})) IS NOT FALSE`;
+const CHANGED_SALES = "zone_deal_change WHERE deal_type = 'sale'";
 
 async function writeSaleAppraisals(
   db: Queryable,
@@ -75,7 +72,7 @@ async function writeSaleAppraisals(
 ): Promise<void> {
   const isStale = redoesAll
     ? "true"
-    : "pnu IN (SELECT pnu FROM changed_deal_parcel)";
+    : `(zone_id, pnu, id) IN (SELECT zone_id, pnu, id FROM ${CHANGED_SALES})`;
   const sales = await readZoneSales(db, since, isStale);
   const appraisals = models.flatMap(({ type, fitted }) => {
     const appraise = appraiser(fitted);
@@ -94,7 +91,9 @@ async function writeSaleAppraisals(
       values: ["appraisal_won"],
       wanted:
         "SELECT * FROM json_populate_recordset(NULL::zone_sale_appraisal, $1)",
-      scope: redoesAll ? "true" : MAY_HAVE_CHANGED,
+      scope: redoesAll
+        ? "true"
+        : `(known.zone_id, known.deal_id) IN (SELECT zone_id, id FROM ${CHANGED_SALES})`,
     },
     [JSON.stringify(appraisals)],
   );

@@ -4,8 +4,17 @@ import { sum } from "simple-statistics";
 import { byIndex, tempTable } from "../../sql/temp-table.js";
 import type { Step } from "../../pipeline/step.js";
 import { syncTable } from "../../sql/sync-table.js";
-import { haveZonesChanged, newestContractDate } from "./changes.js";
-import { IS_PRICED_SALE, medianPerPyeong, writeHistory } from "./history.js";
+import {
+  haveDealsOrZonesChanged,
+  NEWEST_BY_DONG,
+  newestContractDate,
+} from "./changes.js";
+import {
+  IS_PRICED_SALE,
+  lotsSoldSince,
+  medianPerPyeong,
+  writeHistory,
+} from "./history.js";
 import {
   investmentScaleOf,
   priceFigureOf,
@@ -22,7 +31,7 @@ interface ZoneSales extends PricedZone {
 }
 
 const inEveryDong = (since: string) => `is_mapped AND (
-  SELECT bool_and(((SELECT max(contract_date) FROM deal WHERE dong_code = dong.code) >= ${since}) IS TRUE) FROM unnest(dong_codes) AS dong (code))`;
+  SELECT bool_and(code COLLATE "C" IN (SELECT dong_code FROM dealt_dong WHERE newest_contract_date >= ${since})) FROM unnest(dong_codes) AS code)`;
 
 const HAS_MARKET = `(${inEveryDong("$1")} OR (SELECT min(contract_date) FROM zone_deal WHERE zone_id = zone_analysis.zone_id) IS NOT NULL)`;
 
@@ -30,7 +39,7 @@ const HAS_MARKET = `(${inEveryDong("$1")} OR (SELECT min(contract_date) FROM zon
 const SALES = `
   SELECT z.id, method, rebuilds, stage, ${inEveryDong("$2")} AS "isCounted", figures.*
   FROM zone z JOIN zone_analysis ON zone_id = z.id,
-  LATERAL (SELECT ARRAY(SELECT pnu FROM parcel_zone WHERE zone_id = z.id) AS pnus OFFSET 0) members,
+  ${lotsSoldSince("z.id", "$1")},
   LATERAL (
     WITH sold AS MATERIALIZED (
       SELECT id, pnu, contract_date, property_type, price_won, is_bulk, priced.*
@@ -61,7 +70,7 @@ const hasSaleBetween = (
  */
 const STALE_ZONES = `
   TABLE changed_zone
-  UNION SELECT zone_id FROM deal_change JOIN parcel_zone USING (pnu) WHERE deal_type = 'sale'
+  UNION SELECT zone_id FROM zone_deal_change WHERE deal_type = 'sale'
   UNION SELECT zone_id FROM zone_analysis LEFT JOIN zone_market USING (zone_id)
   WHERE (window_end IS NOT NULL) <> (${HAS_MARKET} IS TRUE) OR (popularity IS NOT NULL) <> ((${inEveryDong("$2")}) IS TRUE)
     OR ${hasSaleBetween("$1", "$3")} OR ${hasSaleBetween("$2", "$4")}`;
@@ -101,20 +110,20 @@ async function writeMarket(db: Queryable, end: IsoDate): Promise<void> {
     "known.zone_id IN (TABLE repriced_zone)",
   );
   await db.query(
-    "UPDATE zone_market SET window_end = $1 WHERE window_end <> $1",
-    [end],
+    `UPDATE zone_market SET window_end = $1, price = jsonb_set(price, '{period}', $2), investment = jsonb_set(investment, '{period}', $2)
+     WHERE window_end <> $1 OR price -> 'period' <> $2 OR investment -> 'period' <> $2`,
+    [end, period],
   );
 }
 
 export const deriveMarket: Step = {
   title: "Working out zone prices",
   async run(context) {
-    if (
-      context.changedDongs("deals").length === 0 &&
-      !(await haveZonesChanged(context))
-    )
-      return;
+    if (!(await haveDealsOrZonesChanged(context))) return;
     const end = (await newestContractDate(context)) ?? context.asOf;
+    await tempTable(context.db, "dealt_dong", NEWEST_BY_DONG, [
+      context.changedDongs("deals"),
+    ]);
     await writeMarket(context.db, end);
     await writeHistory(context.db);
   },
