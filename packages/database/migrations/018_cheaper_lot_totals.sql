@@ -40,7 +40,7 @@ AS $$
       SELECT contract_date, property_type, deal_type, is_canceled,
         CASE WHEN NOT is_canceled THEN price_won / priced_area(d, true) END AS main,
         CASE WHEN NOT is_canceled THEN price_won / priced_area(d, false) END AS other
-      FROM deal d WHERE pnu = $1 ORDER BY contract_date, id OFFSET 0) won_per_m2
+      FROM deal d WHERE pnu = $1 ORDER BY contract_date DESC, id DESC OFFSET 0) won_per_m2
     GROUP BY 1, 2, 3),
   kinds AS (
     SELECT property_type, deal_type, sum(deals) AS deals, sum(canceled) AS canceled,

@@ -41,28 +41,41 @@ const LOT = `
   FROM parcel p
   WHERE p.pnu = (SELECT current_code($1))`;
 
+const SOLD_IN_BOX = `
+  SELECT DISTINCT sold.*
+  FROM unnest(ARRAY(SELECT generate_series(date_part('year', $2::date)::integer, date_part('year', $3::date)::integer))) AS sale_year,
+    unnest(ARRAY(SELECT generate_series(strip_of(ST_YMin(box)), strip_of(ST_YMax(box))))) AS strip,
+    LATERAL (
+      SELECT pnu, lng, lat FROM marker_summary
+      WHERE deal_type = 'sale' AND property_type = $4 AND year = sale_year AND strip_of(lat) = strip
+        AND lng BETWEEN ST_XMin(box) AND ST_XMax(box) AND lat BETWEEN ST_YMin(box) AND ST_YMax(box)
+        AND (zone_id IS NOT NULL) = $7 OFFSET 0) sold`;
+
+/** What the index of a lot's deals can tell, so that the table is read only for sales of the right size. */
+const SIMILAR_SALES = `
+  SELECT pnu, id, contract_date, priced_area(d, true) AS area_m2 FROM deal d
+  WHERE pnu = near.pnu AND contract_date BETWEEN (SELECT $2::date) AND (SELECT $3::date)
+    AND property_type = $4 AND deal_type = 'sale' AND NOT is_canceled AND NOT is_bulk
+    AND abs(priced_area(d, true) - $5) * 100 <= $5 * ${RULE.sizeTolerancePct}
+  ORDER BY contract_date DESC, id DESC OFFSET 0`;
+
 // Most lots had no such sale, so the search starts from the markers' summary. Taken nearest first, it ends once it has enough.
 const salesWithin = (radiusM: number) => `
   SELECT ${DEAL_JSON} AS deal, d.pnu, chosen.area_m2 AS "areaM2", ST_Y(lot.point) AS lat, ST_X(lot.point) AS lng, chosen.meters
   FROM (
     SELECT sale.*, near.meters
     FROM (
-      SELECT DISTINCT sold.pnu, ${metersBetweenSql("subject.point", "sold.point")} AS meters
-      FROM parcel subject JOIN marker_summary sold ON sold.point && ${boxAroundSql("subject.point", radiusM)}
-      WHERE subject.pnu = $1 AND (sold.zone_id IS NOT NULL) = $7 AND sold.property_type = $4 AND sold.deal_type = 'sale'
-        AND sold.year >= (SELECT date_part('year', $2::date))
+      SELECT sold.pnu, ${metersBetweenSql("subject.point", "ST_Point(lng, lat, 4326)")} AS meters
+      FROM (SELECT point, ${boxAroundSql("point", radiusM)} AS box FROM parcel WHERE pnu = $1 OFFSET 0) subject,
+        LATERAL (${SOLD_IN_BOX}) sold
       ORDER BY meters OFFSET 0) near,
     LATERAL (
-      SELECT d.pnu, d.id, d.contract_date, priced.area_m2
-      FROM deal d, priced_areas(d) priced
-      WHERE d.pnu = near.pnu AND d.contract_date BETWEEN $2 AND $3
-        AND d.property_type = $4 AND d.deal_type = 'sale' AND NOT d.is_canceled AND NOT d.is_bulk
-        AND priced.is_main AND abs(priced.area_m2 - $5) * 100 <= $5 * ${RULE.sizeTolerancePct}
-        AND ($6::text IS NULL OR coalesce(d.zoning, (SELECT zoning FROM parcel WHERE pnu = d.pnu)) = $6)
-        AND (near.pnu <> $1 OR priced.basis = 'exclusiveArea')
+      SELECT sized.* FROM (${SIMILAR_SALES}) sized, ${listedDealSql("sized")} d
+      WHERE ($6::text IS NULL OR coalesce(d.zoning, (SELECT zoning FROM parcel WHERE pnu = d.pnu)) = $6)
+        AND (near.pnu <> $1 OR price_basis(d.property_type, true) = 'exclusiveArea')
         AND (d.property_type <> 'land' OR coalesce(d.land_category, (SELECT land_category FROM parcel WHERE pnu = d.pnu))
           = (SELECT land_category FROM parcel WHERE pnu = $1))
-      ORDER BY d.contract_date DESC, d.id DESC
+      ORDER BY sized.contract_date DESC, sized.id DESC
       LIMIT CASE WHEN near.pnu = $1 THEN ${MAX_SALES} ELSE ${MAX_SALES_PER_NEIGHBOUR} END) sale
     WHERE near.meters <= ${radiusM}
     ORDER BY near.meters, sale.contract_date DESC, sale.id LIMIT ${MAX_SALES}) chosen
