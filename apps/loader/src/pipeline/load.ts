@@ -14,6 +14,7 @@ import {
   publishVersion,
   rowsWritten,
 } from "./publish.js";
+import { readingAhead } from "./read-ahead.js";
 import { readFiles } from "./read-files.js";
 import { accountForRejections } from "./rejections.js";
 import { unloaded, type LoadReport, type Rejection } from "./report.js";
@@ -23,7 +24,8 @@ import {
   dropStaging,
   joinShares,
 } from "./staging.js";
-import { STEPS } from "./subjects.js";
+import type { Step } from "./step.js";
+import { DERIVE_STEPS, LINK_STEPS } from "./subjects.js";
 import { summariseDongs } from "./summarise-dongs.js";
 
 export interface LoadOptions {
@@ -111,14 +113,19 @@ export async function load(options: LoadOptions): Promise<LoadReport> {
       { db, asOf, complete, warn: (message) => warnings.push(message) },
       await analyseStaging(db),
     );
-
-    const changed = await inTransaction(db, async () => {
-      const writtenBefore = await rowsWritten(db);
-      for (const step of [...STEPS, summariseDongs]) {
+    async function run(steps: Step[]): Promise<void> {
+      for (const step of steps)
         await timed(step.title, () =>
           step.run(context).then(() => analyseGrownTables(db)),
         );
-      }
+    }
+
+    const changed = await inTransaction(db, async () => {
+      const writtenBefore = await rowsWritten(db);
+      await run(LINK_STEPS);
+      await readingAhead(databaseUrl, context, () =>
+        run([...DERIVE_STEPS, summariseDongs]),
+      );
       const wroteRows =
         writtenBefore === null || writtenBefore !== (await rowsWritten(db));
       await accountForRejections(db, files, onRejection);

@@ -25,7 +25,5 @@ const SUBJECTS = [
 
 export const DATASETS = SUBJECTS.flatMap((subject) => subject.datasets ?? []);
 export const STAGES = SUBJECTS.flatMap((subject) => subject.stages ?? []);
-export const STEPS = [
-  ...SUBJECTS.flatMap((subject) => subject.link ?? []),
-  ...SUBJECTS.flatMap((subject) => subject.derive ?? []),
-];
+export const LINK_STEPS = SUBJECTS.flatMap((subject) => subject.link ?? []);
+export const DERIVE_STEPS = SUBJECTS.flatMap((subject) => subject.derive ?? []);

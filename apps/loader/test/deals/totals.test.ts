@@ -111,6 +111,18 @@ test("a lot's names and their weight follow its deals", async () => {
   ]);
 });
 
+test("a load large enough to read ahead does so without fault", async () => {
+  const deals = Array.from({ length: 300 }, (_, at) => ({
+    lot: 1,
+    price: at + 1,
+  }));
+  await pull(deals.slice(0, 1), 1, PLACES);
+  expect((await pull(deals, 2)).warnings).toEqual([]);
+  expect(await database.query("SELECT deals FROM dong_tally")).toEqual([
+    { deals: 300 },
+  ]);
+});
+
 test("a busy lot's stored totals follow its deals, and go once it has few", async () => {
   const deals = Array.from({ length: 3001 }, (_, at) => ({
     lot: 1,
