@@ -28,13 +28,11 @@ export async function resolvePlaces(
          NOT EXISTS (SELECT FROM region_successor WHERE old_code = region.code)) AS preference
        FROM asked JOIN region ON split_part(region.place_name, ' ', -1) = split_part(written, ' ', -1)
        WHERE CASE WHEN written < ':' THEN written = left(region.code, 5) || ' ' || region.place_name
-         ELSE written = region.name OR left(written, 1) = left(region.name, 1) AND place_spelling(written) = place_spelling(region.name) END),
-     found AS (
-       SELECT written, min(code) AS code FROM fitting WHERE preference = 1
-       GROUP BY written HAVING count(DISTINCT code) = 1)
-     SELECT written,
-       (CASE WHEN ${isCode("written")} THEN current_code(written) ELSE coalesce(code, written) END)::code AS place_key
-     FROM asked LEFT JOIN found USING (written)`,
+         ELSE written = region.name OR left(written, 1) = left(region.name, 1) AND place_spelling(written) = place_spelling(region.name) END)
+     SELECT written, (CASE WHEN ${isCode("written")} THEN current_code(written)
+       WHEN min(code) = max(code) THEN min(code) ELSE written END)::code AS place_key
+     FROM (SELECT written, code FROM fitting WHERE preference = 1 UNION ALL SELECT written, NULL FROM asked) best
+     GROUP BY written`,
     [includeKnown],
   );
   await db.query(
