@@ -1,7 +1,7 @@
 import { withConnection } from "@piljido/database";
 import { inBatches, type LoadContext } from "./step.js";
 
-const READERS = 6;
+const READERS = 4;
 const DEALS_AT_ONCE = 250;
 
 /** The pages of more deals lie side by side, and might not stay in memory until they are needed. */
