@@ -85,13 +85,13 @@ export function MapLibreMap(props: MapViewProps) {
 
   useEffect(() => {
     if (!map) return;
-    // Copying features for MapLibre's worker takes as long as the render that made them.
-    const task = setTimeout(() => {
+    // Copying features for MapLibre's worker takes as long as the render that made them. Skipping a scene would only pile them up.
+    setTimeout(() => {
+      if (!map.getCanvas().isConnected) return;
       drawScene(map, scene, drawn.current);
       drawn.current = scene;
       window.previewMap = map;
     });
-    return () => clearTimeout(task);
   }, [map, scene]);
 
   useEffect(() => {
