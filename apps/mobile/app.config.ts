@@ -21,7 +21,7 @@ function localized(name: string, locationPurpose: string) {
 const config: ExpoConfig = {
   name: "Piljido",
   slug: "piljido",
-  version: "0.2.0",
+  version: "0.3.0",
   scheme: "app",
   platforms: ["ios", "android"],
   orientation: "portrait",
